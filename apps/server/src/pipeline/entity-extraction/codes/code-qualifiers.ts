@@ -1,0 +1,77 @@
+import type { MedicalCode } from '../../result.schema.js';
+import { compileKeywords, countWords, foldText } from '../text-matching.js';
+
+type Certainty = NonNullable<MedicalCode['certainty']>;
+type Laterality = NonNullable<MedicalCode['laterality']>;
+
+export const CERTAINTY_BY_MARKER: Record<string, Certainty> = {
+  G: 'confirmed',
+  V: 'suspected',
+  A: 'excluded',
+  Z: 'history',
+};
+export const LATERALITY_BY_MARKER: Record<string, Laterality> = {
+  L: 'left',
+  R: 'right',
+  B: 'both',
+};
+
+/** In order of precedence: `nicht ausgeschlossen` contains `ausgeschlossen`. */
+const CERTAINTY_KEYWORDS = Object.entries({
+  suspected: compileKeywords(
+    'v.a., vd.a., verd., verdacht*, *verdächtig*, dd, differen*diagnos*, fraglich*, möglich*, wahrscheinlich*, zum ausschluss, nicht ausgeschlossen, nicht sicher ausgeschlossen, nicht auszuschließen, nicht gesichert, nicht bestätigt, susp.',
+    'suspect*, suspicion, possible, probable, rule out, r/o, not excluded, not ruled out, cannot be excluded, non exclu*',
+    'şüphe*, ön tanı, sospech*, sospett*, podejrzenie, подозрение, підозра, suspiciune, υποψία, sumnja, suspeit*, اشتباه, مشکوک',
+  ),
+  excluded: compileKeywords(
+    'ausschluss*, ausschluß, ausschl., ausgeschlossen*, kein, keine, keinen, excluded, ruled out, no evidence, exclu, exclue, exclusion, absence de, pas de',
+    'dışlandı, descartad*, esclus*, wykluczon*, исключен*, виключен*, exclus*, αποκλεισ*, isključen*, excluíd*, استبعاد',
+  ),
+  history: compileKeywords(
+    'z.n., zn., zust.n., zustand nach, st.p., st.n., status post, status nach, history of, h/o, s/p, antécédent*, atcd',
+    'geçirilmiş, antecedente*, pregress*, esiti di, stan po, przebyt*, состояние после, стан після, ιστορικό, stanje nakon, سابقه',
+  ),
+  confirmed: compileKeywords('gesichert*, confirmed, confirmé*'),
+}) as [Certainty, RegExp][];
+
+const LATERALITY_KEYWORDS = Object.entries({
+  both: compileKeywords('bds., beidseit*, beiderseits, beider, bilateral*'),
+  left: compileKeywords('links, li., linke*, linksseitig*, left, gauche'),
+  right: compileKeywords('rechts, re., rechte*, rechtsseitig*, right, droit, droite'),
+}) as [Laterality, RegExp][];
+
+/** Separates diagnoses on one line. A qualifier applies only within its clause. */
+const CLAUSE_SEPARATOR = /[,;](?!\d)|(?<=\p{L}{5})\. | (?:bei|wegen|infolge|due to) /u;
+const NOUN = /\p{Lu}\p{Ll}{3}|\p{Lu}{3}|(?:\p{L}{4,20} ){2}\p{L}{4}$/u;
+const TRAILING_QUALIFIER =
+  /^[ )\]:|\t-]{0,5}(?:(?:wurde|konnte|ist|was|nicht|sicher|not) ){0,3}(?:ausgeschlossen|auszuschlie|gesichert|excluded|ruled out|suspected|exclue?|verdacht(?! auf)|links|rechts|beidseits|bds)\p{L}{0,6}/u;
+
+/**
+ * Returns the folded wording that describes a code: the clause before it, or the clause after it
+ * when the code comes first. `textBefore` and `textAfter` end at the neighbouring codes.
+ */
+export function getCodeDescription(
+  textBefore: string,
+  textAfter: string,
+  isCodeFirst: boolean,
+): string {
+  if (isCodeFirst) return foldText(`${textBefore} ${textAfter.split(CLAUSE_SEPARATOR)[0] ?? ''}`);
+  const clauses = textBefore.replace(/ICD[- ]?(?:10)?(?:-GM)?/, '').split(CLAUSE_SEPARATOR);
+  // A clause without a noun, such as a date or `rechts`, belongs to the diagnosis before it.
+  const firstIndex = clauses.findLastIndex(
+    (clause) => NOUN.test(clause) || findCertainty(foldText(clause)) !== null,
+  );
+  const trailingQualifier = TRAILING_QUALIFIER.exec(foldText(textAfter))?.[0] ?? '';
+  return `${foldText(clauses.slice(Math.max(0, firstIndex)).join(','))} ${trailingQualifier}`;
+}
+
+export function findCertainty(description: string): Certainty | null {
+  if (countWords(description) === 0 && !description.includes('.')) return null;
+  return CERTAINTY_KEYWORDS.find(([, keywords]) => keywords.test(description))?.[0] ?? null;
+}
+
+export function findLaterality(description: string): Laterality | null {
+  const [first, second] = LATERALITY_KEYWORDS.filter(([, keywords]) => keywords.test(description));
+  if (first?.[0] === 'both') return 'both';
+  return second ? null : (first?.[0] ?? null);
+}

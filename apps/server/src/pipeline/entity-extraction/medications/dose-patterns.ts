@@ -1,0 +1,40 @@
+import { buildKeywordSource, findSpans, type Span } from '../text-matching.js';
+
+const NUMBER = String.raw`\d{1,6}(?:[.,']\d{1,3}){0,2}`;
+const STRENGTH_UNIT = String.raw`(?:mg|[µu]g|mcg|mikrogramm|g|ml|mmol|mval|meq|i\. ?e\.?|ie|iu|ui|e|мг|мкг|мл|ме|ملغ|مجم)`;
+const STRENGTH_PATTERN = new RegExp(
+  String.raw`(?<![\p{L}\d]|\d[.,])${NUMBER}(?: ?${STRENGTH_UNIT})?(?: ?[/+] ?${NUMBER}(?: ?${STRENGTH_UNIT})?){0,2}(?<!\d)(?:/ ?(?:ml|g|h|hub|dosis))?(?![\p{L}\d]| ?%| ?/ ?(?:[dm]?[li1]|m[2²]|kg|min|mol)(?!\p{L}))`,
+  'gu',
+);
+
+const AMOUNT = String.raw`(?:\d ?[½¼¾]|[½¼¾]|(?:\d )?[123]/[234]|\d{1,2}(?:[.,]\d{1,2})?|o)`;
+const FREQUENCY = buildKeywordSource(
+  'täglich, tägl., tgl., pro tag, am tag, wöchentlich, wöchentl., pro woche, monatlich, daily, a day, per day, weekly, a week, par jour, par semaine, al día, al giorno, dziennie, в день, на день, pe zi, dnevno, ao dia',
+);
+const TIMES = buildKeywordSource(
+  'einmal, zweimal, dreimal, viermal, once, twice, three times, four times, une fois, deux fois, trois fois',
+);
+
+/** Amounts for morning, noon, evening and optionally night, as in `1-0-1` or in table cells. */
+const SLOT_SOURCE = String.raw`(?<![\p{L}\d/]|\d[.,-])(?:${AMOUNT}(?: ?- ?${AMOUNT}){2,4}|(?<=\t)${AMOUNT}(?:\t${AMOUNT}){2,3}(?=\t|$))(?![\p{L}\d]|[.,/-]\d)`;
+const FREQUENCY_SOURCES = [
+  String.raw`(?<![\p{L}\d]|\d[.,])[1-6] ?[x×] ?(?:${FREQUENCY} ?)?${AMOUNT}(?![\p{L}\d]|[.,]\d| ?(?:[mc]m|[x×]|${STRENGTH_UNIT})(?!\p{L}))`,
+  String.raw`(?:(?<![\p{L}\d.,])(?:[1-6] ?- ?)?[1-6][ -]?(?:[x×]|mal|times|fois|veces|volte|razy|раза?|рази|ori|puta|vezes)|${TIMES})[ /]?(?:${FREQUENCY}|(?<=/)(?:d|j|tag|jour|woche)(?!\p{L}))`,
+  buildKeywordSource('od, bd, bid, tds, tid, qds, qid, nocte, mane'),
+];
+const SLOT_PATTERN = new RegExp(SLOT_SOURCE, 'u');
+const DOSE_PATTERN = new RegExp([SLOT_SOURCE, ...FREQUENCY_SOURCES].join('|'), 'gu');
+
+export function findStrengths(foldedText: string): Span[] {
+  return findSpans(foldedText, STRENGTH_PATTERN);
+}
+
+export function findDoses(foldedText: string): Span[] {
+  return findSpans(foldedText, DOSE_PATTERN);
+}
+
+/** Whether `foldedText` has a hyphenated dose such as `1-0-1`. */
+export function hasDosePattern(foldedText: string): boolean {
+  const dose = SLOT_PATTERN.exec(foldedText)?.[0] ?? '';
+  return dose.includes('-') && /(?:^|-) ?[01o] ?(?:-|$)/.test(dose);
+}

@@ -1,0 +1,47 @@
+import { compileKeywords } from '../text-matching.js';
+
+/** Wording that limits when a dose is taken: weekly, as needed, for a period, or tapering. */
+export const SCHEDULE = compileKeywords(
+  'montag*, dienstag*, mittwoch*, donnerstag*, freitag*, samstag*, sonntag*, mo., wöchentl*, woche*, monat*, jeden, alle, *bedarf*, b.b., max., maximal, ausschleich*, reduzier*, reduktion, steiger*, nach plan, nach schema, nach inr, tage*, morgens, mittags, abends, zur nacht, täglich, tgl.',
+  'monday*, tuesday*, wednesday*, thursday*, friday*, saturday*, sunday*, weekly, week*, every, as needed, as required, prn, taper*, days, daily, at night',
+  'lundi, mardi, mercredi, jeudi, vendredi, samedi, dimanche, semaine*, hebdomadaire, si besoin, jours, matin, soir',
+);
+
+export const AS_NEEDED = compileKeywords('*bedarf*, as needed, as required, prn, si besoin');
+
+export const DISCONTINUED = compileKeywords(
+  'abgesetzt*, absetzen, pausiert*, pausieren, pause, beendet, gestoppt, stopp, stop, ausgesetzt, entfällt, nicht mehr, nicht weiter',
+  'discontinu*, stopped, ceased, withheld, on hold, paused, arrêt*, suspendu*, interrompu*',
+  'kesildi, suspendid*, sospes*, odstawion*, отмен*, відмін*, скасован*, întrerupt*, oprit*, διακοπή, διεκόπη, ukinut*, suspens*, إيقاف, قطع',
+);
+
+/** Makes a stop word negated, conditional or future, so that the medication is still taken. */
+export const DEFERRED_STOP = compileKeywords(
+  'nicht absetzen, nicht abgesetzt, nicht pausier*, nicht eigenmächtig, nicht abrupt, keinesfalls, ohne pause, nicht mehr als, dann, danach, anschließend, falls, wenn, sobald, werden, wieder, tage pause, vor op, vor der',
+  'do not, not stop*, not be, then, if, before, restarted, resumed, ne pas, puis, si',
+);
+export const STOP_REQUEST = compileKeywords('absetzen, pausieren, stop, discontinue, arrêter');
+export const TIME_CONDITION = compileKeywords('nach, in, ab, am, bei, vor, after, on, après, dans');
+
+export const REPLACED =
+  /(?:umstellung|wechsel|umgestellt|switched|changed) (?:von|from) $|(?:statt|anstelle von|instead of) $/;
+
+/** The sentence reports an allergy, a single administration or a drug to avoid. */
+export const NOT_PRESCRIBED = compileKeywords(
+  '*allergi*, allergy, *unverträglich*, intoleran*, cave, kontraindi*, kein, keine, verzicht*, meiden, vermeiden, avoid, erhielt, verabreicht, bolus, einmalig*, *spiegel, received, administered',
+);
+
+export const ADMISSION_HEADING = compileKeywords(
+  'aufnahme*, vormedikation, hausmedikation, bisherige*, häusliche*, admission, previous, entrée',
+);
+
+/** Capitalized words that stand before an amount without naming a medication. */
+export const NON_NAME = compileKeywords(
+  '*dosis, *dosierung, *therapie, *ung, *ungen, *gabe, *medikation, *menge, *gewicht, *volumen, *verlust, restharn, größe, tag, tage*, woche*, monat*, uhr, stent, typ, grad, stadium, tel., fax, seite, zimmer, station, bedarf, beginn, pause, neu, weiter, plan, schema',
+  'der, die, das, dem, den, ein, eine, mit, von, bei, ab, bis, für, und, oder, dann, danach, zuletzt, bitte, unter, auf, in, am, im, an, je, wir, sie, er, es, nach, zur, zum, zusätzlich, aktuell, morgens, mittags, abends, täglich, max., ca., abgesetzt, pausiert, absetzen',
+  'the, take, then, with, of, and, start*, stop*, continue*, dose, weight, new, puis, prendre, le, la, de, et',
+);
+
+export const DOSAGE_FORM = compileKeywords(
+  '*tablette*, *tabl., *tbl., tab., tabs, *kapsel*, kps., kaps., tropfen, trpf., *lösung, stück, stk., supp., tablet*, capsule*, comprimé*, cp, gélule*, p.o., oral',
+);
