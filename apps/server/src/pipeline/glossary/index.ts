@@ -7,6 +7,7 @@ export { readGlossaryEntries } from './glossary-files.js';
 export { PART_ID_SEPARATOR } from './glossary.types.js';
 export type { ConceptCategory, Glossary, GlossaryEntry, TermMatch } from './glossary.types.js';
 export { foldText } from './spelling.js';
+export { TOKEN_PATTERN } from './words.js';
 
 /** Returns the glossary in `data/glossary`. Each language is read on first use. */
 export function loadGlossary(): Glossary {

@@ -19,7 +19,7 @@ export interface Token extends Word {
 /** Longer tokens are not stemmed or split, which keeps matching linear in the text length. */
 export const MAX_WORD_LENGTH = 48;
 
-const TOKEN_PATTERN = /[\p{L}\p{N}][\p{L}\p{N}\p{M}\u200c]*/gu;
+export const TOKEN_PATTERN = /[\p{L}\p{N}][\p{L}\p{N}\p{M}\u200c]*/gu;
 const MIN_INFLECTED_LENGTH = 3;
 const MIN_DISTINCTIVE_STEM_LENGTH = 5;
 const MAX_ENDING_LENGTH = 4;
