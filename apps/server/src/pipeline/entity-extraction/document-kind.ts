@@ -22,7 +22,7 @@ const TITLE_KEYWORDS = Object.entries({
     'patoloji raporu, anatomía patológica, esame istologico, histopatolog*, гистологическое, гістологічне, ιστολογική, patohistološki, anatomia patológica, تقرير الأنسجة, گزارش پاتولوژی',
   ),
   imaging_report: compileKeywords(
-    'radiolog*, röntgenbefund, mrt, ct, magnetresonanztomogra*, computertomogra*, mammogra*, sonogra*befund, mri, x-ray, ultrasound report, irm, scanner',
+    'radiolog*, röntgenbefund, mrt, ct, magnetresonanztomogra*, computertomogra*, mammogra*, sonogra*befund, mri, x-ray, ultrasound report, irm, scanner thoraci*, scanner abdom*, scanner cérébral, échographie',
     'radyoloji, resonancia, risonanza, rezonans*, мрт, кт, узи, узд, rmn, μαγνητική, αξονική, radiološki, ressonância, الأشعة, رادیولوژی',
   ),
   lab_report: compileKeywords(
@@ -36,13 +36,13 @@ const TITLE_KEYWORDS = Object.entries({
 }) as [DocumentKind, RegExp][];
 
 const INPATIENT_STAY = compileKeywords(
-  'stationär* behandlung, stat.behandlung, stationär* aufenthalt*, stat.aufenthalt*, entlassungsmedikation, entlassmedikation, bei entlassung, entlassen, discharged, on discharge, traitement de sortie',
+  'stationär vom, stationär* behandlung, stat.behandlung, stationär* aufenthalt*, stat.aufenthalt*, entlassungsmedikation, entlassmedikation, bei entlassung, entlassen, discharged, on discharge, traitement de sortie',
 );
 const SALUTATION = compileKeywords(
-  'sehr geehrte*, werte* kolleg*, liebe* kolleg*, wir berichten, anamnese, diagnosen, dear, cher confrère, chère consœur, sayın, estimad*, egregio, szanown*, уважаем*, шановн*, stimat*, poštovan*, prezad*',
+  'sehr geehrte*, werte* kolleg*, liebe* kolleg*, wir berichten, anamnese, diagnosen, mit freundlichen, dear, cher confrère, chère consœur, sayın, estimad*, egregio, szanown*, уважаем*, шановн*, stimat*, poštovan*, prezad*',
 );
 
-export function detectDocumentKind(lines: SourceLine[], labValueCount: number): DocumentKind {
+export function detectDocumentKind(lines: SourceLine[], labValueLineCount: number): DocumentKind {
   const texts = lines.map((line) => foldText(line.text));
   const titles = texts
     .slice(0, TITLE_LINE_COUNT)
@@ -61,5 +61,6 @@ export function detectDocumentKind(lines: SourceLine[], labValueCount: number): 
   }
   if (titleKind) return titleKind;
   if (isLetter) return 'doctor_letter';
-  return labValueCount >= 3 || labValueCount > lines.length / 4 ? 'lab_report' : 'other';
+  const proseLineCount = texts.filter((text) => countWords(text) > MAX_TITLE_WORD_COUNT).length;
+  return labValueLineCount > proseLineCount ? 'lab_report' : 'other';
 }

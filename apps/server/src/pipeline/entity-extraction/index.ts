@@ -34,6 +34,6 @@ export function extractEntities(request: EntityExtractionRequest): ExtractedEnti
     labValues,
     medications: extractMedications(request),
     documentDate,
-    documentKind: detectDocumentKind(request.lines, labValues.length),
+    documentKind: detectDocumentKind(request.lines, new Set(labValues.map(({ sourceLineId }) => sourceLineId)).size),
   };
 }

@@ -18,12 +18,12 @@ const SECTION_KEYWORDS = Object.entries({
   ),
   procedures: compileKeywords('prozedur*, operation, operationen, eingriff*, ops, procedure*'),
   medications: compileKeywords(
-    '*medikation, *medikament*, medikationsplan, *therapieempfehlung*, therapievorschlag, arzneimittel, wirkstoff, präparat, medication*, medicines, médicament*, traitement*, ordonnance',
+    '*medikation, *medikament, *medikamente, medikamentöse, medikamentenplan, medikationsplan, *therapieempfehlung*, therapievorschlag, arzneimittel, wirkstoff, präparat, medication*, medicines, médicament*, traitement*, ordonnance',
     'ilaç*, medicación, tratamiento, terapia, farmaci, leki, препараты, назначения, ліки, препарати, medicație, tratament, φάρμακα, αγωγή, lijekovi, terapija, medicação, الأدوية, داروها',
   ),
-  lab_values: compileKeywords('labor, laborwerte, laborbefund*, laborparameter, labs, biologie'),
+  lab_values: compileKeywords('labor, laborwerte, blutwerte, blutbild, laborbefund*, laborparameter, labs, biologie'),
   other: compileKeywords(
-    '*anamnese, *befund, *befunde, verlauf, epikrise, beurteilung, zusammenfassung, procedere, prozedere, therapie, empfehlung*, allergie*, unverträglichkeit*, status, grüße*, gruß',
+    '*anamnese, *befund, *befunde, verlauf, epikrise, beurteilung, zusammenfassung, procedere, prozedere, vorgehen, maßnahmen, termin*, therapie, empfehlung*, *allergie*, *unverträglichkeit*, ekg, status, grüße*, gruß',
     'history, findings, examination, course, assessment, plan, follow-up, sincerely, regards, antécédents, examen, conclusion, évolution, cordialement',
   ),
 }) as [SectionKind, RegExp][];

@@ -2,11 +2,11 @@ import { buildKeywordSource, findSpans, type Span } from '../entity-extraction/t
 import type { LineText, MaskedSpan, MaskKind } from './redaction.types.js';
 
 const PHONE_LABEL = buildKeywordSource(
-  'tel., telefon*, telefax, fax, fon, mobil*, handy, durchwahl, rufnummer, phone, telephone, cell, portable, domicile, travail, teléfono, telefone, cep, тел., телефон, τηλ., τηλέφωνο, هاتف, الهاتف, تلفن',
+  'tel., telefon*, telefax, fax, fon, mobil*, handy, durchwahl, rufnummer, phone, telephone, cell, portable, domicile, travail, teléfono, telefone, тел., телефон, τηλ., τηλέφωνο, هاتف, الهاتف, تلفن',
 );
 const ID_LABEL = buildKeywordSource(
-  '*nummer, *nr., fall, fallzahl, patientenzahl, fn, id, pid, piz, kvnr, svn, svnr, ahv, auftrag, aktenzeichen, az., unser zeichen, iban',
-  'number, no., mrn, nhs, ssn, ref., n°, nº, numéro, matricule, ins, ipp, nir, nip, dossier, sécurité sociale',
+  '*nummer, *nr., dvr, fall, fallzahl, patientenzahl, fn, id, pid, piz, kvnr, svn, svnr, ahv, auftrag, aktenzeichen, az., unser zeichen, iban',
+  'number, no., mrn, nhs, ssn, our ref., your ref., n°, nº, numéro, matricule, ins, ipp, nir, nip, dossier, sécurité sociale',
   'kimlik, protokol, dni, nie, nhc, codice fiscale, pesel, снилс, полис, №, рнокпп, cnp, αμκα, oib, mbo, nif, cpf, utente, رقم الملف, رقم الهوية, الرقم, کد ملی, شماره پرونده',
 );
 const ADDRESS_LABEL = buildKeywordSource(
@@ -19,8 +19,8 @@ const RESIDENCE_CUE = buildKeywordSource(
 const PHONE_NUMBER = String.raw`[+(]{0,2}\d(?:[ ()/.-]{0,3}\d){5,18}`;
 const NAME_WORD = String.raw`\p{Lu}[\p{L}.'-]{1,30}`;
 const HOUSE_NUMBER = String.raw`\d{1,4}(?: ?[a-zA-Z](?!\p{L}))?(?:[-/]\d{1,4}){0,2}(?![\d]|[.,]\d)`;
-const CITY = String.raw`(?:(?:St\.|Bad|Sankt) )?\p{Lu}[\p{L}-]{2,30}(?: (?:am|im|an der|ob der|bei|sur) \p{Lu}\p{L}{2,20})?`;
-const POSTAL_CODE = String.raw`(?:(?:[ADF]|CH)-\d{4,5}|\d{5}|\d{2}-\d{3}|\d{4}-\d{3})`;
+const CITY = String.raw`(?:(?:St\.|Bad|Sankt) )?\p{Lu}[\p{L}-]{2,30}(?: (?:am|im|an der|ob der|bei|sur) \p{Lu}\p{L}{2,20}| \p{Lu}\p{Ll}{2,20}(?= ?(?:[,\t]|$)))?`;
+const POSTAL_CODE = String.raw`(?:(?:[ADF]|CH)-\d{4,5}|\d{5}|\d{4}-\d{3})`;
 const STREET_TYPE =
   '(?:stra(?:ße|sse|Be)|str\\.?|weg|gasse|platz|allee|damm|ufer|ring|gürtel|chaussee|steig|pfad|markt|kamp)';
 
@@ -34,13 +34,17 @@ const STREET_SOURCES = [
 ];
 const STREET_PATTERN = new RegExp(String.raw`(?<![\p{L}\d-])(?:${STREET_SOURCES.join('|')})`, 'gu');
 const CITY_PATTERN = new RegExp(
-  String.raw`(?<![\p{L}\d.,/-])${POSTAL_CODE}[ -](?!I\.?[EU]|Einheit|Zellen|Leuko|Thrombo|Schritt|Euro|EUR|Tsd|Hz)${CITY}(?![\p{L}/])|(?<!\p{L})[A-Z]{1,2}\d[A-Z\d]? \d[ABD-HJLNP-UW-Z]{2}(?![\p{L}\d])(?<=(?:^|\p{Ll},? )\S{2,4} \S{3})(?=$|[\t,])`,
+  String.raw`(?<=^\s{0,4}|[,·•♦|\t] ?| - | in |\d[a-z]? )(?<!\d,)${POSTAL_CODE}[ -](?!I\.?[EU]|Einheit|Zellen|Leuko|Thrombo|Schritt|Euro|EUR|Tsd|Hz)${CITY}(?![\p{L}/])|(?<=, )[A-Z]{2} \d{5}(?!\d)|(?<!\p{L})[A-Z]{1,2}\d[A-Z\d]? \d[ABD-HJLNP-UW-Z]{2}(?![\p{L}\d])(?<=(?:^|\p{Ll},? )\S{2,4} \S{3})(?=$|[\t,])`,
   'gu',
 );
-/** Four digits may be a year, so this form counts only directly after a street. */
-const FOUR_DIGIT_CITY = new RegExp(String.raw`^[ ,·•|\t]{0,4}(?<value>\d{4} ${CITY})`, 'du');
-const STREET_BEFORE_CITY = new RegExp(
-  String.raw`(?:^|(?<=, |\t))(?:[\p{L}.'-]{2,30} ){1,3}${HOUSE_NUMBER}(?=[ ,]{0,3}$)`,
+/** Four digits may be a year and `70-100` a range, so these forms count only after a street. */
+const CITY_AFTER_STREET = new RegExp(
+  String.raw`^[ ,·•|\t]{0,4}(?:\d{4,5}|\d\d-\d{3}) ${CITY}|^, (?!Tel|Fax)${CITY}(?= ?[,\t]|$| [A-Z]{1,2}\d)`,
+  'u',
+);
+/** A street without a known suffix, or without a number, counts only beside a postal code. */
+const STREET_BESIDE_CITY = new RegExp(
+  String.raw`(?:^|(?<=, |\t))(?:(?:[\p{L}.'-]{2,30} ){1,3}${HOUSE_NUMBER}|(?:Am|An|Im|In|Zu[mr]|Auf)(?: \p{L}{2,30}){1,3}|[\p{L}-]{2,40}${STREET_TYPE})(?=[ ,]{0,3}$)`,
   'u',
 );
 
@@ -52,7 +56,7 @@ const FOLDED_TEXT_RULES: [MaskKind, RegExp][] = [
   [
     'PHONE',
     new RegExp(
-      String.raw`${PHONE_LABEL}(?: \([\p{L} ]{1,20}\)|-?nr\.?)?[\s.:|]{0,5}(?<value>${PHONE_NUMBER})`,
+      String.raw`${PHONE_LABEL}(?: \([\p{L} ]{1,20}\)|-?nr\.?)?[\s.:|]{0,5}(?<value>${PHONE_NUMBER}(?: (?:o\.|oder) -?\d{2,6})?)`,
       'dgu',
     ),
   ],
@@ -64,10 +68,12 @@ const FOLDED_TEXT_RULES: [MaskKind, RegExp][] = [
   [
     'ID',
     new RegExp(
-      String.raw`${ID_LABEL}[\s.:#|]{0,5}(?!\d{1,2}\.\d{1,2}\.\d{2})(?<value>(?=[a-z/-]{0,8} ?\d[\d ./a-z-]{3})(?:[a-z] (?=\d{6}))?[a-z\d](?:[a-z\d]|[./-](?=[a-z\d])|(?<=\d) (?=\d{2,6}(?![\d.,]))){3,30})(?<=\d[a-z\d]{0,8})`,
+      String.raw`${ID_LABEL}[\s.:#|]{0,5}(?<!(?<!\p{L})inr[\s.:|]{0,5})(?!\d{1,2}[.,]\d{1,2}(?:\.\d{2}|(?![\d./-])))(?<value>(?=[a-z/-]{0,8} ?\d[\d ./a-z-]{3})(?:[a-z] (?=\d{6}))?[a-z\d](?:[a-z\d]|[./-](?=[a-z\d])|(?<=\d) (?=\d{2,6}(?![\d.,]))){3,30})(?<=\d[a-z\d]{0,8})`,
       'dgu',
     ),
   ],
+  // A birth year alone, or a birth date with characters that OCR misread.
+  ['BIRTH_DATE', /(?<!\p{L})(?:geb\.|geboren|geburtsdatum|jahrgang|jg\.|dob|born)(?: am| in)?[ :]{0,3}(?<value>(?=\S?\d)[\dosil|]{1,4}(?:[.,/-]{1,2}[\dosil|]{1,6}){1,2}|(?:19|20)\d\d)/dgu],
   // Insurance numbers, and digit sequences that are too long for a measurement.
   [
     'ID',
@@ -76,12 +82,12 @@ const FOLDED_TEXT_RULES: [MaskKind, RegExp][] = [
   [
     'ADDRESS',
     new RegExp(
-      String.raw`(?:^|\t|[,.] )${ADDRESS_LABEL} ?[:\t]\s{0,3}(?<value>[^\t@]{3,100})(?=\t|$)`,
+      String.raw`(?:^|\t|[,.] )${ADDRESS_LABEL}(?: \([^()]{1,40}\))? ?[:\t]\s{0,3}(?<value>[^\t@]{3,100})(?=\t|$)`,
       'dgu',
     ),
   ],
 ];
-const RESIDENCE_PATTERN = new RegExp(`${RESIDENCE_CUE}:? `, 'gu');
+const RESIDENCE_PATTERN = new RegExp(String.raw`${RESIDENCE_CUE}:? |(?<=\.\s?\d{4},? )aus `, 'gu');
 const RESIDENCE_VALUE = new RegExp(
   String.raw`^(?:(?:[A-Z]{1,2}-)?\d{4,5}[ -])?${CITY}(?: ${NAME_WORD})?(?: ${HOUSE_NUMBER})?`,
   'u',
@@ -108,12 +114,13 @@ function findAddresses(
       });
   };
 
-  for (const { end } of streets) addMatch(FOUR_DIGIT_CITY, end, end + 80);
-  if (previousText.length < 80 && findStreets(previousText).length > 0)
-    addMatch(FOUR_DIGIT_CITY, 0, 80);
-  // A street without a known suffix is recognized by the postal code that follows it.
-  for (const { start } of cities) addMatch(STREET_BEFORE_CITY, Math.max(0, start - 80), start);
-  if (text.length < 60 && nextText.search(CITY_PATTERN) === 0) addMatch(STREET_BEFORE_CITY, 0, 60);
+  const startsWithCity = (otherText: string): boolean => otherText.slice(0, 80).search(CITY_PATTERN) === 0;
+
+  for (const { end } of streets) addMatch(CITY_AFTER_STREET, end, end + 80);
+  if (previousText.length < 80 && findStreets(previousText).length > 0) addMatch(CITY_AFTER_STREET, 0, 80);
+  for (const { start } of cities) addMatch(STREET_BESIDE_CITY, Math.max(0, start - 80), start);
+  const isBesideCity = startsWithCity(nextText) || (startsWithCity(previousText) && text.trimEnd().endsWith(','));
+  if (text.length < 60 && isBesideCity) addMatch(STREET_BESIDE_CITY, 0, 60);
   for (const { end } of findSpans(foldedText, RESIDENCE_PATTERN))
     addMatch(RESIDENCE_VALUE, end, end + 80);
   return spans;

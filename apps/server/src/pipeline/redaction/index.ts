@@ -20,7 +20,7 @@ function applyMasks(text: string, spans: MaskedSpan[]): string {
     (first, second) => first.start - second.start,
   )) {
     const gap = text.slice(offset, Math.max(offset, start));
-    const sharesMask = start < offset || (kind === previousKind && /^[.,]? {0,2}$/.test(gap));
+    const sharesMask = start < offset || (kind === previousKind && /^[.,]?-? {0,2}$/.test(gap));
     if (!sharesMask) {
       maskedText += `${gap}[${kind}]`;
       previousKind = kind;
@@ -30,8 +30,8 @@ function applyMasks(text: string, spans: MaskedSpan[]): string {
   return maskedText + text.slice(offset);
 }
 
-/** Masks direct identifiers. The result is not anonymous: the clinical history itself remains. */
-export function redactLines({ lines, language, glossary }: DocumentInput): SourceLine[] {
+/** Returns the spans of the direct identifiers in each of `lines`. */
+export function findIdentifiers({ lines, language, glossary }: DocumentInput): MaskedSpan[][] {
   const texts = lines.map(({ text }) => ({
     text: normalizeText(text),
     foldedText: foldText(text),
@@ -49,13 +49,20 @@ export function redactLines({ lines, language, glossary }: DocumentInput): Sourc
         contactDetails[index]?.some(({ kind, start }) => kind === 'ADDRESS' && start === 0) ??
         false,
     })),
+ language,
   );
-  return lines.map((line, index) => ({
+  return contactDetails.map((spans, index) => [
+    ...assignKind(birthDates[index], 'BIRTH_DATE'),
+    ...spans,
+    ...assignKind(names[index], 'NAME'),
+  ]);
+}
+
+/** Masks direct identifiers. The result is not anonymous: the clinical history itself remains. */
+export function redactLines(input: DocumentInput): SourceLine[] {
+  const identifiers = findIdentifiers(input);
+  return input.lines.map((line, index) => ({
     ...line,
-    text: applyMasks(line.text, [
-      ...assignKind(birthDates[index], 'BIRTH_DATE'),
-      ...(contactDetails[index] ?? []),
-      ...assignKind(names[index], 'NAME'),
-    ]),
+    text: applyMasks(line.text, identifiers[index] ?? []),
   }));
 }

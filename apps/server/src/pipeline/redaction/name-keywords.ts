@@ -12,13 +12,13 @@ export const HONORIFIC = compileWordList(
 
 /** Academic titles and staff roles that precede a name. */
 export const TITLE = compileWordList(
-  'dr, drª, dra, dres, ddr, prof, professor*, pd, doz, priv, priv-doz, univ, univ-prof, prim, mag, dipl, dipl-*, ing, oa, oä, ass, doktor, doctor, docteur, pr, dott, dottor*, uzm, lek, д-р, δρ, الدكتور, الدكتورة, دکتر',
+  'dr, drª, dra, dres, ddr, prof, professor*, doz, priv-doz, univ-prof, mag, dipl-*, oa, oä, doktor, doctor, docteur, pr, dott, dottor*, uzm, lek, д-р, δρ, الدكتور, الدكتورة, دکتر',
   'kollege, kollegin, gez, oberarzt, oberärztin, chefarzt, chefärztin, assistenzarzt, assistenzärztin, stationsarzt, stationsärztin',
 );
 
-/** Parts of a title that follow `TITLE`, as in `Dr. med. univ.`. */
-export const TITLE_SUFFIX = compileWordList(
-  'med, dent, rer, nat, habil, mult, univer*, phil, sc, hum, ssa',
+/** Parts of a title that alone announce no name: `ASS`, `PD` and `prim.` are clinical terms too. */
+export const TITLE_PART = compileWordList(
+  'pd, priv, univ, prim, dipl, ing, ass, med, dent, rer, nat, habil, mult, univer*, phil, sc, hum, ssa',
 );
 
 export const NAME_PARTICLE = compileWordList(
@@ -26,7 +26,7 @@ export const NAME_PARTICLE = compileWordList(
 );
 
 export const PATIENT_NOUN = compileWordList(
-  'patient, patientin, patienten, pat, patiente, kind, sohn, tochter, paciente, paziente, pacjent, pacjentka, пациент, пациентка, пацієнт, пацієнтка, pacientul, pacienta, pacijent, pacijentica',
+  'patient, patientin, patienten, pat, patiente, kind, sohn, tochter, ehemann, ehefrau, mutter, vater, schwester, bruder, betreuer*, lebensgefährt*, wife, husband, daughter, son, paciente, paziente, pacjent, pacjentka, пациент, пациентка, пацієнт, пацієнтка, pacientul, pacienta, pacijent, pacijentica',
 );
 export const PATIENT_INTRODUCTION =
   /(?:[il]hre[nmr]?|unsere?[nmr]?|gemeinsame[nmr]?|o\. ?g\.|genannte[nr]?|your|our|votre|notre) {1,2}$/;
@@ -34,7 +34,7 @@ export const PATIENT_INTRODUCTION =
 /** Capitalized words that end a name: roles, field labels, institutions and sentence starts. */
 export const NON_NAME = compileWordList(
   '*arzt, *ärztin, *ärzte, kolleg*, patient*, pat, *klinik*, *krankenhaus, *spital, *praxis, *zentrum, institut*, *abteilung, *station, *ambulanz, labor*, *medizin, *logie, *chirurgie, *therapeut*, leit*, ltd, direktor*, vorstand, primar*, sekretariat, partner, damen, herren, fa, fä, md, phd, msc, bsc, mba',
-  'geb, geboren, geburts*, geschlecht, alter, name, vorname, nachname, datum, *nummer, *nr, fall, fn, id, tel, telefon, fax, e-mail, *straße, *strasse, str, adresse, wohnhaft, seite, *diagnose*, *befund*, *bericht, *brief, anamnese, betreff, betrifft, betr, anlage*, männlich, weiblich, kasse, *versicherung, zuweisung, eingang, auftrag, aufnahme, entlassung, *medikation, *plan, grüße*, gruß',
+  'geb, geboren, geburts*, geschlecht, alter, name, vorname, nachname, datum, *nummer, *nr, *-nr, *mittag, abend, fall, fn, id, tel, telefon, fax, e-mail, *straße, *strasse, str, adresse, wohnhaft, seite, *diagnose*, *befund*, *bericht, *brief, anamnese, betreff, betrifft, betr, anlage*, männlich, weiblich, kasse, *versicherung, zuweisung, eingang, auftrag, aufnahme, entlassung, *medikation, *plan, grüße*, gruß',
   'der, die, das, dem, ein, eine, wir, sie, er, es, ihr, ihre, ihren, ich, am, im, in, an, bei, mit, vom, zur, zum, für, und, über, nach, sehr, bitte, keine, dieser, dieses',
   'dob, born, date, sex, gender, age, male, female, mrn, nhs, address, ward, hospital, clinic, consultant, registrar, physician, department, the, we, he, she, sir, madam, colleague*, team, re, né, née, sexe, nom, prénom*, médecin, service, cabinet, confrère, consœur',
   'doğum, fecha, data, дата, ημερομηνία, تاريخ, العمر',
@@ -62,6 +62,9 @@ export const CLOSING_FORMULA = new RegExp(
   ),
   'u',
 );
+
+/** A professional role or degree, which stands after or below a signature. */
+export const ROLE = /^(?:\p{L}{0,20}(?:arzt|arztin)|md|phd|consultant|registrar|medecin)$/u;
 
 export const GREETING = compileWordList('liebe, lieber, hallo, dear, cher, chère');
 

@@ -3,10 +3,8 @@ import {
   COMMON_NOUN,
   HONORIFIC,
   NAME_PARTICLE,
-  NON_NAME,
-  TITLE,
-  TITLE_SUFFIX,
-} from './name-keywords.js';
+  NON_NAME, ROLE, TITLE,
+  TITLE_PART } from './name-keywords.js';
 import type { LineText } from './redaction.types.js';
 
 export interface Word extends Span {
@@ -19,6 +17,7 @@ export interface Word extends Span {
 }
 
 const MAX_NAME_WORD_COUNT = 5;
+const CELL_GAP = /[\t|]| {2}/;
 const WORD_PATTERN = /\p{L}(?:[\p{L}\p{M}]|['-](?=\p{L}))*/gu;
 
 export function splitWords({ text, foldedText }: LineText, terms: Span[]): Word[] {
@@ -41,7 +40,7 @@ export function splitWords({ text, foldedText }: LineText, terms: Span[]): Word[
 }
 
 export function isTitle({ foldedText }: Word): boolean {
-  return HONORIFIC.test(foldedText) || TITLE.test(foldedText) || TITLE_SUFFIX.test(foldedText);
+  return HONORIFIC.test(foldedText) || TITLE.test(foldedText) || TITLE_PART.test(foldedText);
 }
 
 /** Whether `word` is capitalized, or in a script without case, and no known non-name. */
@@ -100,12 +99,13 @@ export function readNameBackward(words: Word[], endIndex: number): Word[] {
   return name.slice(Math.max(0, name.findIndex(canBeName)));
 }
 
-/** Returns the name that fills a line of its own, or the first cell of that line. */
-export function readNameLine(words: Word[]): Word[] {
-  if (/\d/.test(words[0]?.gapBefore ?? '')) return [];
-  const name = readNameForward(words, 0, true);
-  const next = words.find(({ start }) => start > (name.at(-1)?.start ?? Infinity));
-  const isComplete =
-    next === undefined || /[\t,]| {2}/.test(next.gapBefore) || /^(?:md|phd)$/.test(next.foldedText);
-  return name.length >= 2 && isComplete && !name.every(({ isClinical }) => isClinical) ? name : [];
+/** Returns the words of each cell that holds nothing but a name of at least `minWordCount` words. */
+export function readNameCells(words: Word[], minWordCount = 2): Word[] {
+  return words.flatMap((word, index) => {
+    if (!(index === 0 || CELL_GAP.test(word.gapBefore)) || /\d\s?$/.test(word.gapBefore)) return [];
+    const name = readNameForward(words, index, true);
+    const next = words.slice(index, index + 14).find(({ start }) => start > (name.at(-1)?.start ?? Infinity));
+    const fillsCell = next === undefined || CELL_GAP.test(next.gapBefore) || next.gapBefore.includes(',') || ROLE.test(next.foldedText);
+    return name.length >= minWordCount && fillsCell && !name.every(({ isClinical }) => isClinical) ? name : [];
+  });
 }

@@ -1,6 +1,8 @@
 import { findSpans, sliceBefore, type Span } from '../entity-extraction/text-matching.js';
+import type { LanguageCode } from '../languages.js';
 import {
   CLOSING_FORMULA,
+  COMMON_NOUN,
   EPONYM_PREFIX,
   EPONYM_SUFFIX,
   GREETING,
@@ -9,14 +11,14 @@ import {
   NAME_PARTICLE,
   PATIENT_INTRODUCTION,
   PATIENT_NOUN,
+  ROLE,
   TITLE,
 } from './name-keywords.js';
 import {
   canBeName,
   isTitle,
   readNameBackward,
-  readNameForward,
-  readNameLine,
+  readNameCells, readNameForward,
   type Word,
 } from './name-tokens.js';
 import type { LineText } from './redaction.types.js';
@@ -37,38 +39,36 @@ interface NameMention {
 const SIGNATURE_LINE_COUNT = 8;
 const MIN_FUZZY_NAME_LENGTH = 6;
 
-/** Finds the names that follow a title, a greeting or a phrase such as `Ihre Patientin`. */
-function findIntroducedNames({ words, foldedText }: NameLine, nextWords: Word[]): NameMention[] {
-  return words.flatMap((word, index) => {
-    const isHonorific =
-      HONORIFIC.test(word.foldedText) &&
-      /^[\p{Lu}\p{Lo}]\P{Lu}|^(?:MME|HERRN?|FRAU)$/u.test(word.text);
-    const isStaffTitle =
-      TITLE.test(word.foldedText) && (/^[\p{Lu}\p{Lo}]/u.test(word.text) || word.text === 'gez');
-    const isPatient = PATIENT_NOUN.test(word.foldedText);
-    const isGreeting = index === 0 && GREETING.test(word.foldedText);
-    if (!isHonorific && !isStaffTitle && !isPatient && !isGreeting) return [];
+type Introducer = 'honorific' | 'title' | 'patient_noun';
 
-    const isLineEnd = index === words.length - 1 && /^[.,:]?\s*$/.test(foldedText.slice(word.end));
-    const following =
-      isLineEnd && !isStaffTitle && !isGreeting ? nextWords : words.slice(index + 1, index + 13);
-    if (
-      !(isLineEnd ? /^\s*$/ : isPatient ? /^[.,]? {1,2}$/ : /^\.?:? {0,2}$/).test(
-        following[0]?.gapBefore ?? '',
-      )
-    )
-      return [];
-    const name = readNameForward(following, 0, /^\p{Lu}{3}/u.test(following[0]?.text ?? ''));
+function classifyIntroducer(word: Word, index: number, language: LanguageCode): Introducer | null {
+  const { text, foldedText } = word;
+  // In capitals, `MR`, `MS`, `HR` and `DNA` are clinical abbreviations; outside French, so is `M.`.
+  if (HONORIFIC.test(foldedText) && /^[\p{Lu}\p{Lo}]\P{Lu}|^(?:MME|HERRN?|FRAU)$/u.test(text)) return 'honorific';
+  if (language === 'fr' && text === 'M') return 'honorific';
+  if (TITLE.test(foldedText) && /^[\p{Lu}\p{Lo}]|^(?:gez|dr|dott)$/u.test(text)) return 'title';
+  if (index === 0 && GREETING.test(foldedText)) return 'title';
+  return PATIENT_NOUN.test(foldedText) ? 'patient_noun' : null;
+}
+
+/** Finds the names that follow a title, a greeting or a phrase such as `Ihre Patientin`. */
+function findIntroducedNames({ words, foldedText }: NameLine, nextWords: Word[], language: LanguageCode): NameMention[] {
+  return words.flatMap((word, index) => {
+    const introducer = classifyIntroducer(word, index, language);
+    if (introducer === null) return [];
+    const isLineEnd = index === words.length - 1 && (word.text.length <= 4 ? /^\.?\s*$/ : /^\s*$/).test(foldedText.slice(word.end));
+    const wrapsToNextLine = isLineEnd && (introducer !== 'title' || /^(?:dr|prof)$/.test(word.foldedText));
+    const following = wrapsToNextLine ? nextWords : words.slice(index + 1, index + 13);
+    const [first] = following;
+    const allowedGap = introducer === 'patient_noun' ? /^,? {0,2}$/ : /^:? {0,2}$/;
+    const gap = word.text.length <= 4 ? first?.gapBefore.replace(/^\./, '') : first?.gapBefore;
+    if (first === undefined || !allowedGap.test(gap ?? '') || COMMON_NOUN.test(first.foldedText) && first.text.length > 8) return [];
+
+    const name = readNameForward(following, 0, /^\p{Lu}{3}/u.test(first.text));
     // German capitalizes every noun, so `Patientin` alone does not announce a name.
-    const isIntroduced = PATIENT_INTRODUCTION.test(sliceBefore(foldedText, word.start, 20));
-    if (
-      isPatient &&
-      (name.length < (isIntroduced ? 1 : 2) ||
-        (!isIntroduced && name.some((part) => part.isClinical || !canBeName(part))))
-    )
-      return [];
-    const hasTitle = isStaffTitle || (following[0] !== undefined && isTitle(following[0]));
-    return [{ words: name, isPropagated: !hasTitle }];
+    const isFullName = name.length >= 2 && name.every((part) => !part.isClinical && canBeName(part));
+    const isAnnounced = introducer !== 'patient_noun' || isFullName || PATIENT_INTRODUCTION.test(sliceBefore(foldedText, word.start, 20));
+    return isAnnounced ? [{ words: name, isPropagated: introducer !== 'title' && !isTitle(first) }] : [];
   });
 }
 
@@ -84,46 +84,59 @@ function findLabelledNames({ words, foldedText }: NameLine, nextWords: Word[]): 
       );
     return followsLabel ? [readNameForward(words, index, true)] : [];
   });
-  if (labelEnds.has(foldedText.trimEnd().length)) names.push(readNameLine(nextWords));
+  if (labelEnds.has(foldedText.trimEnd().length)) names.push(readNameCells(nextWords));
   return names
     .filter((name) => !name.every(({ isClinical }) => isClinical))
     .map((name) => ({ words: name, isPropagated: true }));
 }
 
-function findNamesBeforeBirthDates(
-  { words, text, birthDateStarts }: NameLine,
-  previousWords: Word[],
-): NameMention[] {
+function findNamesBeforeBirthDates({ words, text, birthDateStarts }: NameLine, previousWords: Word[]): NameMention[] {
   let wordCount = 0;
   return birthDateStarts.map((birthDateStart) => {
     while ((words[wordCount]?.end ?? Infinity) <= birthDateStart) wordCount += 1;
     const lastWord = words[wordCount - 1];
-    if (lastWord === undefined)
-      return {
-        words: readNameBackward(previousWords.slice(-8), Math.min(previousWords.length, 8) - 1),
-        isPropagated: true,
-      };
-    const isAdjacent = /^[\s,.;(|-]{0,6}$/.test(text.slice(lastWord.end, birthDateStart));
-    return { words: isAdjacent ? readNameBackward(words, wordCount - 1) : [], isPropagated: true };
+    if (lastWord === undefined) {
+      const lineEnd = previousWords.slice(-8).filter(({ foldedText }) => !/^(?:geb|geboren|am)$/.test(foldedText));
+      return { words: readNameBackward(lineEnd, lineEnd.length - 1), isPropagated: true };
+    }
+    const gap = text.slice(lastWord.end, birthDateStart);
+    const name = /^[\s,.;(|-]{0,6}$/.test(gap) ? readNameBackward(words, wordCount - 1) : [];
+    // A table may give the family name and the given name a cell each.
+    const cells = gap === '\t' && wordCount <= 4 ? readNameCells(words.slice(0, wordCount), 1) : [];
+    return { words: [...cells, ...name], isPropagated: true };
   });
 }
 
-function findMentions(lines: NameLine[]): NameMention[] {
+/** Finds names that only their position identifies: in an address, a patient header or a signature. */
+function findUnlabelledNames(lines: NameLine[]): NameMention[] {
   let closingIndex = -Infinity;
   return lines.flatMap((line, index) => {
-    const nextWords = lines[index + 1]?.words ?? [];
-    const isAddressee = lines[index + 1]?.startsWithAddress === true && !line.startsWithAddress;
-    const isSignature = index - closingIndex <= SIGNATURE_LINE_COUNT;
+    const [previous, next] = [lines[index - 1], lines[index + 1]];
+    const isAddressee = next?.startsWithAddress === true && !line.startsWithAddress;
+    const isBesideBirthDate = [line, next].some((other) => other && other.birthDateStarts.length > 0 && other.text.length < 120) || previous?.birthDateStarts[0] === 0;
+    const hasRole = [...line.words.slice(1, 5), ...(next?.words.slice(0, 1) ?? [])].some(({ foldedText }) => ROLE.test(foldedText));
+    const isSignature = index - closingIndex <= SIGNATURE_LINE_COUNT || hasRole;
     if (line.text.length < 80 && CLOSING_FORMULA.test(line.foldedText)) closingIndex = index;
-    return [
-      ...findIntroducedNames(line, nextWords),
-      ...findLabelledNames(line, nextWords),
-      ...findNamesBeforeBirthDates(line, lines[index - 1]?.words ?? []),
-      ...(isAddressee || isSignature
-        ? [{ words: readNameLine(line.words), isPropagated: isAddressee }]
-        : []),
-    ];
+    const isPropagated = isAddressee || isBesideBirthDate;
+    return (isPropagated || isSignature) && line.text.length < 120 ? [{ words: readNameCells(line.words), isPropagated }] : [];
   });
+}
+
+function findMentions(lines: NameLine[], language: LanguageCode): NameMention[] {
+  const patientMentions = lines.flatMap((line, index) => [
+    ...findLabelledNames(line, lines[index + 1]?.words ?? []),
+    ...findNamesBeforeBirthDates(line, lines[index - 1]?.words ?? []),
+  ]);
+  const fullNames = patientMentions.filter(({ words }) => words.length >= 2);
+  const nameParts = new Set(fullNames.flatMap(({ words }) => words.map(({ foldedText }) => foldedText)));
+  const introducedMentions = lines
+    .flatMap((line, index) => findIntroducedNames(line, lines[index + 1]?.words ?? [], language))
+    .map(({ words, isPropagated }) => {
+      // In `Frau Muster Krankengymnastik verordnen`, the known family name ends the name.
+      const endsEarly = isPropagated && language === 'de' && words.length === 2 && nameParts.has(words[0]?.foldedText ?? '');
+      return { words: endsEarly ? words.slice(0, 1) : words, isPropagated };
+    });
+  return [...patientMentions, ...introducedMentions, ...findUnlabelledNames(lines)];
 }
 
 /** Returns `name` and its forms with one letter deleted. Names one edit apart share a form. */
@@ -136,8 +149,8 @@ function listSpellings(name: string): string[] {
 }
 
 /** Returns the spans of person names for each of `lines`. */
-export function findPersonNames(lines: NameLine[]): Span[][] {
-  const mentions = findMentions(lines);
+export function findPersonNames(lines: NameLine[], language: LanguageCode): Span[][] {
+  const mentions = findMentions(lines, language);
   const mentionedWords = new Set(mentions.flatMap(({ words }) => words));
   const knownNames = new Set(
     mentions

@@ -15,7 +15,7 @@ import {
   CERTAINTY_BY_MARKER,
   findCertainty,
   findLaterality,
-  getCodeDescription,
+  getDescriptionAfter, getDescriptionBefore, hasTitleWord,
   LATERALITY_BY_MARKER,
 } from './code-qualifiers.js';
 
@@ -76,11 +76,6 @@ function findCandidates(text: string, catalog: CodeCatalog): CodeCandidate[] {
   });
 }
 
-function hasTitleWord(title: string | null, foldedContext: string): boolean {
-  const words = foldText(title ?? '').match(/\p{L}{7,}/gu) ?? [];
-  return words.some((word) => foldedContext.includes(word.slice(0, 7)));
-}
-
 /** Decides from the context whether `candidate` is a code, rather than a ward, a range or a value. */
 function isCodeInContext(
   candidate: CodeCandidate,
@@ -125,67 +120,57 @@ function isCodeInContext(
   return title !== null && ((isDelimited && isDescribed) || hasCertainty);
 }
 
-export function extractCodes(
-  { lines, language }: DocumentInput,
-  catalog: CodeCatalog,
-): MedicalCode[] {
+/** Whether the diagnosis before the first code of a line began on the line above. */
+function continuesLineAbove(leadingText: string, textAbove: string): boolean {
+  const isCodeAlone = countWords(leadingText) === 0 && /[([] ?$/.test(leadingText);
+  const isAboveUnfinished = /(?: \p{Ll}{2,30}e[nmrs]?|,|-|V\. ?a\.|Z\. ?n\.| auf| nach)$/u.test(textAbove);
+  const isListItem = /^\s*(?:[-•*]|\d{1,2}[.)])/.test(leadingText);
+  return isCodeAlone || (isAboveUnfinished && !isListItem && !/[A-Z1]\d\d/.test(textAbove));
+}
+
+/** Returns the folded wording that describes each of the `candidates` of one line. */
+function describeCandidates(candidates: CodeCandidate[], text: string, textAbove: string, contentStart: number): string[] {
+  const leadingText = text.slice(contentStart, candidates[0]?.start ?? 0);
+  const isCodeFirst = countWords(leadingText) === 0 && !/[([] ?$/.test(leadingText);
+  let description = '';
+  return candidates.map(({ start, end, title }, index) => {
+    const textBefore = text.slice(Math.max(candidates[index - 1]?.end ?? 0, start - CONTEXT_LENGTH), start);
+    const textAfter = text.slice(end, Math.min(candidates[index + 1]?.start ?? Infinity, end + CONTEXT_LENGTH));
+    if (isCodeFirst) {
+      const qualifier = index === 0 ? textBefore : (/(?:V\. ?a\.|Z\. ?n\.) ?$/.exec(textBefore)?.[0] ?? '');
+      return `${foldText(qualifier)} ${getDescriptionAfter(textAfter)}`;
+    }
+    // In `V.a. X (A00.0, B00.0)`, both codes share one description.
+    if (index > 0 && !/\p{L}/u.test(textBefore)) return description;
+    const isWrapped = index === 0 && continuesLineAbove(leadingText, textAbove);
+    description = getDescriptionBefore(isWrapped ? `${textAbove} ${textBefore}` : textBefore, textAfter, title);
+    return description;
+  });
+}
+
+export function extractCodes({ lines, language }: DocumentInput, catalog: CodeCatalog): MedicalCode[] {
   const foldedTexts = lines.map((line) => foldText(line.text));
-  const sections = assignSections(foldedTexts);
-  const usesGermanModification =
-    language === 'de' || foldedTexts.some((text) => text.includes('10-gm'));
+  const usesGermanModification = language === 'de' || foldedTexts.some((text) => text.includes('10-gm'));
   const codesByKey = new Map<string, MedicalCode>();
 
-  lines.forEach((line, lineIndex) => {
-    const [foldedText, section] = [foldedTexts[lineIndex], sections[lineIndex]];
-    if (foldedText === undefined || section === undefined) return;
-    const text = normalizeText(line.text);
+  for (const [lineId, section] of assignSections(foldedTexts).entries()) {
+    const text = normalizeText(lines[lineId]?.text ?? '');
+    const textAbove = lines[lineId - 1]?.text.slice(-CONTEXT_LENGTH).trimEnd() ?? '';
     const candidates = findCandidates(text, catalog).filter((candidate) =>
-      isCodeInContext(candidate, foldedText, section),
+      isCodeInContext(candidate, foldedTexts[lineId] ?? '', section),
     );
-    const leadingText = text.slice(section.contentStart, candidates[0]?.start ?? 0);
-    const isCodeFirst = countWords(leadingText) === 0 && !/[([] ?$/.test(leadingText);
-    let description = '';
+    const descriptions = describeCandidates(candidates, text, textAbove, section.contentStart);
 
-    candidates.forEach((candidate, index) => {
-      const contextStart = Math.max(
-        candidates[index - 1]?.end ?? 0,
-        candidate.start - CONTEXT_LENGTH,
-      );
-      const contextEnd = Math.min(
-        candidates[index + 1]?.start ?? Infinity,
-        candidate.end + CONTEXT_LENGTH,
-      );
-      let textBefore = text.slice(contextStart, candidate.start);
-      if (index === 0 && /^\P{Lu}{0,40}[([] ?$/u.test(textBefore) && countWords(textBefore) < 2) {
-        // The code was wrapped onto a line of its own.
-        textBefore = `${lines[lineIndex - 1]?.text.slice(-CONTEXT_LENGTH) ?? ''} ${textBefore}`;
-      }
-      // In `V.a. X (A00.0, B00.0)`, both codes share one description.
-      if (index === 0 || isCodeFirst || /\p{L}/u.test(textBefore)) {
-        const textAfter = text.slice(candidate.end, contextEnd);
-        description = getCodeDescription(
-          isCodeFirst && index > 0 ? '' : textBefore,
-          textAfter,
-          isCodeFirst,
-        );
-      }
-      const certainty =
-        CERTAINTY_BY_MARKER[candidate.certaintyMarker] ??
-        findCertainty(description) ??
-        findCertainty(section.heading);
+    for (const [index, { system, code, title, ...markers }] of candidates.entries()) {
+      const description = descriptions[index] ?? '';
+      const certainty = system === 'OPS' ? null : (CERTAINTY_BY_MARKER[markers.certaintyMarker] ?? findCertainty(description) ?? findCertainty(section.heading));
+      const laterality = LATERALITY_BY_MARKER[markers.lateralityMarker] ?? findLaterality(description);
       // Five-character codes have other meanings in other countries' modifications.
-      const hasGermanTitle = usesGermanModification || candidate.code.length <= 5;
-      const code: MedicalCode = {
-        system: candidate.system,
-        code: candidate.code,
-        title: hasGermanTitle ? candidate.title : null,
-        certainty: candidate.system === 'OPS' ? null : certainty,
-        laterality: LATERALITY_BY_MARKER[candidate.lateralityMarker] ?? findLaterality(description),
-        sourceLineId: line.id,
-      };
-      const key = [code.code, code.certainty, code.laterality].join();
-      if (!codesByKey.has(key)) codesByKey.set(key, code);
-    });
-  });
+      const hasGermanTitle = usesGermanModification || !/\.\d\d/.test(code);
+      const key = [code, certainty, laterality].join();
+      if (codesByKey.has(key)) continue;
+      codesByKey.set(key, { system, code, title: hasGermanTitle ? title : null, certainty, laterality, sourceLineId: lineId });
+    }
+  }
   return [...codesByKey.values()];
 }

@@ -9,6 +9,8 @@ const NEUTRAL_AFFIX =
 export function createAnalyteResolver({ glossary, language }: DocumentInput): AnalyteResolver {
   const analyteIdsByName = new Map<string, string | null>();
   return (name) => {
+    // In lower case, `ca.`, `mg` and `alt` are ordinary words.
+    if (/^[a-z]{1,3}\.?$/.test(name)) return null;
     let analyteId = analyteIdsByName.get(name);
     if (analyteId === undefined) {
       analyteId =

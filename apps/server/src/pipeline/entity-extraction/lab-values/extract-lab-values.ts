@@ -8,29 +8,45 @@ import { createAnalyteResolver } from './analyte-resolver.js';
 import { tokenizeLine, type LabReading, type LabToken } from './lab-tokens.js';
 import { detectDecimalSeparator } from './numbers.js';
 import { parseRunningText } from './running-text.js';
+import { createSampleContextLookup, type SampleContext } from './sample-context.js';
 import { parseTableHeader, type TableHeader } from './table-header.js';
 import { parseTableRows } from './table-rows.js';
 import { repairUnit } from './units.js';
 
-function getRangeBounds(range: LabToken | undefined): [number | null, number | null] {
+const MAX_PRESCRIPTION_LENGTH = 80;
+
+type RangeBounds = [refLow: number | null, refHigh: number | null];
+
+function parseRangeBounds(range: LabToken | undefined): RangeBounds {
   const [first = null, second = null] = range?.numbers ?? [];
   if (range?.comparator) return range.comparator.startsWith('<') ? [null, first] : [first, null];
-  // A reversed range results from a misread digit or separator.
-  return first !== null && second !== null && first <= second ? [first, second] : [null, null];
+  return [first, second];
 }
 
-function convertReading(
-  { parameter, analyteId, result, unit, range }: LabReading,
-  takenAt: string | null,
-): ExtractedLabValue {
-  const [refLow, refHigh] = getRangeBounds(range);
+/** Returns no bounds if the range was evidently misread, as when OCR loses a decimal separator. */
+function getRangeBounds({ result, range, flag }: LabReading): RangeBounds {
+  const [refLow, refHigh] = parseRangeBounds(range);
+  const [value] = result.kind === 'number' ? result.numbers : [];
+  const flagText = flag?.foldedText ?? '';
+  const isReversed = refLow !== null && refHigh !== null && refLow > refHigh;
+  const hasLeadingZero = /(?<![\d.,'])0\d/.test(range?.foldedText ?? '');
+  const contradictsFlag =
+    value !== undefined &&
+    ((/^[h+↑▲]/.test(flagText) && value < (refHigh ?? -Infinity)) || (/^[l↓▼]/.test(flagText) && value > (refLow ?? Infinity)));
+  return isReversed || hasLeadingZero || contradictsFlag ? [null, null] : [refLow, refHigh];
+}
+
+function convertReading(reading: LabReading, { takenAt, isBloodSample }: SampleContext): ExtractedLabValue {
+  const { parameter, analyteId, result, unit } = reading;
+  const [refLow, refHigh] = getRangeBounds(reading);
   const printedValue = result.numbers[0] ?? null;
   // Where the range admits no negative result, a leading minus is the laboratory's `low` flag.
   const hasFlagSign =
     printedValue !== null && refLow !== null && refLow > 0 && /^[+-]/.test(result.foldedText);
   return {
     parameter,
-    analyteId,
+    // The glossary's analytes are those of blood: leukocytes in urine must not join that series.
+    analyteId: isBloodSample ? analyteId : null,
     valueText: hasFlagSign ? result.text.slice(1) : result.text,
     value: hasFlagSign ? Math.abs(printedValue) : printedValue,
     comparator: result.comparator,
@@ -50,57 +66,56 @@ function isEnumeration(tokens: LabToken[]): boolean {
   );
 }
 
-export function extractLabValues(
-  input: DocumentInput,
-  samplingDates: DatedLine[],
-): ExtractedLabValue[] {
+/** Removes rows that the report prints twice. */
+function removeRepetitions(labValues: ExtractedLabValue[]): ExtractedLabValue[] {
+  const keys = new Set<string>();
+  return labValues.filter((labValue) => {
+    const key = JSON.stringify({ ...labValue, sourceLineId: null });
+    const isRepetition = keys.has(key);
+    keys.add(key);
+    return !isRepetition;
+  });
+}
+
+export function extractLabValues(input: DocumentInput, samplingDates: DatedLine[]): ExtractedLabValue[] {
   const { lines, language } = input;
   const foldedTexts = lines.map((line) => foldText(line.text));
   const sections = assignSections(foldedTexts);
   const decimalSeparator = detectDecimalSeparator(foldedTexts, language);
   const resolveAnalyte = createAnalyteResolver(input);
-  const samplingDatesByLineId = new Map(
-    samplingDates.map(({ lineId, isoDate }) => [lineId, isoDate]),
-  );
-  const labSectionDates = new Map<number, string | null>();
+  const getSampleContext = createSampleContextLookup(input, sections, samplingDates);
   const labValues: ExtractedLabValue[] = [];
   const paragraphs: LabToken[][][] = [[]];
   let header: TableHeader | null = null;
-  let samplingDate: string | null = null;
 
-  for (const [lineIndex, line] of lines.entries()) {
-    const foldedText = foldedTexts[lineIndex] ?? '';
-    const section = sections[lineIndex];
-    const startsLabSection =
-      section?.kind === 'lab_values' &&
-      section.contentStart > 0 &&
-      !/^labor(?:befund)?$/.test(section.heading);
-    samplingDate = samplingDatesByLineId.get(line.id) ?? (startsLabSection ? null : samplingDate);
+  for (const line of lines) {
+    const foldedText = foldedTexts[line.id] ?? '';
     const lineHeader = parseTableHeader(foldedText, language);
-    if (lineHeader !== null || section?.kind === 'medications') header = lineHeader;
-    if (lineHeader !== null || (hasDosePattern(foldedText) && foldedText.length < 80)) {
+    if (lineHeader !== null || sections[line.id]?.kind === 'medications') header = lineHeader;
+    const isPrescription = foldedText.length < MAX_PRESCRIPTION_LENGTH && hasDosePattern(foldedText);
+    if (lineHeader !== null || isPrescription) {
       paragraphs.push([]);
       continue;
     }
 
     const tokens = tokenizeLine(line, decimalSeparator);
     const rows = isEnumeration(tokens) ? [] : parseTableRows(tokens, header, resolveAnalyte);
-    const takenAt = header?.takenAt ?? samplingDate;
-    labValues.push(...rows.map((row) => convertReading(row, takenAt)));
+    for (const row of rows) {
+      const context = getSampleContext(row.result);
+      labValues.push(convertReading(row, { ...context, takenAt: header?.takenAt ?? context.takenAt }));
+    }
     if (rows.length > 0 || (header !== null && foldedText.includes('\t'))) paragraphs.push([]);
     else paragraphs.at(-1)?.push(tokens);
-    if (section?.kind === 'lab_values') labSectionDates.set(line.id, samplingDate);
   }
 
+  const isLabSection = (lineId: number): boolean => sections[lineId]?.kind === 'lab_values';
   for (const paragraph of paragraphs) {
-    const readings = parseRunningText(
-      paragraph.flat(),
-      (lineId) => labSectionDates.has(lineId),
-      resolveAnalyte,
-    );
-    for (const reading of readings) {
-      labValues.push(convertReading(reading, labSectionDates.get(reading.result.line.id) ?? null));
+    for (const reading of parseRunningText(paragraph.flat(), isLabSection, resolveAnalyte)) {
+      const context = getSampleContext(reading.result);
+      // Elsewhere in a letter, a result may be of any date.
+      const takenAt = isLabSection(reading.result.line.id) ? context.takenAt : null;
+      labValues.push(convertReading(reading, { ...context, takenAt }));
     }
   }
-  return labValues.sort((first, second) => first.sourceLineId - second.sourceLineId);
+  return removeRepetitions(labValues.sort((first, second) => first.sourceLineId - second.sourceLineId));
 }

@@ -1,6 +1,6 @@
 import type { ExtractedLabValue, SourceLine } from '../../result.schema.js';
 import { buildKeywordSource, foldText, WORD_END, type Span } from '../text-matching.js';
-import { parseNumber, type DecimalSeparator } from './numbers.js';
+import { isCellCount, joinDigitGroups, parseNumber, type DecimalSeparator } from './numbers.js';
 import { FLATTENED_POWER_SOURCE, UNIT_SOURCE } from './units.js';
 
 type Comparator = ExtractedLabValue['comparator'];
@@ -22,7 +22,7 @@ export interface LabToken extends Span {
   numbers: number[];
 }
 
-const UNSIGNED = String.raw`(?:[1-9]\d{0,2}(?:[.,']\d{3}){1,3}(?:[.,]\d{1,4})?(?!\d)|[1-9]\d{0,2} \d[05]0(?![\d.,]| ?- ?\d)(?<=00)|\d{1,9}(?:[.,]\d{1,6})?)(?![.,]?\d)`;
+const UNSIGNED = String.raw`(?:[1-9]\d{0,2}(?:[.,']\d{3}){1,3}(?:[.,]\d{1,4})?(?!\d)|\d{1,9}(?:[.,]\d{1,6})?)(?![.,]?\d)`;
 const NUMBER = `[+-]?${UNSIGNED}`;
 const RANGE_SEPARATOR = String.raw`\.?[ \t]?(?:-{1,2}|~|\.{2,3}|bis|to|a|до)[ \t]?`;
 const UPPER_BOUND = buildKeywordSource(
@@ -41,7 +41,7 @@ const TEXT_RESULT = buildKeywordSource(
 const TOKEN_SOURCES: [TokenKind, string][] = [
   [
     'word',
-    String.raw`(?:ca|cyfra)[ -]?(?:125|15-3|19-9|72-4|21-1)(?![\d.,])|1,25(?=[ -]?\(?(?:oh|di))`,
+    String.raw`(?:ca|cyfra)[ -]?(?:125|15-3|19-9|72-4|21-1)(?![\d.,])|1,25(?=[ -]?\(?(?:oh|di))|[<>] ?1 ?: ?\d{2,5}`,
   ],
   [
     'date',
@@ -57,7 +57,7 @@ const TOKEN_SOURCES: [TokenKind, string][] = [
   ],
   [
     'bound',
-    String.raw`(?<comparator>[<>]=?|[≤≥]|${UPPER_BOUND}|(?<lowerBound>${LOWER_BOUND})) ?(?<limit>${NUMBER})`,
+    String.raw`(?<comparator>[<>]=?|[≤≥]|(?<=/\p{L}{1,3}\t|%\t)-(?= )|${UPPER_BOUND}|(?<lowerBound>${LOWER_BOUND})) ?(?<limit>${NUMBER})`,
   ],
   ['textResult', String.raw`${TEXT_RESULT}|1 ?: ?\d{2,5}`],
   [
@@ -72,7 +72,7 @@ const TOKEN_PATTERN = new RegExp(
   TOKEN_SOURCES.map(([, source], index) => `(?<token${index}>${source})`).join('|'),
   'gu',
 );
-const CELL_SEPARATOR = /[\t|]| {2}/;
+const CELL_SEPARATOR = /[\t|]| {3}/;
 
 /** Blanks out footnote markers such as the `2)` of `4.6-18.72)`. Preserves all offsets. */
 function removeFootnoteMarkers(text: string): string {
@@ -96,7 +96,7 @@ function parseComparator({
 }
 
 export function tokenizeLine(line: SourceLine, decimalSeparator: DecimalSeparator): LabToken[] {
-  const foldedText = foldText(line.text);
+  const foldedText = joinDigitGroups(foldText(line.text));
   let cellIndex = 0;
   let previousEnd = 0;
   return Array.from(removeFootnoteMarkers(foldedText).matchAll(TOKEN_PATTERN), (match, index) => {
@@ -115,15 +115,13 @@ export function tokenizeLine(line: SourceLine, decimalSeparator: DecimalSeparato
       cellIndex,
       isCellStart,
       comparator: parseComparator(groups),
-      numbers: [groups.low, groups.high, groups.limit, groups.single]
-        .filter((numberText) => numberText !== undefined)
-        .map((numberText) => parseNumber(numberText, decimalSeparator)),
+      numbers: [groups.low, groups.high, groups.limit, groups.single].filter((numberText) => numberText !== undefined).map((numberText) => parseNumber(numberText, isCellCount(foldedText, end) ? null : decimalSeparator)),
     };
   });
 }
 
 export function isResultToken(token: LabToken): boolean {
-  if (token.kind === 'bound') return !/^\p{L}/u.test(token.text);
+  if (token.kind === 'bound') return /^[<>≤≥]/.test(token.text);
   return token.kind === 'number' || token.kind === 'textResult';
 }
 
@@ -144,6 +142,8 @@ export interface LabReading {
   result: LabToken;
   unit: LabToken | undefined;
   range: LabToken | undefined;
+  /** The laboratory's own mark beside the result, such as `H` or `↓`. */
+  flag?: LabToken;
 }
 
 export type AnalyteResolver = (name: string) => string | null;

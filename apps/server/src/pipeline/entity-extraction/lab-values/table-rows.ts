@@ -1,4 +1,4 @@
-import { compileKeywords, countWords } from '../text-matching.js';
+import { compileKeywords, countWords, foldText } from '../text-matching.js';
 import {
   isResultToken,
   joinTokens,
@@ -10,6 +10,8 @@ import type { TableHeader } from './table-header.js';
 
 const MAX_ROW_TOKEN_COUNT = 80;
 const MAX_PARAMETER_WORD_COUNT = 8;
+const MAX_NAME_TOKEN_COUNT = 20;
+const VITAL_SIGN_UNIT = /^(?:\/ ?min|mm|bpm|cm|kg)/;
 const SEX_LABEL =
   /^(?:m|w|f|manner|frauen|mannlich|weiblich|male|female|men|women|hommes?|femmes?)$/;
 const NON_PARAMETER = compileKeywords(
@@ -28,7 +30,7 @@ function findDataStart(tokens: LabToken[]): number {
   );
   // A number inside the name cell belongs to the name if a later cell holds the result.
   const isNumberInName =
-    tokens[cellIndex]?.kind === 'number' &&
+    cellIndex >= 0 && (tokens[cellIndex]?.kind !== 'bound' || tokens[cellIndex + 1]?.kind === 'unit') && tokens[cellIndex]?.kind !== 'range' &&
     !/[.,]/.test(tokens[firstIndex]?.text ?? '') &&
     tokens[firstIndex + 1]?.kind !== 'unit';
   return isNumberInName ? cellIndex : firstIndex;
@@ -147,51 +149,52 @@ function selectUnit(
   );
 }
 
-function parseRow(
-  tokens: LabToken[],
-  dataStart: number,
-  header: TableHeader | null,
-  resolveAnalyte: AnalyteResolver,
-): LabReading | null {
-  const data = tokens.slice(dataStart);
-  const selection = selectResultAndRange(data, header);
-  if (selection === null) return null;
-  const { result, range } = selection;
-  const nameTokens = tokens.slice(0, dataStart);
-  const unitBeforeResult =
-    nameTokens.at(-1)?.kind === 'unit' && nameTokens.at(-1)?.text.includes('/')
-      ? nameTokens.pop()
-      : undefined;
-  if (nameTokens.length > 1 && nameTokens.at(-1)?.kind === 'flag') nameTokens.pop();
-  const { parameter, analyteId } = selectParameter(nameTokens, resolveAnalyte);
-  const unit = unitBeforeResult ?? selectUnit(tokens, result, header);
+/** Returns the graded result of a test strip, as in `Eiweiß ++ negativ`, which reads as a flag. */
+function findGradedResult(nameTokens: LabToken[], data: LabToken[]): LabToken | undefined {
+  const last = nameTokens.at(-1);
+  const [reference, ...rest] = data;
+  const isGraded = last?.isCellStart && /^\+{1,3}$/.test(last.text) && reference?.isCellStart && /^neg/.test(reference.foldedText) && !rest.some(isResultToken);
+  return isGraded ? { ...last, kind: 'textResult' } : undefined;
+}
 
+/** Tells a result row from other lines with a name and a number, such as opening hours. */
+function isResultRow({ parameter, analyteId, result, unit, range }: LabReading, data: LabToken[], header: TableHeader | null): boolean {
+  const trailingWordCount = data.filter((token) => token.kind === 'word' && token.cellIndex === result.cellIndex).length;
+  if (countWords(parameter) > MAX_PARAMETER_WORD_COUNT || trailingWordCount > (range ? 3 : 1)) return false;
   const hasCells = result.cellIndex > 0;
-  const trailingWordCount = data.filter(
-    (token) => token.kind === 'word' && token.cellIndex === result.cellIndex,
-  ).length;
-  if (countWords(parameter) > MAX_PARAMETER_WORD_COUNT || trailingWordCount > (range ? 3 : 1))
-    return null;
-  if (
-    analyteId === null &&
-    (parameter.length < 2 ||
-      /[:;]|\.$/.test(parameter.slice(0, -1)) ||
-      NON_PARAMETER.test(nameTokens[0]?.foldedText ?? ''))
-  )
-    return null;
+  if (analyteId !== null) {
+    return result.kind === 'textResult' || Boolean(range ?? unit) || (hasCells && trailingWordCount === 0);
+  }
+  if (parameter.length < 2 || /[:;]/.test(parameter) || NON_PARAMETER.test(foldText(parameter))) return false;
 
   const isInTable = header !== null && hasCells;
-  const hasLabUnit = unit?.kind === 'unit';
-  const isNamedRow =
-    analyteId !== null || isInTable || (hasCells && hasLabUnit && unit.text.includes('/'));
-  const isRow =
-    result.kind === 'textResult'
-      ? isNamedRow || (hasCells && data.filter(({ kind }) => kind === 'textResult').length > 1)
-      : (range !== undefined &&
-          (isNamedRow || (hasLabUnit && (hasCells || countWords(parameter) <= 4)))) ||
-        (unit !== undefined && isNamedRow) ||
-        (analyteId !== null && hasCells && trailingWordCount === 0);
-  return isRow ? { parameter, analyteId, result, unit, range } : null;
+  if (result.kind === 'textResult') {
+    return isInTable || (hasCells && data.filter(({ kind }) => kind === 'textResult').length > 1);
+  }
+  if (range) return isInTable || (unit?.kind === 'unit' && (hasCells || header !== null || countWords(parameter) <= 4));
+  if (unit === undefined || VITAL_SIGN_UNIT.test(unit.foldedText)) return false;
+  return unit.text.includes('/') ? hasCells || (header !== null && trailingWordCount === 0) : isInTable;
+}
+
+function parseRow(tokens: LabToken[], dataStart: number, header: TableHeader | null, resolveAnalyte: AnalyteResolver): LabReading | null {
+  const nameTokens = tokens.slice(0, dataStart);
+  const data = tokens.slice(dataStart);
+  const selection = selectResultAndRange(data, header);
+  if (selection === null || nameTokens.length > MAX_NAME_TOKEN_COUNT) return null;
+  const result = findGradedResult(nameTokens, data) ?? selection.result;
+  const lastNameToken = nameTokens.at(-1);
+  const unitBeforeResult = lastNameToken?.kind === 'unit' && lastNameToken.text.includes('/') ? nameTokens.pop() : undefined;
+  if (nameTokens.length > 1 && lastNameToken?.kind === 'flag') nameTokens.pop();
+
+  const reading = {
+    ...selectParameter(nameTokens, resolveAnalyte),
+    result,
+    range: selection.range,
+    unit: unitBeforeResult ?? selectUnit(tokens, selection.result, header),
+    // Beside previous results, a flag may belong to one of them.
+    flag: data.filter(({ kind }) => kind === 'number').length === 1 ? data.find(({ kind }) => kind === 'flag') : undefined,
+  };
+  return isResultRow(reading, data, header) ? reading : null;
 }
 
 /** Reads `tokens` as one table row, or as two on a page with two columns. */

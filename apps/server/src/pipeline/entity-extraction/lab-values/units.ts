@@ -1,14 +1,14 @@
 /** The letter `l` and the characters that OCR reads in its place. */
 const LITRE = '[li1|!]';
 const AMOUNT = String.raw`(?:[mµunpfkhy]|mc)?(?:g|mo${LITRE}|val|eq|u|iu|ie|ui|e|kat|osm(?:ol)?)|t|m|k|ml|l|mm|mio\.?|mill\.?|tsd\.?|giga|tera|zellen|cells|ery|leu|kopien|copies|[мнп]?к?(?:г|моль|ме|ед|од|мо)|мл|мм|тыс|млн`;
-const VOLUME = String.raw`(?:[dmµunpfhy]|mc|100 ?m)?${LITRE}|mm[3³]|min|24 ?h|1? ?h|std\.?|d|g|kg|m?mol(?: ?hb)?|gf|hpf|[дм]?к?л|ч|мин`;
+const VOLUME = String.raw`(?:[dmµunpfhy]|mc|100 ?m)?${LITRE}|mm[3³]|min|24 ?h|1? ?h|std\.?|d|kg|(?:g|m?mol)(?: ?(?:hb|[kc]rea\p{L}{0,6}\.?))?|gf|hpf|[дм]?к?л|ч|мин`;
 const POWER = String.raw`(?:[x×*] ?)?10 ?(?:[\^*e°] ?\d{1,2}|[³⁶⁹]|¹²)|[x×*] ?10\d{1,2}|[x×] ?1000`;
 const BODY_SURFACE = String.raw`(?: ?/ ?1[.,]73(?: ?(?:m[2²?*]?|qm))?)?`;
 
 /** Matches a unit in folded text. Amounts such as `mg` or `IE` alone are doses, not lab units. */
 export const UNIT_SOURCE = [
   String.raw`(?:${POWER}|${AMOUNT})? ?/ ?(?:${VOLUME})${BODY_SURFACE}`,
-  String.raw`m?g ?%|%|‰|f${LITRE}|pg|fmol|µm[3³]|se[ck]\.?|s|mm ?hg|mm|kpa|bpm|ratio|index|фл|пг|сек`,
+  String.raw`m?g ?%|%|‰|f${LITRE}|pg|fmol|µm[3³]|se[ck]\.?|s|mm ?hg|mm\[hg\]|mm|kpa|bpm|ratio|index|фл|пг|сек`,
   String.raw`[mµun]mo${LITRE}{2,3}|m?g${LITRE}?d${LITRE}`,
 ].join('|');
 

@@ -16,25 +16,30 @@ const TIMES = buildKeywordSource(
 );
 
 /** Amounts for morning, noon, evening and optionally night, as in `1-0-1` or in table cells. */
-const SLOT_SOURCE = String.raw`(?<![\p{L}\d/]|\d[.,-])(?:${AMOUNT}(?: ?- ?${AMOUNT}){2,4}|(?<=\t)${AMOUNT}(?:\t${AMOUNT}){2,3}(?=\t|$))(?![\p{L}\d]|[.,/-]\d)`;
+const SLOT_SOURCE = String.raw`(?<![\p{L}\d/]|\d[.,-])(?:${AMOUNT}(?: ?- ?${AMOUNT}){2,4}(?: ?mg)?|[0-2](?:/[0-2]){2,3}|(?<=\t)(?:${AMOUNT}|-)(?:\t(?:${AMOUNT}|-)){2,3}(?=\t|$))(?![\p{L}\d]|[.,/-]\d)`;
 const FREQUENCY_SOURCES = [
-  String.raw`(?<![\p{L}\d]|\d[.,])[1-6] ?[x×] ?(?:${FREQUENCY} ?)?${AMOUNT}(?![\p{L}\d]|[.,]\d| ?(?:[mc]m|[x×]|${STRENGTH_UNIT})(?!\p{L}))`,
+  String.raw`(?<![\p{L}\d]|\d[.,])[1-6] ?[x×] ?(?:${FREQUENCY} ?)?(?:${NUMBER} ?(?:${STRENGTH_UNIT}|gtt\.?|hub|tropfen|trpf\.?)|${AMOUNT})(?![\p{L}\d]|[.,]\d| ?(?:[mc]m|[x×])(?!\p{L}))`,
   String.raw`(?:(?<![\p{L}\d.,])(?:[1-6] ?- ?)?[1-6][ -]?(?:[x×]|mal|times|fois|veces|volte|razy|раза?|рази|ori|puta|vezes)|${TIMES})[ /]?(?:${FREQUENCY}|(?<=/)(?:d|j|tag|jour|woche)(?!\p{L}))`,
   buildKeywordSource('od, bd, bid, tds, tid, qds, qid, nocte, mane'),
 ];
 const SLOT_PATTERN = new RegExp(SLOT_SOURCE, 'u');
 const DOSE_PATTERN = new RegExp([SLOT_SOURCE, ...FREQUENCY_SOURCES].join('|'), 'gu');
 
-export function findStrengths(foldedText: string): Span[] {
-  return findSpans(foldedText, STRENGTH_PATTERN);
+export interface Amounts {
+  strengths: Span[];
+  doses: Span[];
 }
 
-export function findDoses(foldedText: string): Span[] {
-  return findSpans(foldedText, DOSE_PATTERN);
+export function findAmounts(foldedText: string): Amounts {
+  const doses = findSpans(foldedText, DOSE_PATTERN);
+  // The `40 mg` of `2 x 40 mg` is part of the dose.
+  const doseEnds = new Set(doses.map(({ end }) => end));
+  const strengths = findSpans(foldedText, STRENGTH_PATTERN).filter(({ end }) => !doseEnds.has(end));
+  return { strengths, doses };
 }
 
 /** Whether `foldedText` has a hyphenated dose such as `1-0-1`. */
 export function hasDosePattern(foldedText: string): boolean {
   const dose = SLOT_PATTERN.exec(foldedText)?.[0] ?? '';
-  return dose.includes('-') && /(?:^|-) ?[01o] ?(?:-|$)/.test(dose);
+  return dose.includes('-') && /(?:^|-) ?(?:[01o½]|1\/2) ?(?:-|$)/.test(dose);
 }

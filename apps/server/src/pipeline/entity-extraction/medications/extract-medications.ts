@@ -1,202 +1,107 @@
 import type { ExtractedMedication, SourceLine } from '../../result.schema.js';
 import type { DocumentInput } from '../extraction.types.js';
 import { assignSections, type LineSection } from '../section-headings.js';
-import { countWords, foldText, normalizeText, sliceBefore, type Span } from '../text-matching.js';
-import { findDoses, findStrengths, hasDosePattern } from './dose-patterns.js';
-import {
-  ADMISSION_HEADING,
-  AS_NEEDED,
-  DEFERRED_STOP,
-  DISCONTINUED,
-  DOSAGE_FORM,
-  NOT_PRESCRIBED,
-  REPLACED,
-  SCHEDULE,
-  STOP_REQUEST,
-  TIME_CONDITION,
-} from './medication-keywords.js';
-import { findListItemName, findNames, type NameCandidate } from './medication-names.js';
+import { foldText, sliceBefore, type Span } from '../text-matching.js';
+import { findAmounts, hasDosePattern } from './dose-patterns.js';
+import { ADMISSION_HEADING, AS_NEEDED, DEFERRED_STOP, DISCONTINUED, NOT_PRESCRIBED, REPLACED, SCHEDULE, STOP_REQUEST, TIME_CONDITION } from './medication-keywords.js';
+import { findInstructions, findStatements, SENTENCE_END, type Statement } from './statements.js';
 
-const MAX_STATEMENT_LENGTH = 240;
-const SENTENCE_END =
-  /(?<=\p{L}{5}|\d|\)|mg)(?<!taegl|wochentl|filmtbl|filmtabl| \d{1,2}|\d\.\d{1,2})\.(?: |$)|;/u;
-const LEADING_SEPARATORS = /^[\s,;:|.)®-]*/;
-const TRAILING_SEPARATORS = /(?:[\s,;:|(+-]|(?<!\p{L})(?:und|sowie|and|et|auf)(?!\p{L})){1,12}$/u;
 const CONJUNCTION = /^[\s,]{0,3}(?:und|sowie|and|et)?\s?$/;
+const MAX_ENUMERATION_LENGTH = 6;
+/** In running text, a stop word that is further from the name belongs to something else. */
+const MAX_STOP_DISTANCE = 70;
 
-/** The part of a line that concerns one medication. Offsets refer to the line. */
-interface Statement {
-  name: NameCandidate;
-  strength: Span | undefined;
-  dose: Span | undefined;
-  /** From the start of the sentence, or the previous statement, to the name. */
-  prefix: Span;
-  end: number;
+/** The folded wording around a statement, including what it shares with others in an enumeration. */
+interface Wording {
+  before: string;
+  after: string;
+  /** The rest of the statement on the next line. */
+  continuation: string;
 }
 
-function parseStatement(
-  foldedText: string,
-  name: NameCandidate,
-  previousEnd: number,
-  nextStart: number,
-  isListItem: boolean,
-): Statement {
-  const rest = foldedText.slice(name.end, Math.min(nextStart, name.end + MAX_STATEMENT_LENGTH));
-  const sentenceLength = isListItem ? -1 : rest.search(SENTENCE_END);
-  const body = sentenceLength < 0 ? rest : rest.slice(0, sentenceLength);
-  const shiftSpan = (span: Span | undefined): Span | undefined =>
-    span && { start: span.start + name.end, end: span.end + name.end };
-  const before = foldedText.slice(Math.max(previousEnd, name.start - 80), name.start);
-  const prefixLength = before.split(SENTENCE_END).at(-1)?.length ?? 0;
-  return {
-    name,
-    strength: shiftSpan(findStrengths(body)[0]),
-    dose: shiftSpan(findDoses(body)[0]),
-    prefix: { start: name.start - prefixLength, end: name.start },
-    end: name.end + body.length,
-  };
+function getTail(foldedText: string, { name, strength, dose, end }: Statement): string {
+  return foldedText.slice(Math.max(name.end, strength?.end ?? 0, dose?.end ?? 0), end);
 }
 
-function trimSpan(foldedText: string, { start, end }: Span): Span {
-  const text = foldedText.slice(start, end);
-  const trimmedStart = start + (LEADING_SEPARATORS.exec(text)?.[0].length ?? 0);
-  return {
-    start: trimmedStart,
-    end: Math.max(trimmedStart, end - (TRAILING_SEPARATORS.exec(text)?.[0].length ?? 0)),
-  };
+function getContinuation(nextText: string): string {
+  const foldedText = foldText(nextText.slice(0, 80));
+  const { strengths, doses } = findAmounts(foldedText);
+  const isOwnEntry = foldedText.includes(':') || [...strengths, ...doses].some(({ start }) => /^\S+ $/.test(foldedText.slice(0, start)) && !SCHEDULE.test(foldedText.slice(0, start)) && !DEFERRED_STOP.test(foldedText.slice(0, start)));
+  return /^\s*[(\p{Ll}]/u.test(nextText) && !isOwnEntry ? (foldedText.split(SENTENCE_END)[0] ?? '') : '';
 }
 
-/** Returns the text after the dose, extended to any schedule wording that stands earlier. */
-function findInstructions(foldedText: string, statement: Statement): Span | undefined {
-  const { name, strength, dose, prefix, end } = statement;
-  const parts = [name, strength, dose]
-    .filter((part) => part !== undefined)
-    .sort((first, second) => first.start - second.start);
-  const gaps = parts.map((part, index) =>
-    trimSpan(foldedText, { start: part.end, end: parts[index + 1]?.start ?? end }),
-  );
-  const tail = gaps.at(-1);
-  const tailText = foldedText.slice(tail?.start, tail?.end);
-  const hasTail = /[\p{L}\d]/u.test(tailText.replace(DOSAGE_FORM, ''));
-  const spans = [trimSpan(foldedText, prefix), ...gaps].filter((gap) =>
-    gap === tail ? hasTail : SCHEDULE.test(foldedText.slice(gap.start, gap.end)),
-  );
-  const [first, last] = [spans.at(0), spans.at(-1)];
-  return first && last && { start: first.start, end: last.end };
-}
-
-function statesDiscontinuation(wording: string): boolean {
-  const isDeferred =
-    DEFERRED_STOP.test(wording) || (STOP_REQUEST.test(wording) && TIME_CONDITION.test(wording));
-  return DISCONTINUED.test(wording) && !isDeferred;
-}
-
-function findStatements(
-  line: SourceLine,
-  section: LineSection,
-  { glossary, language }: DocumentInput,
-): Statement[] {
-  const text = normalizeText(line.text);
-  const foldedText = foldText(line.text);
-  const amounts = [...findStrengths(foldedText), ...findDoses(foldedText)].sort(
-    (first, second) => first.start - second.start,
-  );
-  const isInList = section.kind === 'medications';
-  if (amounts.length === 0 && !isInList && !DISCONTINUED.test(foldedText)) return [];
-
-  const hasListShape =
-    amounts.length > 0
-      ? (amounts[0]?.start ?? 0) - section.contentStart < 60
-      : countWords(text.slice(section.contentStart)) <= 6 &&
-        (SCHEDULE.test(foldedText) || DISCONTINUED.test(foldedText));
-  const listItemName =
-    (isInList || hasDosePattern(foldedText)) && hasListShape
-      ? findListItemName(text, section.contentStart)
-      : null;
-  const ingredients = glossary
-    .findTerms(line.text, language)
-    .filter(({ category }) => category === 'ingredient');
-  const names = findNames(text, { ingredients, amounts, listItemName });
-  let previousEnd = isInList && !AS_NEEDED.test(section.heading) ? section.contentStart : 0;
-  return names.map((name, index) => {
-    const isListItem = names.length === 1 && name.start === listItemName?.start;
-    const statement = parseStatement(
-      foldedText,
-      name,
-      previousEnd,
-      names[index + 1]?.start ?? Infinity,
-      isListItem,
-    );
-    previousEnd = statement.end;
-    return statement;
+/** In `Abgesetzt: A, B` and in `A und B wurden abgesetzt`, the wording covers both names. */
+function getWordings(foldedText: string, statements: Statement[], nextText: string): Wording[] {
+  const isEnumerated = (statement: Statement): boolean => CONJUNCTION.test(getTail(foldedText, statement));
+  let before = '';
+  return statements.map((statement, index) => {
+    const { name, strength, dose, prefix, end } = statement;
+    const previous = statements[index - 1];
+    if (previous?.end !== prefix.start || !isEnumerated(previous)) before = foldedText.slice(prefix.start, prefix.end);
+    const isOwnEntry = dose !== undefined || (strength !== undefined && !/\p{L}/u.test(getTail(foldedText, statement)));
+    const last = isOwnEntry || !isEnumerated(statement) ? undefined : statements.slice(index, index + MAX_ENUMERATION_LENGTH).find((other) => !isEnumerated(other));
+    return {
+      before,
+      after: `${foldedText.slice(name.end, end)} ${last ? getTail(foldedText, last) : ''}`,
+      continuation: end === foldedText.length ? getContinuation(nextText) : '',
+    };
   });
 }
 
-function extractLineMedications(
-  line: SourceLine,
-  section: LineSection,
-  nextText: string,
-  input: DocumentInput,
-): ExtractedMedication[] {
+function statesDiscontinuation(wording: string): boolean {
+  const isDeferred = DEFERRED_STOP.test(wording) || (STOP_REQUEST.test(wording) && TIME_CONDITION.test(wording));
+  return DISCONTINUED.test(wording) && !isDeferred;
+}
+
+function isStatementDiscontinued(foldedText: string, { name, isListItem }: Statement, { before, after, continuation }: Wording): boolean {
+  const following = `${after} ${continuation}`;
+  return (
+    ((isListItem || DISCONTINUED.test(following.slice(0, MAX_STOP_DISTANCE))) && statesDiscontinuation(following)) ||
+    // `X wurde abgesetzt und Y begonnen`: a participle before the name concerns another drug.
+    (statesDiscontinuation(before.split(/,| und | and /).at(-1) ?? '') && !/durch|auf $|stattdessen/.test(before)) ||
+    REPLACED.test(sliceBefore(foldedText, name.start, 50))
+  );
+}
+
+/** Whether a name outside a medication list is evidently that of a medication. */
+function hasMedicationEvidence(foldedText: string, { name, strength, dose, isListItem }: Statement, isDiscontinued: boolean): boolean {
+  if (name.isKnownDrug) return isDiscontinued || strength !== undefined || dose !== undefined;
+  if (strength) {
+    const isDrugUnit = /(?:mg|µg|i\. ?e\.?|ie)$/.test(foldedText.slice(strength.start, strength.end));
+    return dose !== undefined || isDiscontinued || (isListItem && isDrugUnit);
+  }
+  const doseText = dose ? foldedText.slice(dose.start, dose.end) : '';
+  // Joint mobility is written like a dose, as in `Knie 0-5-90`.
+  return hasDosePattern(doseText) ? !/\d[05](?!\d)/.test(doseText) : isListItem && /^\d ?x ?1$/.test(doseText);
+}
+
+function extractLineMedications(line: SourceLine, section: LineSection, input: DocumentInput): ExtractedMedication[] {
   const foldedText = foldText(line.text);
   const statements = findStatements(line, section, input);
-  const readSpan = (span: Span | undefined): string | null =>
-    span ? line.text.slice(span.start, span.end) : null;
-  const getTail = ({ name, strength, dose, end }: Statement): string =>
-    foldedText.slice(Math.max(name.end, strength?.end ?? 0, dose?.end ?? 0), end);
-  const isInList = section.kind === 'medications';
-  let sharedPrefix = '';
+  const wordings = getWordings(foldedText, statements, input.lines[line.id + 1]?.text ?? '');
+  const readSpan = (span: Span | undefined): string | null => (span ? line.text.slice(span.start, span.end) : null);
+  const listHeading = section.kind === 'medications' ? section.heading : null;
 
   return statements.flatMap((statement, index) => {
-    const { name, strength, dose, prefix, end } = statement;
-    const previous = statements[index - 1];
-    // In `Abgesetzt: A, B` and `A und B wurden abgesetzt`, the wording covers both names.
-    if (!previous || previous.end < prefix.start || !CONJUNCTION.test(getTail(previous)))
-      sharedPrefix = foldedText.slice(prefix.start, prefix.end);
-    const enumerationEnd =
-      dose || (strength && !/und|and|et|sowie/.test(getTail(statement)))
-        ? undefined
-        : statements.slice(index, index + 6).find((other) => !CONJUNCTION.test(getTail(other)));
-    const isContinued =
-      index === statements.length - 1 &&
-      end === foldedText.length &&
-      /^\s*[(\p{Ll}]/u.test(nextText) &&
-      findStrengths(foldText(nextText)).length === 0;
-    const continuation = isContinued ? foldText(nextText.slice(0, 80)).split(SENTENCE_END)[0] : '';
-    const wording = `${foldedText.slice(name.end, end)} ${enumerationEnd ? getTail(enumerationEnd) : ''} ${continuation}`;
-    const isDiscontinued =
-      statesDiscontinuation(wording) ||
-      statesDiscontinuation(sharedPrefix.split(',').at(-1) ?? '') ||
-      REPLACED.test(sliceBefore(foldedText, name.start, 30)) ||
-      (isInList && DISCONTINUED.test(section.heading));
-
-    const hasSlotDose = hasDosePattern(foldedText.slice(dose?.start ?? 0, dose?.end ?? 0));
-    const hasEvidence = name.isKnownDrug
-      ? isInList || isDiscontinued || strength !== undefined || dose !== undefined
-      : isInList ||
-        hasSlotDose ||
-        (strength !== undefined && (dose !== undefined || isDiscontinued));
-    const isNotPrescribed =
-      NOT_PRESCRIBED.test(sharedPrefix) ||
-      (!isInList && !hasSlotDose && NOT_PRESCRIBED.test(wording));
-    if (!hasEvidence || (isNotPrescribed && !isDiscontinued)) return [];
+    const wording = wordings[index];
+    if (wording === undefined) return [];
+    const isDiscontinued = DISCONTINUED.test(listHeading ?? '') || isStatementDiscontinued(foldedText, statement, wording);
+    const isInList = listHeading !== null;
+    const isNotPrescribed = NOT_PRESCRIBED.test(wording.before) || (!isInList && !statement.dose && NOT_PRESCRIBED.test(wording.after));
+    if (isNotPrescribed && !isDiscontinued) return [];
+    if (!isInList && !hasMedicationEvidence(foldedText, statement, isDiscontinued)) return [];
 
     // Schedule wording on another line cannot be quoted, so the dose must not look unconditional.
-    const isDoseConditional =
-      dose !== undefined &&
-      (SCHEDULE.test(continuation ?? '') ||
-        (isInList && section.contentStart === 0 && AS_NEEDED.test(section.heading)));
-    const quoted = isDoseConditional ? { ...statement, dose: undefined } : statement;
-    return [
-      {
-        name: line.text.slice(name.start, name.end),
-        strength: readSpan(strength),
-        doseText: readSpan(quoted.dose),
-        instructions: readSpan(findInstructions(foldedText, quoted)),
-        isDiscontinued,
-        sourceLineId: line.id,
-      },
-    ];
+    const isDoseConditional = SCHEDULE.test(wording.continuation) || (section.contentStart === 0 && AS_NEEDED.test(listHeading ?? ''));
+    const quoted = isDoseConditional ? { ...statement, dose: undefined, isListItem: true } : statement;
+    return [{
+      name: line.text.slice(statement.name.start, statement.name.end),
+      strength: readSpan(statement.strength),
+      doseText: readSpan(quoted.dose),
+      instructions: readSpan(findInstructions(foldedText, quoted)),
+      isDiscontinued,
+      sourceLineId: line.id,
+    }];
   });
 }
 
@@ -208,7 +113,7 @@ export function extractMedications(input: DocumentInput): ExtractedMedication[] 
     if (section === undefined) return [];
     const isListed = section.kind === 'medications';
     const isOnAdmission = isListed && ADMISSION_HEADING.test(section.heading);
-    return extractLineMedications(line, section, lines[lineIndex + 1]?.text ?? '', input).map(
+    return extractLineMedications(line, section, input).map(
       (medication) => ({ medication, isOnAdmission, isCurrent: isListed && !isOnAdmission }),
     );
   });

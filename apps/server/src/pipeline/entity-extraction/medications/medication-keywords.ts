@@ -23,8 +23,16 @@ export const DEFERRED_STOP = compileKeywords(
 export const STOP_REQUEST = compileKeywords('absetzen, pausieren, stop, discontinue, arrêter');
 export const TIME_CONDITION = compileKeywords('nach, in, ab, am, bei, vor, after, on, après, dans');
 
+/** Directly before a dose, makes it an upper limit rather than a schedule. */
+export const DOSE_LIMIT = /(?:bis|bis zu|max\.?|maximal|hochstens|up to|jusqu'a) ?$/;
+
+/** Marks a line of a medication list that gives neither a strength nor a dose pattern. */
+export const INTAKE = compileKeywords(
+  '*bedarf*, b.b., morgens, mittags, abends, zur nacht, täglich, tgl., wöchentl*, nach plan, nach schema, nach inr, nach bz, einheiten, hub, hübe, beutel, daily, as needed, at night, par jour',
+);
+
 export const REPLACED =
-  /(?:umstellung|wechsel|umgestellt|switched|changed) (?:von|from) $|(?:statt|anstelle von|instead of) $/;
+  /(?:umstellung|wechsel|wechselten|umgestellt|stellten|switched|changed)(?: \p{L}{2,12}){0,2} (?:von|from) $|(?:statt|anstelle von|instead of) $/u;
 
 /** The sentence reports an allergy, a single administration or a drug to avoid. */
 export const NOT_PRESCRIBED = compileKeywords(
@@ -32,16 +40,16 @@ export const NOT_PRESCRIBED = compileKeywords(
 );
 
 export const ADMISSION_HEADING = compileKeywords(
-  'aufnahme*, vormedikation, hausmedikation, bisherige*, häusliche*, admission, previous, entrée',
+  'aufnahme*, vormedikation, hausmedikation, bisherige*, häusliche*, einweisung, letzte, verabreichte*, admission, previous, entrée',
 );
 
 /** Capitalized words that stand before an amount without naming a medication. */
 export const NON_NAME = compileKeywords(
-  '*dosis, *dosierung, *therapie, *ung, *ungen, *gabe, *medikation, *menge, *gewicht, *volumen, *verlust, restharn, größe, tag, tage*, woche*, monat*, uhr, stent, typ, grad, stadium, tel., fax, seite, zimmer, station, bedarf, beginn, pause, neu, weiter, plan, schema',
+  '*dosis, *dosierung, *therapie, *ung, *ungen, *gabe, *medikation, *menge, *gewicht, *volumen, *verlust, restharn, größe, tag, tage*, woche*, monat*, uhr, stent, typ, grad, stadium, tel., fax, seite, zimmer, station, patient*, bedarf, *beginn, *kontrolle, pause, neu, weiter, plan, schema',
   'der, die, das, dem, den, ein, eine, mit, von, bei, ab, bis, für, und, oder, dann, danach, zuletzt, bitte, unter, auf, in, am, im, an, je, wir, sie, er, es, nach, zur, zum, zusätzlich, aktuell, morgens, mittags, abends, täglich, max., ca., abgesetzt, pausiert, absetzen',
   'the, take, then, with, of, and, start*, stop*, continue*, dose, weight, new, puis, prendre, le, la, de, et',
 );
 
 export const DOSAGE_FORM = compileKeywords(
-  '*tablette*, *tabl., *tbl., tab., tabs, *kapsel*, kps., kaps., tropfen, trpf., *lösung, stück, stk., supp., tablet*, capsule*, comprimé*, cp, gélule*, p.o., oral',
+  '*tablette*, *tabl., *tbl., tab., tabs, *kapsel*, kps., kaps., tropfen, *tropfen, tr., trpf., *lösung, stück, stk., supp., tablet*, capsule*, comprimé*, cp, gélule*, p.o., oral',
 );

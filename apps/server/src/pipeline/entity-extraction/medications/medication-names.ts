@@ -15,14 +15,14 @@ const NAME_BEFORE_AMOUNT = new RegExp(
   'u',
 );
 const LIST_ITEM_NAME = new RegExp(
-  String.raw`^[\s•*·-]{0,4}(?:\d{1,2}[.)]\s)?(?<value>${WORD}(?: ${WORD}){0,2}?)(?=\t|$| \d| \(| \p{Ll})`,
+  String.raw`^[\s•*·-]{0,4}(?:\d{1,2}[.)]\s)?(?<value>${WORD}(?: ${WORD}){0,2}?)(?=\t|$| [\d½(]| \p{Ll})`,
   'du',
 );
 const NAME_SUFFIX =
   /^(?:retard|ret\.?|forte|mite|comp\.?|plus|akut|depot|duo|uno|protect|zok|spray|glargin|lispro|aspart|sodium|xl|mr|lp)$/i;
 
 /** Drops leading words that cannot be part of a name. Returns `null` if none is left. */
-function trimToName(text: string, span: Span): Span | null {
+function trimToName(text: string, span: Span, allowsLowerCase = false): Span | null {
   let start: number | null = null;
   const [wordText = ''] = text.slice(span.start, span.end).split(/[({]/);
   for (const { 0: word, index } of wordText.matchAll(/\S+/g)) {
@@ -33,7 +33,7 @@ function trimToName(text: string, span: Span): Span | null {
     )
       continue;
     const isNameWord =
-      /^[\p{Lu}\p{Lo}]/u.test(word) && !NON_NAME.test(foldedWord) && !DOSAGE_FORM.test(foldedWord);
+      (allowsLowerCase || /^[\p{Lu}\p{Lo}](?!\.)/u.test(word)) && !NON_NAME.test(foldedWord) && !DOSAGE_FORM.test(foldedWord);
     start = isNameWord && !/\p{L}{5}\.$/u.test(word) ? (start ?? span.start + index) : null;
   }
   return start !== null && span.end - start >= 3 ? { start, end: span.end } : null;
@@ -47,11 +47,11 @@ function findNameBefore(text: string, amountStart: number): Span | null {
   return trimToName(text, { start, end: start + match[0].length });
 }
 
-export function findListItemName(text: string, contentStart: number): Span | null {
+export function findListItemName(text: string, contentStart: number, allowsLowerCase: boolean): Span | null {
   const match = LIST_ITEM_NAME.exec(text.slice(contentStart, contentStart + MAX_NAME_LENGTH));
   const [start, end] = match?.indices?.groups?.value ?? [];
   if (start === undefined || end === undefined) return null;
-  const name = trimToName(text, { start: contentStart + start, end: contentStart + end });
+  const name = trimToName(text, { start: contentStart + start, end: contentStart + end }, allowsLowerCase);
   return name?.start === contentStart + start ? name : null;
 }
 

@@ -1,0 +1,25 @@
+import path from 'node:path';
+
+import { evaluateCodes } from './evaluation/evaluate-codes.js';
+import { evaluateLabValues } from './evaluation/evaluate-lab-values.js';
+import { evaluateRedaction } from './evaluation/evaluate-redaction.js';
+
+const EVALUATIONS = new Map<string, (dataDirectory: string) => Promise<void>>([
+  ['codes', evaluateCodes],
+  ['lab-values', evaluateLabValues],
+  ['redaction', evaluateRedaction],
+]);
+
+const [directoryArgument, ...requestedNames] = process.argv.slice(2);
+if (directoryArgument === undefined || requestedNames.some((name) => !EVALUATIONS.has(name))) {
+  console.error(`Usage: evaluate DATA_DIRECTORY [${[...EVALUATIONS.keys()].join('|')}]...`);
+  process.exit(2);
+}
+
+// `npm --prefix` changes the working directory; INIT_CWD is the caller's.
+const dataDirectory = path.resolve(process.env.INIT_CWD ?? '', directoryArgument);
+for (const [name, runEvaluation] of EVALUATIONS) {
+  if (requestedNames.length > 0 && !requestedNames.includes(name)) continue;
+  console.log(`\n## ${name}`);
+  await runEvaluation(dataDirectory);
+}
