@@ -53,13 +53,14 @@ function findDateCandidates({ lines, language }: DocumentInput): DateCandidate[]
     const text = foldText(line.text);
     const isInHeader = lineIndex < HEADER_LINE_COUNT;
     const dates = findDates(text, language);
- return dates.flatMap(({ start, end, isoDate }) => {
+    return dates.flatMap(({ start, end, isoDate }) => {
       if (isoDate === null) return [];
       const labelLine = start === 0 ? foldText(lines[lineIndex - 1]?.text.slice(-40) ?? '') : '';
       const textBefore = labelLine + sliceBefore(text, start, 60);
       if (findBirthLabelStart(textBefore, textBefore.length) !== null) birthDates.add(isoDate);
       const isDateline =
-        isInHeader && dates.length === 1 &&
+        isInHeader &&
+        dates.length === 1 &&
         DATELINE_PREFIX.test(sliceBefore(text, start, 60)) &&
         DATELINE_SUFFIX.test(text.slice(end, end + 10));
       return [{ lineId: line.id, isoDate, textBefore, isDateline }];

@@ -34,6 +34,9 @@ export function extractEntities(request: EntityExtractionRequest): ExtractedEnti
     labValues,
     medications: extractMedications(request),
     documentDate,
-    documentKind: detectDocumentKind(request.lines, new Set(labValues.map(({ sourceLineId }) => sourceLineId)).size),
+    documentKind: detectDocumentKind(
+      request.lines,
+      new Set(labValues.map(({ sourceLineId }) => sourceLineId)).size,
+    ),
   };
 }

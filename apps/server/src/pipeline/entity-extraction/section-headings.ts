@@ -21,7 +21,9 @@ const SECTION_KEYWORDS = Object.entries({
     '*medikation, *medikament, *medikamente, medikamentöse, medikamentenplan, medikationsplan, *therapieempfehlung*, therapievorschlag, arzneimittel, wirkstoff, präparat, medication*, medicines, médicament*, traitement*, ordonnance',
     'ilaç*, medicación, tratamiento, terapia, farmaci, leki, препараты, назначения, ліки, препарати, medicație, tratament, φάρμακα, αγωγή, lijekovi, terapija, medicação, الأدوية, داروها',
   ),
-  lab_values: compileKeywords('labor, laborwerte, blutwerte, blutbild, laborbefund*, laborparameter, labs, biologie'),
+  lab_values: compileKeywords(
+    'labor, laborwerte, blutwerte, blutbild, laborbefund*, laborparameter, labs, biologie',
+  ),
   other: compileKeywords(
     '*anamnese, *befund, *befunde, verlauf, epikrise, beurteilung, zusammenfassung, procedere, prozedere, vorgehen, maßnahmen, termin*, therapie, empfehlung*, *allergie*, *unverträglichkeit*, ekg, status, grüße*, gruß',
     'history, findings, examination, course, assessment, plan, follow-up, sincerely, regards, antécédents, examen, conclusion, évolution, cordialement',

@@ -73,7 +73,10 @@ const FOLDED_TEXT_RULES: [MaskKind, RegExp][] = [
     ),
   ],
   // A birth year alone, or a birth date with characters that OCR misread.
-  ['BIRTH_DATE', /(?<!\p{L})(?:geb\.|geboren|geburtsdatum|jahrgang|jg\.|dob|born)(?: am| in)?[ :]{0,3}(?<value>(?=\S?\d)[\dosil|]{1,4}(?:[.,/-]{1,2}[\dosil|]{1,6}){1,2}|(?:19|20)\d\d)/dgu],
+  [
+    'BIRTH_DATE',
+    /(?<!\p{L})(?:geb\.|geboren|geburtsdatum|jahrgang|jg\.|dob|born)(?: am| in)?[ :]{0,3}(?<value>(?=\S?\d)[\dosil|]{1,4}(?:[.,/-]{1,2}[\dosil|]{1,6}){1,2}|(?:19|20)\d\d)/dgu,
+  ],
   // Insurance numbers, and digit sequences that are too long for a measurement.
   [
     'ID',
@@ -114,12 +117,15 @@ function findAddresses(
       });
   };
 
-  const startsWithCity = (otherText: string): boolean => otherText.slice(0, 80).search(CITY_PATTERN) === 0;
+  const startsWithCity = (otherText: string): boolean =>
+    otherText.slice(0, 80).search(CITY_PATTERN) === 0;
 
   for (const { end } of streets) addMatch(CITY_AFTER_STREET, end, end + 80);
-  if (previousText.length < 80 && findStreets(previousText).length > 0) addMatch(CITY_AFTER_STREET, 0, 80);
+  if (previousText.length < 80 && findStreets(previousText).length > 0)
+    addMatch(CITY_AFTER_STREET, 0, 80);
   for (const { start } of cities) addMatch(STREET_BESIDE_CITY, Math.max(0, start - 80), start);
-  const isBesideCity = startsWithCity(nextText) || (startsWithCity(previousText) && text.trimEnd().endsWith(','));
+  const isBesideCity =
+    startsWithCity(nextText) || (startsWithCity(previousText) && text.trimEnd().endsWith(','));
   if (text.length < 60 && isBesideCity) addMatch(STREET_BESIDE_CITY, 0, 60);
   for (const { end } of findSpans(foldedText, RESIDENCE_PATTERN))
     addMatch(RESIDENCE_VALUE, end, end + 80);

@@ -49,7 +49,7 @@ export function findIdentifiers({ lines, language, glossary }: DocumentInput): M
         contactDetails[index]?.some(({ kind, start }) => kind === 'ADDRESS' && start === 0) ??
         false,
     })),
- language,
+    language,
   );
   return contactDetails.map((spans, index) => [
     ...assignKind(birthDates[index], 'BIRTH_DATE'),

@@ -36,7 +36,7 @@ export const NON_NAME = compileWordList(
   '*arzt, *ärztin, *ärzte, kolleg*, patient*, pat, *klinik*, *krankenhaus, *spital, *praxis, *zentrum, institut*, *abteilung, *station, *ambulanz, labor*, *medizin, *logie, *chirurgie, *therapeut*, leit*, ltd, direktor*, vorstand, primar*, sekretariat, partner, damen, herren, fa, fä, md, phd, msc, bsc, mba',
   'geb, geboren, geburts*, geschlecht, alter, name, vorname, nachname, datum, *nummer, *nr, *-nr, *mittag, abend, fall, fn, id, tel, telefon, fax, e-mail, *straße, *strasse, str, adresse, wohnhaft, seite, *diagnose*, *befund*, *bericht, *brief, anamnese, betreff, betrifft, betr, anlage*, männlich, weiblich, kasse, *versicherung, zuweisung, eingang, auftrag, aufnahme, entlassung, *medikation, *plan, grüße*, gruß',
   'der, die, das, dem, ein, eine, wir, sie, er, es, ihr, ihre, ihren, ich, am, im, in, an, bei, mit, vom, zur, zum, für, und, über, nach, sehr, bitte, keine, dieser, dieses',
-  'dob, born, date, sex, gender, age, male, female, mrn, nhs, address, ward, hospital, clinic, consultant, registrar, physician, department, the, we, he, she, sir, madam, colleague*, team, re, né, née, sexe, nom, prénom*, médecin, service, cabinet, confrère, consœur',
+  'summary, report, letter, discharge, results, laboratory, centre, center, practice, surgery, dob, born, date, sex, gender, age, male, female, mrn, nhs, address, ward, hospital, clinic, consultant, registrar, physician, department, the, we, he, she, sir, madam, colleague*, team, re, né, née, sexe, nom, prénom*, médecin, service, cabinet, confrère, consœur',
   'doğum, fecha, data, дата, ημερομηνία, تاريخ, العمر',
 );
 
@@ -64,7 +64,7 @@ export const CLOSING_FORMULA = new RegExp(
 );
 
 /** A professional role or degree, which stands after or below a signature. */
-export const ROLE = /^(?:\p{L}{0,20}(?:arzt|arztin)|md|phd|consultant|registrar|medecin)$/u;
+export const ROLE = /^(?:(?!haus)\p{L}{0,20}(?:arzt|arztin)|md|phd|consultant|registrar|medecin)$/u;
 
 export const GREETING = compileWordList('liebe, lieber, hallo, dear, cher, chère');
 

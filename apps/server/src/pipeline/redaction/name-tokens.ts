@@ -3,8 +3,11 @@ import {
   COMMON_NOUN,
   HONORIFIC,
   NAME_PARTICLE,
-  NON_NAME, ROLE, TITLE,
-  TITLE_PART } from './name-keywords.js';
+  NON_NAME,
+  ROLE,
+  TITLE,
+  TITLE_PART,
+} from './name-keywords.js';
 import type { LineText } from './redaction.types.js';
 
 export interface Word extends Span {
@@ -99,13 +102,21 @@ export function readNameBackward(words: Word[], endIndex: number): Word[] {
   return name.slice(Math.max(0, name.findIndex(canBeName)));
 }
 
-/** Returns the words of each cell that holds nothing but a name of at least `minWordCount` words. */
-export function readNameCells(words: Word[], minWordCount = 2): Word[] {
+/** Returns the names of at least `minWordCount` words that fill a cell or a line. */
+export function readNameCells(words: Word[], minWordCount = 2): Word[][] {
   return words.flatMap((word, index) => {
     if (!(index === 0 || CELL_GAP.test(word.gapBefore)) || /\d\s?$/.test(word.gapBefore)) return [];
     const name = readNameForward(words, index, true);
-    const next = words.slice(index, index + 14).find(({ start }) => start > (name.at(-1)?.start ?? Infinity));
-    const fillsCell = next === undefined || CELL_GAP.test(next.gapBefore) || next.gapBefore.includes(',') || ROLE.test(next.foldedText);
-    return name.length >= minWordCount && fillsCell && !name.every(({ isClinical }) => isClinical) ? name : [];
+    const next = words
+      .slice(index, index + 14)
+      .find(({ start }) => start > (name.at(-1)?.start ?? Infinity));
+    const fillsCell =
+      next === undefined ||
+      CELL_GAP.test(next.gapBefore) ||
+      next.gapBefore.includes(',') ||
+      ROLE.test(next.foldedText);
+    return name.length >= minWordCount && fillsCell && !name.every(({ isClinical }) => isClinical)
+      ? [name]
+      : [];
   });
 }

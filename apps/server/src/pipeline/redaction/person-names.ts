@@ -18,7 +18,8 @@ import {
   canBeName,
   isTitle,
   readNameBackward,
-  readNameCells, readNameForward,
+  readNameCells,
+  readNameForward,
   type Word,
 } from './name-tokens.js';
 import type { LineText } from './redaction.types.js';
@@ -37,6 +38,7 @@ interface NameMention {
 }
 
 const SIGNATURE_LINE_COUNT = 8;
+const MAX_HEADER_LINE_LENGTH = 120;
 const MIN_FUZZY_NAME_LENGTH = 6;
 
 type Introducer = 'honorific' | 'title' | 'patient_noun';
@@ -44,7 +46,8 @@ type Introducer = 'honorific' | 'title' | 'patient_noun';
 function classifyIntroducer(word: Word, index: number, language: LanguageCode): Introducer | null {
   const { text, foldedText } = word;
   // In capitals, `MR`, `MS`, `HR` and `DNA` are clinical abbreviations; outside French, so is `M.`.
-  if (HONORIFIC.test(foldedText) && /^[\p{Lu}\p{Lo}]\P{Lu}|^(?:MME|HERRN?|FRAU)$/u.test(text)) return 'honorific';
+  if (HONORIFIC.test(foldedText) && /^[\p{Lu}\p{Lo}]\P{Lu}|^(?:MME|HERRN?|FRAU)$/u.test(text))
+    return 'honorific';
   if (language === 'fr' && text === 'M') return 'honorific';
   if (TITLE.test(foldedText) && /^[\p{Lu}\p{Lo}]|^(?:gez|dr|dott)$/u.test(text)) return 'title';
   if (index === 0 && GREETING.test(foldedText)) return 'title';
@@ -52,23 +55,41 @@ function classifyIntroducer(word: Word, index: number, language: LanguageCode): 
 }
 
 /** Finds the names that follow a title, a greeting or a phrase such as `Ihre Patientin`. */
-function findIntroducedNames({ words, foldedText }: NameLine, nextWords: Word[], language: LanguageCode): NameMention[] {
+function findIntroducedNames(
+  { words, foldedText }: NameLine,
+  nextWords: Word[],
+  language: LanguageCode,
+): NameMention[] {
   return words.flatMap((word, index) => {
     const introducer = classifyIntroducer(word, index, language);
     if (introducer === null) return [];
-    const isLineEnd = index === words.length - 1 && (word.text.length <= 4 ? /^\.?\s*$/ : /^\s*$/).test(foldedText.slice(word.end));
-    const wrapsToNextLine = isLineEnd && (introducer !== 'title' || /^(?:dr|prof)$/.test(word.foldedText));
+    const isLineEnd =
+      index === words.length - 1 &&
+      (word.text.length <= 4 ? /^\.?\s*$/ : /^\s*$/).test(foldedText.slice(word.end));
+    const wrapsToNextLine =
+      isLineEnd && (introducer !== 'title' || /^(?:dr|prof)$/.test(word.foldedText));
     const following = wrapsToNextLine ? nextWords : words.slice(index + 1, index + 13);
     const [first] = following;
     const allowedGap = introducer === 'patient_noun' ? /^,? {0,2}$/ : /^:? {0,2}$/;
     const gap = word.text.length <= 4 ? first?.gapBefore.replace(/^\./, '') : first?.gapBefore;
-    if (first === undefined || !allowedGap.test(gap ?? '') || COMMON_NOUN.test(first.foldedText) && first.text.length > 8) return [];
+    if (
+      first === undefined ||
+      !allowedGap.test(gap ?? '') ||
+      (COMMON_NOUN.test(first.foldedText) && first.text.length > 8)
+    )
+      return [];
 
     const name = readNameForward(following, 0, /^\p{Lu}{3}/u.test(first.text));
     // German capitalizes every noun, so `Patientin` alone does not announce a name.
-    const isFullName = name.length >= 2 && name.every((part) => !part.isClinical && canBeName(part));
-    const isAnnounced = introducer !== 'patient_noun' || isFullName || PATIENT_INTRODUCTION.test(sliceBefore(foldedText, word.start, 20));
-    return isAnnounced ? [{ words: name, isPropagated: introducer !== 'title' && !isTitle(first) }] : [];
+    const isFullName =
+      name.length >= 2 && name.every((part) => !part.isClinical && canBeName(part));
+    const isAnnounced =
+      introducer !== 'patient_noun' ||
+      isFullName ||
+      PATIENT_INTRODUCTION.test(sliceBefore(foldedText, word.start, 20));
+    return isAnnounced
+      ? [{ words: name, isPropagated: introducer !== 'title' && !isTitle(first) }]
+      : [];
   });
 }
 
@@ -84,41 +105,65 @@ function findLabelledNames({ words, foldedText }: NameLine, nextWords: Word[]): 
       );
     return followsLabel ? [readNameForward(words, index, true)] : [];
   });
-  if (labelEnds.has(foldedText.trimEnd().length)) names.push(readNameCells(nextWords));
+  if (labelEnds.has(foldedText.trimEnd().length)) names.push(...readNameCells(nextWords));
   return names
     .filter((name) => !name.every(({ isClinical }) => isClinical))
     .map((name) => ({ words: name, isPropagated: true }));
 }
 
-function findNamesBeforeBirthDates({ words, text, birthDateStarts }: NameLine, previousWords: Word[]): NameMention[] {
+function findNamesBeforeBirthDates(
+  { words, text, birthDateStarts }: NameLine,
+  previousWords: Word[],
+): NameMention[] {
   let wordCount = 0;
   return birthDateStarts.map((birthDateStart) => {
     while ((words[wordCount]?.end ?? Infinity) <= birthDateStart) wordCount += 1;
     const lastWord = words[wordCount - 1];
     if (lastWord === undefined) {
-      const lineEnd = previousWords.slice(-8).filter(({ foldedText }) => !/^(?:geb|geboren|am)$/.test(foldedText));
+      const lineEnd = previousWords
+        .slice(-8)
+        .filter(({ foldedText }) => !/^(?:geb|geboren|am)$/.test(foldedText));
       return { words: readNameBackward(lineEnd, lineEnd.length - 1), isPropagated: true };
     }
     const gap = text.slice(lastWord.end, birthDateStart);
     const name = /^[\s,.;(|-]{0,6}$/.test(gap) ? readNameBackward(words, wordCount - 1) : [];
     // A table may give the family name and the given name a cell each.
-    const cells = gap === '\t' && wordCount <= 4 ? readNameCells(words.slice(0, wordCount), 1) : [];
+    const cells =
+      gap === '\t' && wordCount <= 4 ? readNameCells(words.slice(0, wordCount), 1).flat() : [];
     return { words: [...cells, ...name], isPropagated: true };
   });
+}
+
+/** Whether `name` is written as in a patient header: `FAMILY Given` or `Family, Given`. */
+function hasHeaderSpelling(name: Word[]): boolean {
+  const capitalsCount = name.filter(({ text }) => /^[\p{Lu}-]{3,}$/u.test(text)).length;
+  return (
+    name[1]?.gapBefore.includes(',') === true || (capitalsCount > 0 && capitalsCount < name.length)
+  );
 }
 
 /** Finds names that only their position identifies: in an address, a patient header or a signature. */
 function findUnlabelledNames(lines: NameLine[]): NameMention[] {
   let closingIndex = -Infinity;
   return lines.flatMap((line, index) => {
+    if (line.text.length > MAX_HEADER_LINE_LENGTH) return [];
     const [previous, next] = [lines[index - 1], lines[index + 1]];
     const isAddressee = next?.startsWithAddress === true && !line.startsWithAddress;
-    const isBesideBirthDate = [line, next].some((other) => other && other.birthDateStarts.length > 0 && other.text.length < 120) || previous?.birthDateStarts[0] === 0;
-    const hasRole = [...line.words.slice(1, 5), ...(next?.words.slice(0, 1) ?? [])].some(({ foldedText }) => ROLE.test(foldedText));
-    const isSignature = index - closingIndex <= SIGNATURE_LINE_COUNT || hasRole;
-    if (line.text.length < 80 && CLOSING_FORMULA.test(line.foldedText)) closingIndex = index;
-    const isPropagated = isAddressee || isBesideBirthDate;
-    return (isPropagated || isSignature) && line.text.length < 120 ? [{ words: readNameCells(line.words), isPropagated }] : [];
+    const isBesideBirthDate = [previous, line, next].some(
+      (other) => other && other.birthDateStarts.length > 0,
+    );
+    const hasRole = [...line.words.slice(1, 5), ...(next?.words.slice(0, 1) ?? [])].some(
+      ({ foldedText }) => ROLE.test(foldedText),
+    );
+    const isSignature =
+      (index - closingIndex <= SIGNATURE_LINE_COUNT || hasRole) && !/\d/.test(line.text);
+    if (CLOSING_FORMULA.test(line.foldedText)) closingIndex = index;
+    if (!isAddressee && !isBesideBirthDate && !isSignature) return [];
+
+    return readNameCells(line.words).flatMap((name) => {
+      const isPropagated = isAddressee || (isBesideBirthDate && hasHeaderSpelling(name));
+      return isPropagated || isSignature ? [{ words: name, isPropagated }] : [];
+    });
   });
 }
 
@@ -128,12 +173,18 @@ function findMentions(lines: NameLine[], language: LanguageCode): NameMention[] 
     ...findNamesBeforeBirthDates(line, lines[index - 1]?.words ?? []),
   ]);
   const fullNames = patientMentions.filter(({ words }) => words.length >= 2);
-  const nameParts = new Set(fullNames.flatMap(({ words }) => words.map(({ foldedText }) => foldedText)));
+  const nameParts = new Set(
+    fullNames.flatMap(({ words }) => words.map(({ foldedText }) => foldedText)),
+  );
   const introducedMentions = lines
     .flatMap((line, index) => findIntroducedNames(line, lines[index + 1]?.words ?? [], language))
     .map(({ words, isPropagated }) => {
       // In `Frau Muster Krankengymnastik verordnen`, the known family name ends the name.
-      const endsEarly = isPropagated && language === 'de' && words.length === 2 && nameParts.has(words[0]?.foldedText ?? '');
+      const endsEarly =
+        isPropagated &&
+        language === 'de' &&
+        words.length === 2 &&
+        nameParts.has(words[0]?.foldedText ?? '');
       return { words: endsEarly ? words.slice(0, 1) : words, isPropagated };
     });
   return [...patientMentions, ...introducedMentions, ...findUnlabelledNames(lines)];

@@ -41,7 +41,8 @@ const LATERALITY_KEYWORDS = Object.entries({
 }) as [Laterality, RegExp][];
 
 /** Separates diagnoses on one line. A qualifier applies only within its clause. */
-const CLAUSE_SEPARATOR = /[,;](?!\d)|(?<=\p{L}{5})\. | (?:bei|wegen|infolge|due to) | (?:mit |und )?\(?(?=Z\. ?n\.|V\. ?a\.|DD )(?<=\p{L}{4} (?:mit |und )?\(?)/u;
+const CLAUSE_SEPARATOR =
+  /[,;](?!\d)|(?<=\p{L}{5})\. | (?:bei|wegen|infolge|due to) | (?:mit |und )?\(?(?=Z\. ?n\.|V\. ?a\.|DD )(?<=\p{L}{4} (?:mit |und )?\(?)/u;
 const NOUN = /\p{Lu}\p{Ll}{3}|\p{Lu}{3}|(?:\p{L}{4,20} ){2}\p{L}{4}$/u;
 const TRAILING_QUALIFIER =
   /^[ )\]:|\t-]{0,5}(?:(?:wurde|konnte|ist|was|nicht|sicher|not) ){0,3}(?:ausgeschlossen|auszuschlie|gesichert|excluded|ruled out|suspected|exclue?|verdacht(?! auf)|links|rechts|beidseits|bds)\p{L}{0,6}/u;
@@ -65,9 +66,14 @@ export function getDescriptionAfter(textAfter: string): string {
  * Returns the folded clause that a code refers to, with any qualifier directly after the code.
  * `textBefore` and `textAfter` end at the neighbouring codes.
  */
-export function getDescriptionBefore(textBefore: string, textAfter: string, title: string | null): string {
+export function getDescriptionBefore(
+  textBefore: string,
+  textAfter: string,
+  title: string | null,
+): string {
   const clauses = textBefore.replace(/ICD[- ]?(?:10)?(?:-GM)?/, '').split(CLAUSE_SEPARATOR);
-  const isDiagnosis = (clause: string): boolean => NOUN.test(clause) || findCertainty(foldText(clause)) !== null;
+  const isDiagnosis = (clause: string): boolean =>
+    NOUN.test(clause) || findCertainty(foldText(clause)) !== null;
   // In `KHK, Z.n. Stent (I25.12)`, only the title tells which diagnosis the code belongs to.
   const titleIndex = clauses.findLastIndex((clause) => hasTitleWord(title, foldText(clause)));
   const startIndex = titleIndex >= 0 ? titleIndex : Math.max(0, clauses.findLastIndex(isDiagnosis));

@@ -15,7 +15,9 @@ import {
   CERTAINTY_BY_MARKER,
   findCertainty,
   findLaterality,
-  getDescriptionAfter, getDescriptionBefore, hasTitleWord,
+  getDescriptionAfter,
+  getDescriptionBefore,
+  hasTitleWord,
   LATERALITY_BY_MARKER,
 } from './code-qualifiers.js';
 
@@ -123,34 +125,56 @@ function isCodeInContext(
 /** Whether the diagnosis before the first code of a line began on the line above. */
 function continuesLineAbove(leadingText: string, textAbove: string): boolean {
   const isCodeAlone = countWords(leadingText) === 0 && /[([] ?$/.test(leadingText);
-  const isAboveUnfinished = /(?: \p{Ll}{2,30}e[nmrs]?|,|-|V\. ?a\.|Z\. ?n\.| auf| nach)$/u.test(textAbove);
+  const isAboveUnfinished = /(?: \p{Ll}{2,30}e[nmrs]?|,|-|V\. ?a\.|Z\. ?n\.| auf| nach)$/u.test(
+    textAbove,
+  );
   const isListItem = /^\s*(?:[-•*]|\d{1,2}[.)])/.test(leadingText);
   return isCodeAlone || (isAboveUnfinished && !isListItem && !/[A-Z1]\d\d/.test(textAbove));
 }
 
 /** Returns the folded wording that describes each of the `candidates` of one line. */
-function describeCandidates(candidates: CodeCandidate[], text: string, textAbove: string, contentStart: number): string[] {
+function describeCandidates(
+  candidates: CodeCandidate[],
+  text: string,
+  textAbove: string,
+  contentStart: number,
+): string[] {
   const leadingText = text.slice(contentStart, candidates[0]?.start ?? 0);
   const isCodeFirst = countWords(leadingText) === 0 && !/[([] ?$/.test(leadingText);
   let description = '';
   return candidates.map(({ start, end, title }, index) => {
-    const textBefore = text.slice(Math.max(candidates[index - 1]?.end ?? 0, start - CONTEXT_LENGTH), start);
-    const textAfter = text.slice(end, Math.min(candidates[index + 1]?.start ?? Infinity, end + CONTEXT_LENGTH));
+    const textBefore = text.slice(
+      Math.max(candidates[index - 1]?.end ?? 0, start - CONTEXT_LENGTH),
+      start,
+    );
+    const textAfter = text.slice(
+      end,
+      Math.min(candidates[index + 1]?.start ?? Infinity, end + CONTEXT_LENGTH),
+    );
     if (isCodeFirst) {
-      const qualifier = index === 0 ? textBefore : (/(?:V\. ?a\.|Z\. ?n\.) ?$/.exec(textBefore)?.[0] ?? '');
+      const qualifier =
+        index === 0 ? textBefore : (/(?:V\. ?a\.|Z\. ?n\.) ?$/.exec(textBefore)?.[0] ?? '');
       return `${foldText(qualifier)} ${getDescriptionAfter(textAfter)}`;
     }
     // In `V.a. X (A00.0, B00.0)`, both codes share one description.
     if (index > 0 && !/\p{L}/u.test(textBefore)) return description;
     const isWrapped = index === 0 && continuesLineAbove(leadingText, textAbove);
-    description = getDescriptionBefore(isWrapped ? `${textAbove} ${textBefore}` : textBefore, textAfter, title);
+    description = getDescriptionBefore(
+      isWrapped ? `${textAbove} ${textBefore}` : textBefore,
+      textAfter,
+      title,
+    );
     return description;
   });
 }
 
-export function extractCodes({ lines, language }: DocumentInput, catalog: CodeCatalog): MedicalCode[] {
+export function extractCodes(
+  { lines, language }: DocumentInput,
+  catalog: CodeCatalog,
+): MedicalCode[] {
   const foldedTexts = lines.map((line) => foldText(line.text));
-  const usesGermanModification = language === 'de' || foldedTexts.some((text) => text.includes('10-gm'));
+  const usesGermanModification =
+    language === 'de' || foldedTexts.some((text) => text.includes('10-gm'));
   const codesByKey = new Map<string, MedicalCode>();
 
   for (const [lineId, section] of assignSections(foldedTexts).entries()) {
@@ -163,13 +187,26 @@ export function extractCodes({ lines, language }: DocumentInput, catalog: CodeCa
 
     for (const [index, { system, code, title, ...markers }] of candidates.entries()) {
       const description = descriptions[index] ?? '';
-      const certainty = system === 'OPS' ? null : (CERTAINTY_BY_MARKER[markers.certaintyMarker] ?? findCertainty(description) ?? findCertainty(section.heading));
-      const laterality = LATERALITY_BY_MARKER[markers.lateralityMarker] ?? findLaterality(description);
+      const certainty =
+        system === 'OPS'
+          ? null
+          : (CERTAINTY_BY_MARKER[markers.certaintyMarker] ??
+            findCertainty(description) ??
+            findCertainty(section.heading));
+      const laterality =
+        LATERALITY_BY_MARKER[markers.lateralityMarker] ?? findLaterality(description);
       // Five-character codes have other meanings in other countries' modifications.
       const hasGermanTitle = usesGermanModification || !/\.\d\d/.test(code);
       const key = [code, certainty, laterality].join();
       if (codesByKey.has(key)) continue;
-      codesByKey.set(key, { system, code, title: hasGermanTitle ? title : null, certainty, laterality, sourceLineId: lineId });
+      codesByKey.set(key, {
+        system,
+        code,
+        title: hasGermanTitle ? title : null,
+        certainty,
+        laterality,
+        sourceLineId: lineId,
+      });
     }
   }
   return [...codesByKey.values()];

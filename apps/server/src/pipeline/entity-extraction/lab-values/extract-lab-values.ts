@@ -32,11 +32,15 @@ function getRangeBounds({ result, range, flag }: LabReading): RangeBounds {
   const hasLeadingZero = /(?<![\d.,'])0\d/.test(range?.foldedText ?? '');
   const contradictsFlag =
     value !== undefined &&
-    ((/^[h+↑▲]/.test(flagText) && value < (refHigh ?? -Infinity)) || (/^[l↓▼]/.test(flagText) && value > (refLow ?? Infinity)));
+    ((/^[h+↑▲]/.test(flagText) && value < (refHigh ?? -Infinity)) ||
+      (/^[l↓▼]/.test(flagText) && value > (refLow ?? Infinity)));
   return isReversed || hasLeadingZero || contradictsFlag ? [null, null] : [refLow, refHigh];
 }
 
-function convertReading(reading: LabReading, { takenAt, isBloodSample }: SampleContext): ExtractedLabValue {
+function convertReading(
+  reading: LabReading,
+  { takenAt, isBloodSample }: SampleContext,
+): ExtractedLabValue {
   const { parameter, analyteId, result, unit } = reading;
   const [refLow, refHigh] = getRangeBounds(reading);
   const printedValue = result.numbers[0] ?? null;
@@ -77,7 +81,10 @@ function removeRepetitions(labValues: ExtractedLabValue[]): ExtractedLabValue[] 
   });
 }
 
-export function extractLabValues(input: DocumentInput, samplingDates: DatedLine[]): ExtractedLabValue[] {
+export function extractLabValues(
+  input: DocumentInput,
+  samplingDates: DatedLine[],
+): ExtractedLabValue[] {
   const { lines, language } = input;
   const foldedTexts = lines.map((line) => foldText(line.text));
   const sections = assignSections(foldedTexts);
@@ -92,7 +99,8 @@ export function extractLabValues(input: DocumentInput, samplingDates: DatedLine[
     const foldedText = foldedTexts[line.id] ?? '';
     const lineHeader = parseTableHeader(foldedText, language);
     if (lineHeader !== null || sections[line.id]?.kind === 'medications') header = lineHeader;
-    const isPrescription = foldedText.length < MAX_PRESCRIPTION_LENGTH && hasDosePattern(foldedText);
+    const isPrescription =
+      foldedText.length < MAX_PRESCRIPTION_LENGTH && hasDosePattern(foldedText);
     if (lineHeader !== null || isPrescription) {
       paragraphs.push([]);
       continue;
@@ -102,7 +110,9 @@ export function extractLabValues(input: DocumentInput, samplingDates: DatedLine[
     const rows = isEnumeration(tokens) ? [] : parseTableRows(tokens, header, resolveAnalyte);
     for (const row of rows) {
       const context = getSampleContext(row.result);
-      labValues.push(convertReading(row, { ...context, takenAt: header?.takenAt ?? context.takenAt }));
+      labValues.push(
+        convertReading(row, { ...context, takenAt: header?.takenAt ?? context.takenAt }),
+      );
     }
     if (rows.length > 0 || (header !== null && foldedText.includes('\t'))) paragraphs.push([]);
     else paragraphs.at(-1)?.push(tokens);
@@ -117,5 +127,7 @@ export function extractLabValues(input: DocumentInput, samplingDates: DatedLine[
       labValues.push(convertReading(reading, { ...context, takenAt }));
     }
   }
-  return removeRepetitions(labValues.sort((first, second) => first.sourceLineId - second.sourceLineId));
+  return removeRepetitions(
+    labValues.sort((first, second) => first.sourceLineId - second.sourceLineId),
+  );
 }

@@ -115,7 +115,11 @@ export function tokenizeLine(line: SourceLine, decimalSeparator: DecimalSeparato
       cellIndex,
       isCellStart,
       comparator: parseComparator(groups),
-      numbers: [groups.low, groups.high, groups.limit, groups.single].filter((numberText) => numberText !== undefined).map((numberText) => parseNumber(numberText, isCellCount(foldedText, end) ? null : decimalSeparator)),
+      numbers: [groups.low, groups.high, groups.limit, groups.single]
+        .filter((numberText) => numberText !== undefined)
+        .map((numberText) =>
+          parseNumber(numberText, isCellCount(foldedText, end) ? null : decimalSeparator),
+        ),
     };
   });
 }

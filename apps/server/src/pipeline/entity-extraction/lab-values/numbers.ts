@@ -32,7 +32,8 @@ export function joinDigitGroups(foldedText: string): string {
     const end = start + match.length;
     const isLowerBound = /^ ?(?:-|a|bis|to) ?\d{1,3} \d00/.test(foldedText.slice(end, end + 14));
     const fillsCell = foldedText[start - 1] === '\t' && foldedText[end] === '\t';
-    const isOneNumber = / 0/.test(match) || isLowerBound || fillsCell || isCellCount(foldedText, end);
+    const isOneNumber =
+      / 0/.test(match) || isLowerBound || fillsCell || isCellCount(foldedText, end);
     return isOneNumber ? match.replaceAll(' ', "'") : match;
   });
 }

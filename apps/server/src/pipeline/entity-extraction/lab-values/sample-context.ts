@@ -22,13 +22,22 @@ const BLOOD_HEADING = compileKeywords(
 );
 
 /** Returns the date at the start of a line such as `3.9.2024:` or `vom 3.9.2024: Hb 12`. */
-function findLeadingDate(foldedText: string, { language }: DocumentInput): string | null | undefined {
+function findLeadingDate(
+  foldedText: string,
+  { language }: DocumentInput,
+): string | null | undefined {
   const [date] = findDates(foldedText.slice(0, 30), language);
-  return date && /^\s*(?:vom |am )?$/.test(foldedText.slice(0, date.start)) ? date.isoDate : undefined;
+  return date && /^\s*(?:vom |am )?$/.test(foldedText.slice(0, date.start))
+    ? date.isoDate
+    : undefined;
 }
 
 /** Creates a look-up of the sampling date and the specimen that apply to a result. */
-export function createSampleContextLookup(input: DocumentInput, sections: LineSection[], samplingDates: DatedLine[]): (result: LabToken) => SampleContext {
+export function createSampleContextLookup(
+  input: DocumentInput,
+  sections: LineSection[],
+  samplingDates: DatedLine[],
+): (result: LabToken) => SampleContext {
   const datesByLineId = new Map<number, string | null>();
   for (const { lineId, isoDate } of samplingDates) {
     const isAmbiguous = (datesByLineId.get(lineId) ?? isoDate) !== isoDate;
@@ -41,21 +50,30 @@ export function createSampleContextLookup(input: DocumentInput, sections: LineSe
     const { kind, contentStart = 0 } = sections[line.id] ?? {};
     const isLabSection = kind === 'lab_values';
     const leadingDate = isLabSection ? findLeadingDate(foldedText, input) : undefined;
-    if (leadingDate !== undefined || (isLabSection && contentStart > 0 && foldedText.includes(':'))) {
+    if (
+      leadingDate !== undefined ||
+      (isLabSection && contentStart > 0 && foldedText.includes(':'))
+    ) {
       context = { takenAt: leadingDate ?? null, isBloodSample: true };
     }
     const labelledDate = datesByLineId.get(line.id);
     if (labelledDate !== undefined) context = { ...context, takenAt: labelledDate };
 
-    const isHeading = countWords(foldedText) <= MAX_HEADING_WORD_COUNT && !/[\d\t,]|neg|pos/.test(foldedText);
-    if (contentStart > 0 || (isHeading && BLOOD_HEADING.test(foldedText))) context = { ...context, isBloodSample: true };
-    if (isHeading && OTHER_SPECIMEN.test(foldedText) && !/blut|serum|blood/.test(foldedText)) context = { ...context, isBloodSample: false };
+    const isHeading =
+      countWords(foldedText) <= MAX_HEADING_WORD_COUNT && !/[\d\t,]|neg|pos/.test(foldedText);
+    if (contentStart > 0 || (isHeading && BLOOD_HEADING.test(foldedText)))
+      context = { ...context, isBloodSample: true };
+    if (isHeading && OTHER_SPECIMEN.test(foldedText) && !/blut|serum|blood/.test(foldedText))
+      context = { ...context, isBloodSample: false };
     return context;
   });
 
   return ({ line, start }) => {
     const { takenAt = null, isBloodSample = true } = contexts[line.id] ?? {};
-    const sentence = sliceBefore(line.text, start, SPECIMEN_CONTEXT_LENGTH).split(/(?<=[\d%l])\. /).at(-1) ?? '';
+    const sentence =
+      sliceBefore(line.text, start, SPECIMEN_CONTEXT_LENGTH)
+        .split(/(?<=[\d%l])\. /)
+        .at(-1) ?? '';
     return { takenAt, isBloodSample: isBloodSample && !OTHER_SPECIMEN.test(foldText(sentence)) };
   };
 }

@@ -30,7 +30,9 @@ function findDataStart(tokens: LabToken[]): number {
   );
   // A number inside the name cell belongs to the name if a later cell holds the result.
   const isNumberInName =
-    cellIndex >= 0 && (tokens[cellIndex]?.kind !== 'bound' || tokens[cellIndex + 1]?.kind === 'unit') && tokens[cellIndex]?.kind !== 'range' &&
+    cellIndex >= 0 &&
+    (tokens[cellIndex]?.kind !== 'bound' || tokens[cellIndex + 1]?.kind === 'unit') &&
+    tokens[cellIndex]?.kind !== 'range' &&
     !/[.,]/.test(tokens[firstIndex]?.text ?? '') &&
     tokens[firstIndex + 1]?.kind !== 'unit';
   return isNumberInName ? cellIndex : firstIndex;
@@ -153,37 +155,68 @@ function selectUnit(
 function findGradedResult(nameTokens: LabToken[], data: LabToken[]): LabToken | undefined {
   const last = nameTokens.at(-1);
   const [reference, ...rest] = data;
-  const isGraded = last?.isCellStart && /^\+{1,3}$/.test(last.text) && reference?.isCellStart && /^neg/.test(reference.foldedText) && !rest.some(isResultToken);
+  const isGraded =
+    last?.isCellStart &&
+    /^\+{1,3}$/.test(last.text) &&
+    reference?.isCellStart &&
+    /^neg/.test(reference.foldedText) &&
+    !rest.some(isResultToken);
   return isGraded ? { ...last, kind: 'textResult' } : undefined;
 }
 
 /** Tells a result row from other lines with a name and a number, such as opening hours. */
-function isResultRow({ parameter, analyteId, result, unit, range }: LabReading, data: LabToken[], header: TableHeader | null): boolean {
-  const trailingWordCount = data.filter((token) => token.kind === 'word' && token.cellIndex === result.cellIndex).length;
-  if (countWords(parameter) > MAX_PARAMETER_WORD_COUNT || trailingWordCount > (range ? 3 : 1)) return false;
+function isResultRow(
+  { parameter, analyteId, result, unit, range }: LabReading,
+  data: LabToken[],
+  header: TableHeader | null,
+): boolean {
+  const trailingWordCount = data.filter(
+    (token) => token.kind === 'word' && token.cellIndex === result.cellIndex,
+  ).length;
+  if (countWords(parameter) > MAX_PARAMETER_WORD_COUNT || trailingWordCount > (range ? 3 : 1))
+    return false;
   const hasCells = result.cellIndex > 0;
   if (analyteId !== null) {
-    return result.kind === 'textResult' || Boolean(range ?? unit) || (hasCells && trailingWordCount === 0);
+    return (
+      result.kind === 'textResult' ||
+      Boolean(range ?? unit) ||
+      (hasCells && trailingWordCount === 0)
+    );
   }
-  if (parameter.length < 2 || /[:;]/.test(parameter) || NON_PARAMETER.test(foldText(parameter))) return false;
+  if (parameter.length < 2 || /[:;]/.test(parameter) || NON_PARAMETER.test(foldText(parameter)))
+    return false;
 
   const isInTable = header !== null && hasCells;
   if (result.kind === 'textResult') {
     return isInTable || (hasCells && data.filter(({ kind }) => kind === 'textResult').length > 1);
   }
-  if (range) return isInTable || (unit?.kind === 'unit' && (hasCells || header !== null || countWords(parameter) <= 4));
+  if (range)
+    return (
+      isInTable ||
+      (unit?.kind === 'unit' && (hasCells || header !== null || countWords(parameter) <= 4))
+    );
   if (unit === undefined || VITAL_SIGN_UNIT.test(unit.foldedText)) return false;
-  return unit.text.includes('/') ? hasCells || (header !== null && trailingWordCount === 0) : isInTable;
+  return unit.text.includes('/')
+    ? hasCells || (header !== null && trailingWordCount === 0)
+    : isInTable;
 }
 
-function parseRow(tokens: LabToken[], dataStart: number, header: TableHeader | null, resolveAnalyte: AnalyteResolver): LabReading | null {
+function parseRow(
+  tokens: LabToken[],
+  dataStart: number,
+  header: TableHeader | null,
+  resolveAnalyte: AnalyteResolver,
+): LabReading | null {
   const nameTokens = tokens.slice(0, dataStart);
   const data = tokens.slice(dataStart);
   const selection = selectResultAndRange(data, header);
   if (selection === null || nameTokens.length > MAX_NAME_TOKEN_COUNT) return null;
   const result = findGradedResult(nameTokens, data) ?? selection.result;
   const lastNameToken = nameTokens.at(-1);
-  const unitBeforeResult = lastNameToken?.kind === 'unit' && lastNameToken.text.includes('/') ? nameTokens.pop() : undefined;
+  const unitBeforeResult =
+    lastNameToken?.kind === 'unit' && lastNameToken.text.includes('/')
+      ? nameTokens.pop()
+      : undefined;
   if (nameTokens.length > 1 && lastNameToken?.kind === 'flag') nameTokens.pop();
 
   const reading = {
@@ -192,7 +225,10 @@ function parseRow(tokens: LabToken[], dataStart: number, header: TableHeader | n
     range: selection.range,
     unit: unitBeforeResult ?? selectUnit(tokens, selection.result, header),
     // Beside previous results, a flag may belong to one of them.
-    flag: data.filter(({ kind }) => kind === 'number').length === 1 ? data.find(({ kind }) => kind === 'flag') : undefined,
+    flag:
+      data.filter(({ kind }) => kind === 'number').length === 1
+        ? data.find(({ kind }) => kind === 'flag')
+        : undefined,
   };
   return isResultRow(reading, data, header) ? reading : null;
 }

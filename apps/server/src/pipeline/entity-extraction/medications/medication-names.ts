@@ -33,7 +33,9 @@ function trimToName(text: string, span: Span, allowsLowerCase = false): Span | n
     )
       continue;
     const isNameWord =
-      (allowsLowerCase || /^[\p{Lu}\p{Lo}](?!\.)/u.test(word)) && !NON_NAME.test(foldedWord) && !DOSAGE_FORM.test(foldedWord);
+      (allowsLowerCase || /^[\p{Lu}\p{Lo}](?!\.)/u.test(word)) &&
+      !NON_NAME.test(foldedWord) &&
+      !DOSAGE_FORM.test(foldedWord);
     start = isNameWord && !/\p{L}{5}\.$/u.test(word) ? (start ?? span.start + index) : null;
   }
   return start !== null && span.end - start >= 3 ? { start, end: span.end } : null;
@@ -47,11 +49,19 @@ function findNameBefore(text: string, amountStart: number): Span | null {
   return trimToName(text, { start, end: start + match[0].length });
 }
 
-export function findListItemName(text: string, contentStart: number, allowsLowerCase: boolean): Span | null {
+export function findListItemName(
+  text: string,
+  contentStart: number,
+  allowsLowerCase: boolean,
+): Span | null {
   const match = LIST_ITEM_NAME.exec(text.slice(contentStart, contentStart + MAX_NAME_LENGTH));
   const [start, end] = match?.indices?.groups?.value ?? [];
   if (start === undefined || end === undefined) return null;
-  const name = trimToName(text, { start: contentStart + start, end: contentStart + end }, allowsLowerCase);
+  const name = trimToName(
+    text,
+    { start: contentStart + start, end: contentStart + end },
+    allowsLowerCase,
+  );
   return name?.start === contentStart + start ? name : null;
 }
 

@@ -3,7 +3,15 @@ import type { DocumentInput } from '../extraction.types.js';
 import type { LineSection } from '../section-headings.js';
 import { countWords, foldText, normalizeText, sliceBefore, type Span } from '../text-matching.js';
 import { findAmounts, hasDosePattern } from './dose-patterns.js';
-import { AS_NEEDED, DEFERRED_STOP, DISCONTINUED, DOSAGE_FORM, DOSE_LIMIT, INTAKE, SCHEDULE } from './medication-keywords.js';
+import {
+  AS_NEEDED,
+  DEFERRED_STOP,
+  DISCONTINUED,
+  DOSAGE_FORM,
+  DOSE_LIMIT,
+  INTAKE,
+  SCHEDULE,
+} from './medication-keywords.js';
 import { findListItemName, findNames, type NameCandidate } from './medication-names.js';
 
 /** The part of a line that concerns one medication. Offsets refer to the line. */
@@ -24,7 +32,8 @@ const MAX_LIST_ITEM_WORD_COUNT = 8;
 /** In running text, a strength or a dose that is further from the name belongs to something else. */
 const MAX_AMOUNT_DISTANCE = 40;
 
-export const SENTENCE_END = /(?<=\p{L}{5}|\d|\)|mg| um| ab)(?<!taegl|wochentl|filmtbl|filmtabl| \d{1,2}|\d\.\d{1,2})\.(?: |$)|;/u;
+export const SENTENCE_END =
+  /(?<=\p{L}{5}|\d|\)|mg| um| ab)(?<!taegl|wochentl|filmtbl|filmtabl| \d{1,2}|\d\.\d{1,2})\.(?: |$)|;/u;
 const LEADING_SEPARATORS = /^[\s,;:|.)®-]*/;
 const TRAILING_SEPARATORS = /(?:[\s,;:|(+-]|(?<!\p{L})(?:und|sowie|and|et|auf)(?!\p{L})){1,12}$/u;
 
@@ -32,19 +41,36 @@ function shiftSpan(span: Span | undefined, offset: number): Span | undefined {
   return span && { start: span.start + offset, end: span.end + offset };
 }
 
-function parseStatement(foldedText: string, name: NameCandidate, bounds: Span, isListItem: boolean): Statement {
+function parseStatement(
+  foldedText: string,
+  name: NameCandidate,
+  bounds: Span,
+  isListItem: boolean,
+): Statement {
   const rest = foldedText.slice(name.end, Math.min(bounds.end, name.end + MAX_STATEMENT_LENGTH));
   const body = isListItem ? rest : (rest.split(SENTENCE_END)[0] ?? '');
-  const prefixText = foldedText.slice(Math.max(bounds.start, name.start - MAX_PREFIX_LENGTH), name.start).split(SENTENCE_END).at(-1) ?? '';
+  const prefixText =
+    foldedText
+      .slice(Math.max(bounds.start, name.start - MAX_PREFIX_LENGTH), name.start)
+      .split(SENTENCE_END)
+      .at(-1) ?? '';
   const prefix = { start: name.start - prefixText.length, end: name.start };
 
   const amountsAfter = findAmounts(body);
   const amountsBefore = findAmounts(prefixText);
   const selectAmount = (after: Span[], before: Span[]): Span | undefined =>
-    shiftSpan(after.find(({ start }) => isListItem || start < MAX_AMOUNT_DISTANCE), name.end) ??
-    shiftSpan(before.find(({ end }) => end >= prefixText.length - 1), prefix.start);
+    shiftSpan(
+      after.find(({ start }) => isListItem || start < MAX_AMOUNT_DISTANCE),
+      name.end,
+    ) ??
+    shiftSpan(
+      before.find(({ end }) => end >= prefixText.length - 1),
+      prefix.start,
+    );
   // `(1 x 20 Stück)` is a pack size.
-  const doses = amountsAfter.doses.filter(({ start, end }) => !(body[start - 1] === '(' && body.startsWith(' st', end)));
+  const doses = amountsAfter.doses.filter(
+    ({ start, end }) => !(body[start - 1] === '(' && body.startsWith(' st', end)),
+  );
   const dose = selectAmount(doses, amountsBefore.doses);
   const isLimit = dose !== undefined && DOSE_LIMIT.test(sliceBefore(foldedText, dose.start, 12));
   return {
@@ -64,13 +90,23 @@ function hasListShape(foldedText: string, amounts: Span[], section: LineSection)
   const isInList = section.kind === 'medications';
   const [firstAmount] = amounts;
   if (firstAmount === undefined) {
-    return isInList && isShort && [INTAKE, DISCONTINUED, DOSAGE_FORM].some((keywords) => keywords.test(content));
+    return (
+      isInList &&
+      isShort &&
+      [INTAKE, DISCONTINUED, DOSAGE_FORM].some((keywords) => keywords.test(content))
+    );
   }
   const isAmountNear = firstAmount.start - section.contentStart < 60;
-  return isAmountNear && (isInList || (isShort && !content.includes('. ')) || hasDosePattern(content));
+  return (
+    isAmountNear && (isInList || (isShort && !content.includes('. ')) || hasDosePattern(content))
+  );
 }
 
-export function findStatements(line: SourceLine, section: LineSection, { glossary, language }: DocumentInput): Statement[] {
+export function findStatements(
+  line: SourceLine,
+  section: LineSection,
+  { glossary, language }: DocumentInput,
+): Statement[] {
   const text = normalizeText(line.text);
   const foldedText = foldText(line.text);
   const { strengths, doses } = findAmounts(foldedText);
@@ -79,10 +115,15 @@ export function findStatements(line: SourceLine, section: LineSection, { glossar
   if (amounts.length === 0 && !isInList && !DISCONTINUED.test(foldedText)) return [];
 
   const isListLine = hasListShape(foldedText, amounts, section);
-  const listItemName = isListLine ? findListItemName(text, section.contentStart, isInList && language !== 'de') : null;
-  const ingredients = glossary.findTerms(line.text, language).filter(({ category }) => category === 'ingredient');
+  const listItemName = isListLine
+    ? findListItemName(text, section.contentStart, isInList && language !== 'de')
+    : null;
+  const ingredients = glossary
+    .findTerms(line.text, language)
+    .filter(({ category }) => category === 'ingredient');
   const names = findNames(text, { ingredients, amounts, listItemName });
-  const isListItem = isListLine && names.length === 1 && (isInList || names[0]?.start === listItemName?.start);
+  const isListItem =
+    isListLine && names.length === 1 && (isInList || names[0]?.start === listItemName?.start);
 
   let previousEnd = isInList && !AS_NEEDED.test(section.heading) ? section.contentStart : 0;
   return names.map((name, index) => {
@@ -103,7 +144,9 @@ function trimSpan(foldedText: string, { start, end }: Span): Span {
 /** Returns the text after the dose, extended to any schedule wording that stands earlier. */
 export function findInstructions(foldedText: string, statement: Statement): Span | undefined {
   const { name, strength, dose, prefix, end, isListItem } = statement;
-  const parts = [name, strength, dose].filter((part) => part !== undefined).sort((first, second) => first.start - second.start);
+  const parts = [name, strength, dose]
+    .filter((part) => part !== undefined)
+    .sort((first, second) => first.start - second.start);
   const gaps = [{ start: prefix.start, end: prefix.start }, ...parts].map((part, index) =>
     trimSpan(foldedText, { start: part.end, end: parts[index]?.start ?? end }),
   );
@@ -112,7 +155,12 @@ export function findInstructions(foldedText: string, statement: Statement): Span
     if (SCHEDULE.test(gapText)) return true;
     if (index < parts.length) return isListItem && index === 0 && /^bei /.test(gapText);
     // In running text, the rest of the sentence is narrative unless it limits the intake.
-    if (!isListItem) return DISCONTINUED.test(gapText) || DEFERRED_STOP.test(gapText) || /^(?:bei|bis|vor|nach|fur) /.test(gapText);
+    if (!isListItem)
+      return (
+        DISCONTINUED.test(gapText) ||
+        DEFERRED_STOP.test(gapText) ||
+        /^(?:bei|bis|vor|nach|fur) /.test(gapText)
+      );
     return /[\p{L}\d]/u.test(gapText.replace(DOSAGE_FORM, ''));
   });
   const [first, last] = [spans.at(0), spans.at(-1)];
