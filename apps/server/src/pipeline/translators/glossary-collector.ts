@@ -1,4 +1,5 @@
-import { PART_ID_SEPARATOR, type TermMatch } from '../glossary/index.js';
+import { foldText, PART_ID_SEPARATOR, type TermMatch } from '../glossary/index.js';
+import type { LanguageCode } from '../languages.js';
 import type { GlossaryItem, TermSpan } from '../result.schema.js';
 import type { Passage, TranslatorRequest } from './translator.types.js';
 import { fillTemplate, getPhrases } from './wording/phrases.js';
@@ -17,9 +18,34 @@ export interface GlossaryCollector {
 
 type Definition = Pick<GlossaryItem, 'translatedTerm' | 'explanation' | 'origin'>;
 
-function defineEntry(conceptId: string, request: TranslatorRequest): Definition | null {
-  const entry = request.glossary.getEntry(conceptId, request.targetLang);
-  return entry && { translatedTerm: entry.term, explanation: entry.explanation, origin: 'entry' };
+const SAME_WORD_PREFIX_LENGTH = 5;
+const MAX_ABBREVIATION_LENGTH = 6;
+
+export function isSameWord(first: string, second: string, language: LanguageCode): boolean {
+  const [firstKey, secondKey] = [first, second].map((text) =>
+    foldText(text, language).replace(/[ .]/g, '').slice(0, SAME_WORD_PREFIX_LENGTH),
+  );
+  return firstKey === secondKey;
+}
+
+function defineEntry(
+  term: string,
+  conceptId: string,
+  request: TranslatorRequest,
+): Definition | null {
+  const { glossary, sourceLang, targetLang } = request;
+  const entry = glossary.getEntry(conceptId, targetLang);
+  if (!entry) return null;
+  // In the report's own language, a printed synonym is not replaced with a second technical term.
+  const keepsSynonym =
+    sourceLang === targetLang &&
+    term.length > MAX_ABBREVIATION_LENGTH &&
+    !isSameWord(term, entry.term, targetLang);
+  return {
+    translatedTerm: keepsSynonym ? term : entry.term,
+    explanation: entry.explanation,
+    origin: 'entry',
+  };
 }
 
 function defineFromParts(
@@ -55,7 +81,7 @@ export function createGlossaryCollector(request: TranslatorRequest): GlossaryCol
     const definition =
       category === 'word_part'
         ? defineFromParts(term, conceptId, request)
-        : defineEntry(conceptId, request);
+        : defineEntry(term, conceptId, request);
     if (!definition) return;
     const explanation = isolateLeftToRightRuns(definition.explanation, request.targetLang);
     indexesByConceptId.set(conceptId, items.length);

@@ -10,6 +10,10 @@ export interface Assertion extends TextRange {
   kind: AssertionKind;
 }
 
+interface Cue extends Assertion {
+  followsTarget: boolean;
+}
+
 export const ASSERTION_KINDS_BY_CONCEPT_ID: Partial<Record<string, AssertionKind>> = {
   suspected: 'uncertainty',
   'most-likely': 'uncertainty',
@@ -21,6 +25,7 @@ export const ASSERTION_KINDS_BY_CONCEPT_ID: Partial<Record<string, AssertionKind
 
 const CLAUSE_BOUNDARY = /[,;:،؛](?!\d)|[()\t]|(?<=\p{L}{4})\.(?= \p{Lu})|\.$/gu;
 const CONTENT = /[\p{L}\p{N}]/u;
+const LIST_ITEM = String.raw`[\p{L}-]+(?: [\p{L}-]+)?`;
 
 function findClause(text: string, cue: TextRange): TextRange {
   const boundaries = [...text.matchAll(CLAUSE_BOUNDARY)].map((match) => match.index);
@@ -30,62 +35,66 @@ function findClause(text: string, cue: TextRange): TextRange {
   };
 }
 
-/** A cue covers the rest of its clause, or the whole clause if it follows what it refers to. */
-function findScope(text: string, cue: Assertion, followsTarget: boolean): Assertion {
-  const clause = findClause(text, cue);
-  const endsClause = !CONTENT.test(text.slice(cue.end, clause.end));
-  const start = followsTarget || endsClause ? clause.start : cue.start;
-  return { kind: cue.kind, start, end: clause.end };
+function getConjunction(type: 'conjunction' | 'disjunction', language: LanguageCode): string {
+  return new Intl.ListFormat(language, { type }).format(['1', '2']).slice(1, -1);
 }
 
-export function findAssertions({ text, terms }: Passage, language: LanguageCode): Assertion[] {
-  const { cues } = getPhrases(language);
-  const findScopes = (
-    kind: AssertionKind,
-    cueList: string[],
-    followsTarget: boolean,
-  ): Assertion[] =>
-    findCues(text, cueList, language).map((cue) =>
-      findScope(text, { ...cue, kind }, followsTarget),
-    );
+/** "Synkopen, Schwindel und Fieber wurden verneint" negates the items before the comma too. */
+function findListStart(text: string, clause: TextRange, language: LanguageCode): number {
+  const clauseText = text.slice(clause.start, clause.end);
+  const endsList = (['conjunction', 'disjunction'] as const).some((type) =>
+    clauseText.includes(getConjunction(type, language)),
+  );
+  if (!endsList) return clause.start;
+  const leadingItems = new RegExp(`(?<=^|[,.:;،])(?: ?${LIST_ITEM}[,،])+$`, 'u');
+  return leadingItems.exec(text.slice(0, clause.start))?.index ?? clause.start;
+}
 
-  // In order of precedence: "nicht ausgeschlossen" is an uncertainty, not a negation.
+/** "Kein Fieber, Husten oder Auswurf" negates the items after the comma too. */
+function findListEnd(text: string, clause: TextRange, language: LanguageCode): number {
+  const disjunction = getConjunction('disjunction', language);
+  const trailingItems = new RegExp(`^(?:[,،] ${LIST_ITEM})+,?${disjunction}`, 'u');
+  const end = clause.end + (trailingItems.exec(text.slice(clause.end))?.[0].length ?? 0);
+  return findClause(text, { start: end, end }).end;
+}
+
+/** A cue covers the rest of its clause, or the whole clause if it follows what it refers to. */
+function findScope(text: string, cue: Cue, language: LanguageCode): Assertion {
+  const clause = findClause(text, cue);
+  const followsTarget = cue.followsTarget || !CONTENT.test(text.slice(cue.end, clause.end));
+  return followsTarget
+    ? { kind: cue.kind, start: findListStart(text, clause, language), end: clause.end }
+    : { kind: cue.kind, start: cue.start, end: findListEnd(text, clause, language) };
+}
+
+/** Of two overlapping cues the earlier in this list wins: "nicht ausgeschlossen" is no negation. */
+function findAssertionCues({ text, terms }: Passage, language: LanguageCode): Cue[] {
+  const { cues } = getPhrases(language);
+  const findCuesOfKind = (kind: AssertionKind, list: string[], followsTarget = false): Cue[] =>
+    findCues(text, list, language).map((range) => ({ ...range, kind, followsTarget }));
   const candidates = [
-    ...findScopes('uncertainty', cues.uncertainty, false),
+    ...findCuesOfKind('uncertainty', cues.uncertainty),
+    ...findCuesOfKind('negation', cues.negationAfter, true),
     ...terms.flatMap(({ conceptId, start, end }) => {
       const kind = ASSERTION_KINDS_BY_CONCEPT_ID[conceptId];
-      return kind ? [findScope(text, { kind, start, end }, false)] : [];
+      return kind ? [{ kind, start, end, followsTarget: false }] : [];
     }),
-    ...findScopes('negation', cues.negationAfter, true),
-    ...findScopes('negation', cues.negationBefore, false),
+    ...findCuesOfKind('negation', cues.negationBefore),
   ];
-  return keepOnePerClause(candidates, findCues(text, cues.uncertainty, language), text, language);
+  return candidates
+    .filter(
+      (cue, index) =>
+        candidates.findIndex((other) => other.start < cue.end && cue.start < other.end) === index,
+    )
+    .sort((first, second) => first.start - second.start);
 }
 
-/**
- * Keeps the first candidate of each clause. A negation in front of it takes precedence, as in
- * "kein Verdacht auf", unless its cue is part of an uncertainty cue, as in "nicht ausgeschlossen".
- */
-function keepOnePerClause(
-  candidates: Assertion[],
-  uncertaintyCues: TextRange[],
-  text: string,
-  language: LanguageCode,
-): Assertion[] {
-  const leadingNegations = findCues(
-    text,
-    getPhrases(language).cues.negationBefore,
-    language,
-  ).filter(
-    (cue) => !uncertaintyCues.some(({ start, end }) => cue.start >= start && cue.start < end),
-  );
-  const assertionsByClauseEnd = new Map<number, Assertion>();
-  for (const candidate of candidates) {
-    const current = assertionsByClauseEnd.get(candidate.end);
-    const isLeadingNegation = leadingNegations.some(
-      (cue) => cue.start === candidate.start && cue.start < (current?.start ?? 0),
-    );
-    if (!current || isLeadingNegation) assertionsByClauseEnd.set(candidate.end, candidate);
+/** The first cue of a clause decides its kind: "kein Verdacht auf" is a negation. */
+export function findAssertions(passage: Passage, language: LanguageCode): Assertion[] {
+  const assertions: Assertion[] = [];
+  for (const cue of findAssertionCues(passage, language)) {
+    if (cue.start >= (assertions.at(-1)?.end ?? 0))
+      assertions.push(findScope(passage.text, cue, language));
   }
-  return [...assertionsByClauseEnd.values()].sort((first, second) => first.start - second.start);
+  return assertions;
 }

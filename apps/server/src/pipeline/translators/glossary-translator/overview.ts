@@ -57,10 +57,11 @@ export function writeSummary(keyTerms: CollectedTerm[], request: TranslatorReque
     .filter((name) => facts[name].length > 0)
     .map((name) => fillTemplate(summary[name], { count: facts[name].length }));
   const termSentences = keyTerms.length > 0 ? [writeTermSentence(keyTerms, request)] : [];
-  return joinLinkedText(
-    [descriptions[facts.documentKind], ...termSentences, ...countSentences, summary.method],
+  const contents = joinLinkedText(
+    [descriptions[facts.documentKind], ...termSentences, ...countSentences],
     ' ',
   );
+  return joinLinkedText([contents, summary.method], '\n');
 }
 
 export function writeQuestions(keyTerms: CollectedTerm[], request: TranslatorRequest): string[] {

@@ -1,6 +1,7 @@
 import { foldText } from '../../glossary/index.js';
+import type { LanguageCode } from '../../languages.js';
 import type { Section } from '../../result.schema.js';
-import type { CollectedTerm, GlossaryCollector } from '../glossary-collector.js';
+import { isSameWord, type CollectedTerm, type GlossaryCollector } from '../glossary-collector.js';
 import { getLineIds } from '../segmentation/passages.js';
 import type { Heading, Passage, Segment, TranslatorRequest } from '../translator.types.js';
 import { describeDose, getMedicationLabel } from '../wording/doses.js';
@@ -20,13 +21,10 @@ import {
 import { ASSERTION_KINDS_BY_CONCEPT_ID, findAssertions } from './assertions.js';
 
 const QUOTATION_PREFIX = '> ';
-const SAME_WORD_PREFIX_LENGTH = 5;
 
-function capitalize(text: string, request: TranslatorRequest): string {
-  // Mixed-case terms such as "eGFR" keep their spelling.
-  return text.replace(/^\p{Ll}(?=\p{Ll}{2})/u, (letter) =>
-    letter.toLocaleUpperCase(request.targetLang),
-  );
+/** Mixed-case terms such as "eGFR" and abbreviations such as "i.v." keep their spelling. */
+function capitalize(text: string, language: LanguageCode): string {
+  return text.replace(/^\p{Ll}(?=\p{Ll}{2})/u, (letter) => letter.toLocaleUpperCase(language));
 }
 
 function formatSourceText(text: string, { sourceLang, targetLang }: TranslatorRequest): string {
@@ -42,9 +40,11 @@ function writeHeading(heading: Heading | null, request: TranslatorRequest): stri
   const plainHeading = heading.kind ? headings[heading.kind] : entry?.term;
   const printedHeading = formatSourceText(heading.text, request);
   if (!plainHeading) return printedHeading;
-  if (foldText(heading.text, targetLang).includes(foldText(plainHeading, targetLang)))
-    return printedHeading;
-  return `${capitalize(plainHeading, request)} (${printedHeading})`;
+  const [printedKey = '', plainKey = ''] = [heading.text, plainHeading].map((text) =>
+    foldText(text, targetLang),
+  );
+  if (printedKey.includes(plainKey) || plainKey.includes(printedKey)) return printedHeading;
+  return `${capitalize(plainHeading, targetLang)} (${printedHeading})`;
 }
 
 function writeQuotation(
@@ -59,25 +59,37 @@ function writeQuotation(
   return joinLinkedText([QUOTATION_PREFIX, opening, quotation, closing]);
 }
 
+/** Marks a term that is only one part of a compound: "Punktions…" in "Punktionsstelle". */
+function getPrintedTerm({ text }: Passage, { start, end }: CollectedTerm): string {
+  const [prefix, suffix] = [start - 1, end].map((offset) =>
+    /\p{L}/u.test(text.charAt(offset)) ? '…' : '',
+  );
+  return `${prefix}${text.slice(start, end)}${suffix}`;
+}
+
 function writeDefinition(
   term: CollectedTerm,
   passage: Passage,
   request: TranslatorRequest,
 ): LinkedText {
   const { sourceLang, targetLang } = request;
-  const { item, glossaryIndex } = term;
+  const { translatedTerm, explanation, origin } = term.item;
   const printedTerm = passage.text.slice(term.start, term.end);
-  const comparedLength = sourceLang === targetLang ? SAME_WORD_PREFIX_LENGTH : undefined;
-  const [printedKey, translatedKey] = [printedTerm, item.translatedTerm].map((text) =>
-    foldText(text, targetLang).slice(0, comparedLength),
-  );
-  const label =
-    item.origin === 'word_parts'
-      ? formatSourceText(printedTerm, request)
-      : isolateLeftToRightRuns(capitalize(item.translatedTerm, request), targetLang);
-  const printedLabel =
-    printedKey === translatedKey ? '' : ` (${formatSourceText(printedTerm, request)})`;
-  return joinLinkedText([linkTerm(label, glossaryIndex), `${printedLabel}: ${item.explanation}`]);
+  if (origin === 'word_parts') {
+    const label = formatSourceText(capitalize(printedTerm, sourceLang), request);
+    return joinLinkedText([linkTerm(label, term.glossaryIndex), `: ${explanation}`]);
+  }
+
+  const label = capitalize(translatedTerm, targetLang);
+  const showsPrintedTerm =
+    sourceLang === targetLang
+      ? !isSameWord(printedTerm, label, targetLang)
+      : foldText(printedTerm, targetLang) !== foldText(label, targetLang);
+  return joinLinkedText([
+    linkTerm(isolateLeftToRightRuns(label, targetLang), term.glossaryIndex),
+    showsPrintedTerm ? ` (${formatSourceText(getPrintedTerm(passage, term), request)})` : '',
+    explanation.startsWith(`${label}:`) ? explanation.slice(label.length) : `: ${explanation}`,
+  ]);
 }
 
 /** Points out negation, doubt and history to a reader who cannot read the quotation. */
@@ -100,7 +112,19 @@ function writeDoses(passage: Passage, request: TranslatorRequest): string[] {
   });
 }
 
-/** Quotes each passage that has something to explain. Returns null if there is none. */
+/** A sentence without terms is quoted if its line is, because that line counts as covered. */
+function selectQuotedPassages({ passages }: Segment, collector: GlossaryCollector): Passage[] {
+  const coveredLineIds = new Set(
+    getLineIds(
+      passages.filter(
+        (passage) => collector.collectTerms(passage).length + passage.medications.length > 0,
+      ),
+    ),
+  );
+  return passages.filter((passage) => passage.lines.some((line) => coveredLineIds.has(line.id)));
+}
+
+/** Returns null if the segment has nothing to explain. */
 export function writeSection(
   segment: Segment,
   collector: GlossaryCollector,
@@ -108,14 +132,12 @@ export function writeSection(
 ): Section | null {
   const { notes } = getPhrases(request.targetLang);
   const definedIndexes = new Set<number>();
-  const quotedPassages: Passage[] = [];
+  const quotedPassages = selectQuotedPassages(segment, collector);
   const paragraphs: (LinkedText | string)[] = [];
 
-  for (const passage of segment.passages) {
+  for (const passage of quotedPassages) {
     const terms = collector.collectTerms(passage);
-    if (terms.length === 0 && passage.medications.length === 0) continue;
     const assertionNotes = writeAssertionNotes(passage, request);
-    quotedPassages.push(passage);
     paragraphs.push(writeQuotation(passage, terms, request));
     if (passage.isLowConfidence) paragraphs.push(notes.lowConfidence);
     paragraphs.push(...assertionNotes);

@@ -45,18 +45,14 @@ function insertPlaceholder(text: string, { placeholder, medication }: Medication
   const { name, strength, doseText } = medication;
   const nameStart = text.indexOf(name);
   // Redaction may have masked the name; the placeholder then leads the passage.
-  const before = text.slice(0, Math.max(nameStart, 0));
-  const after = nameStart === -1 ? ` ${text}` : text.slice(nameStart + name.length);
-  return [strength, doseText].reduce<string>(
-    (current, field) => {
-      const offset = current.indexOf(placeholder);
-      const tail = removeField(current.slice(offset), field);
-      return tail === current.slice(offset)
-        ? removeField(current, field)
-        : current.slice(0, offset) + tail;
-    },
-    before + placeholder + after,
-  );
+  let before = text.slice(0, Math.max(nameStart, 0));
+  let after = nameStart === -1 ? ` ${text}` : text.slice(nameStart + name.length);
+  for (const field of [strength, doseText]) {
+    const remainder = removeField(after, field);
+    if (remainder === after) before = removeField(before, field);
+    after = remainder;
+  }
+  return before + placeholder + after;
 }
 
 export function splitIntoChunks(segments: Segment[]): Chunk[] {

@@ -1,0 +1,12 @@
+import { expect, test } from 'vitest';
+
+import { LANGUAGE_CODES } from '../../languages.js';
+import { getPhrases } from './phrases.js';
+
+function listSlots(language) {
+  return JSON.stringify(getPhrases(language)).match(/\{\w+\}/g);
+}
+
+test.each(LANGUAGE_CODES)('the %s phrases have the same slots as the English ones', (language) => {
+  expect(listSlots(language)).toEqual(listSlots('en'));
+});
