@@ -1,7 +1,12 @@
 import { readdir, readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 
-import { loadGlossary, TOKEN_PATTERN, type TermMatch } from '../../src/pipeline/glossary/index.js';
+import {
+  loadGlossary,
+  needsExplanation,
+  TOKEN_PATTERN,
+  type TermMatch,
+} from '../../src/pipeline/glossary/index.js';
 
 interface Occurrence {
   start: number;
@@ -61,7 +66,7 @@ export async function evaluateGlossary(dataDirectory: string): Promise<void> {
 
   for (const fileName of fileNames) {
     const text = await readFile(join(lettersDirectory, fileName), 'utf8');
-    const matches = glossary.findTerms(text, 'de');
+    const matches = glossary.findTerms(text, 'de').filter(needsExplanation);
     const jargon = jargonPatterns.flatMap((pattern) => findOccurrences(text, pattern));
     const everydayWords = findOccurrences(text, TOKEN_PATTERN).filter(
       (word) =>

@@ -8,7 +8,7 @@ const MIN_REMAINDER_LENGTH = 3;
 /** Shorter terms occur inside unrelated words ("Stent" in "Assistent"), except the listed ones. */
 const MIN_COMPONENT_LENGTH = 6;
 const SHORT_COMPONENT =
-  /^(?:odem|zyste|tumor|polyp|ulkus|kolon|sigma|venen?|aorta|myom|leber(?=.{0,1}$))/;
+  /^(?:odem|zyste|tumor|polyp|ulkus|kolon|sigma|venen?$|aorta|myom|leber(?=.{0,1}$))/;
 
 /** A term after one of these prefixes no longer has its own meaning. */
 const MEANING_CHANGING_PREFIX = /(?:^(?:nicht|non|anti|pseudo|hypo|hyper|dys)|un)$/;
@@ -36,10 +36,25 @@ function findHead({ text, start, end }: Token, index: TermIndex): TermMatch | nu
   return null;
 }
 
+/** A modifier is not inflected. It may only add a linking "s" or "n". */
+function isModifierForm(text: string, { term, variants }: GlossaryEntry): boolean {
+  const folded = foldText(text, 'de');
+  return [term, ...variants]
+    .map((form) => foldText(form, 'de'))
+    .some((form) =>
+      [form, form.replace(/e$/, 'en'), form.replace(/(?<=ion|ung|tat)$/, 's')].includes(folded),
+    );
+}
+
 function findModifier(token: Token, maxLength: number, index: TermIndex): TermMatch | null {
   for (let length = maxLength; length > MIN_REMAINDER_LENGTH; length--) {
-    const entry = findComponent(token.text.slice(0, length), index);
-    if (entry) return createMatch(entry, token.start, token.start + length);
+    const text = token.text.slice(0, length);
+    const entry = findComponent(text, index);
+    if (!entry || !isModifierForm(text, entry)) continue;
+    // Brand names resemble the start of other words: "Concor" and "konkordant".
+    const isTooShort =
+      entry.category === 'ingredient' && token.text.length - length < MIN_COMPONENT_LENGTH;
+    return isTooShort ? null : createMatch(entry, token.start, token.start + length);
   }
   return null;
 }

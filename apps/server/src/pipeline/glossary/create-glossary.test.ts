@@ -19,6 +19,8 @@ const GERMAN_ENTRIES = [
   createEntry('lymph-node', 'anatomy', 'Lymphknoten'),
   createEntry('metastasis', 'finding', 'Metastase'),
   createEntry('invasive', 'finding', 'invasiv'),
+  createEntry('transient', 'qualifier', 'passager'),
+  createEntry('posterior', 'qualifier', 'posterior', 'post.'),
   createEntry('suspected', 'qualifier', 'V.a.'),
   createEntry('embolism', 'diagnosis', 'Lungenembolie', 'LE'),
   createEntry('lupus', 'diagnosis', 'Lupus', 'LE'),
@@ -59,6 +61,8 @@ describe('findTerms', () => {
   test.each([
     'im Leben',
     'der Assistent',
+    'freie Passage',
+    'post partum',
     'v.a. nachts',
     '70 Jahre alt',
     'Ca. 3 cm',

@@ -3,6 +3,7 @@ import { readGlossaryEntries } from './glossary-files.js';
 import type { Glossary } from './glossary.types.js';
 
 export { createGlossary } from './create-glossary.js';
+export { needsExplanation } from './everyday-concepts.js';
 export { readGlossaryEntries } from './glossary-files.js';
 export { PART_ID_SEPARATOR } from './glossary.types.js';
 export type { ConceptCategory, Glossary, GlossaryEntry, TermMatch } from './glossary.types.js';

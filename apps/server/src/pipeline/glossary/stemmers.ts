@@ -34,7 +34,8 @@ const removeArabicEnding = createAffixStemmer(/(?:ات|تين|تان|ين|ه|ا)
 export const STEMMERS: Record<LanguageCode, Stemmer[]> = {
   de: [
     stemGerman,
-    createAffixStemmer(/(?<=.{5})(?:isch(?:e[mnrs]?)?|ien?)$/),
+    createAffixStemmer(/(?<=.{4})isch(?:e[mnrs]?)?$/, 'ie'),
+    createAffixStemmer(/(?<=.{4})otisch(?:e[mnrs]?)?$/, 'ose'),
     createAffixStemmer(/itiden$/, 'itis'),
     createAffixStemmer(/(?<=.{4})(?:um|us|en|a|i)$/),
     createAffixStemmer(/(?<=al|ar|är)(?:is|e[mnrs]?)$/),

@@ -1,5 +1,6 @@
 import type { LanguageCode } from '../languages.js';
 import type { GlossaryEntry } from './glossary.types.js';
+import { foldText } from './spelling.js';
 import { analyzeWord, isInflectionOf, tokenizeText, type Token } from './words.js';
 
 interface TermPattern {
@@ -23,6 +24,10 @@ export interface TermIndex {
 }
 
 const WORD_SEPARATOR = /^[ \n\u00a0'’‐‑–-]$/;
+
+/** "li" may stand for "li.", but "post" does not stand for "post.". */
+const MAX_DOTLESS_LENGTH = 3;
+const WORD_START_LENGTH = 4;
 
 function isAcronym(word: string): boolean {
   return word.length <= 5 && /^.+\p{Lu}/u.test(word);
@@ -50,6 +55,8 @@ function matchesSeparator(token: Token, expected: Token): boolean {
 
 /** Case tells "V.a." (suspected) from "v.a." (above all), and "ALT" from "alt". */
 function matchesAbbreviation(token: Token, expected: Token, isFirstToken: boolean): boolean {
+  const needsDot = expected.separator.startsWith('.') && expected.text.length > MAX_DOTLESS_LENGTH;
+  if (needsDot && !token.separator.startsWith('.')) return false;
   if (token.text === expected.text) return true;
   if (token.folded !== expected.folded) return false;
   if (isAcronym(expected.text)) return expected.text.length > 3 && isAcronym(token.text);
@@ -57,10 +64,11 @@ function matchesAbbreviation(token: Token, expected: Token, isFirstToken: boolea
   return !isFirstToken || (startsInLowerCase && token.separator.startsWith('.'));
 }
 
-/** "Ca" or "K" names an analyte only in front of its value. */
+/** "Ca" or "K" names an analyte only in front of its value; "CK" and "Hb" always do. */
 function lacksRequiredValue(pattern: TermPattern, tokens: Token[], index: number): boolean {
   const token = tokens[index];
   if (!token || pattern.tokens.length > 1 || token.text.length > 2) return false;
+  if (isAcronym(token.text) || token.text === 'Hb') return false;
   if (pattern.entry.category !== 'analyte') return token.text.length === 1;
   const isValueNext =
     /^[\s:=<>+]+$/.test(token.separator) && /^\d/.test(tokens[index + 1]?.text ?? '');
@@ -108,6 +116,10 @@ export function createTermIndex(entries: GlossaryEntry[], language: LanguageCode
     }
   }
 
+  const wordStarts = new Set(
+    [...patternsByKey.keys()].map((key) => key.slice(0, WORD_START_LENGTH)),
+  );
+
   function findPattern(tokens: Token[], index: number): TermPattern | null {
     const [best, ...others] = (tokens[index]?.keys ?? [])
       .flatMap((key) => patternsByKey.get(key) ?? [])
@@ -133,6 +145,8 @@ export function createTermIndex(entries: GlossaryEntry[], language: LanguageCode
       return { entry: pattern.entry, tokenCount: pattern.tokens.length, end };
     },
     findWord(text) {
+      // Most fragments of a word start like no term, which spares them the stemmers.
+      if (!wordStarts.has(foldText(text, language).slice(0, WORD_START_LENGTH))) return null;
       const token = { ...analyzeWord(text, language), start: 0, end: text.length, separator: '' };
       const pattern = findPattern([token], 0);
       return pattern && !pattern.isAbbreviation ? pattern.entry : null;

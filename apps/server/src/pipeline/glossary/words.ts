@@ -59,6 +59,7 @@ export function isInflectionOf(word: Word, baseForm: Word, language: LanguageCod
   const sharedKeys = word.keys.filter((key) => baseForm.keys.includes(key));
   if (sharedKeys.length === 0) return false;
   if (language === 'ar') return true;
+  if (language === 'de' && isUnrelatedGermanWord(word, baseForm)) return false;
   if (sharedKeys.every((key) => key.length < MIN_DISTINCTIVE_STEM_LENGTH)) {
     return (
       baseForm.folded.length > MIN_INFLECTED_LENGTH && startsWithBaseForm(word, baseForm, language)
@@ -66,6 +67,13 @@ export function isInflectionOf(word: Word, baseForm: Word, language: LanguageCod
   }
   const lengthDifference = Math.abs(word.folded.length - baseForm.folded.length);
   return AFFIXING_LANGUAGES.includes(language) || lengthDifference <= MAX_ENDING_LENGTH;
+}
+
+/** "Passage" is no form of the adjective "passager", nor "orientierend" of "Orientierung". */
+function isUnrelatedGermanWord(word: Word, baseForm: Word): boolean {
+  if (baseForm.folded.endsWith('ung')) return !word.folded.startsWith(baseForm.folded);
+  const isNounOfAdjective = /^\p{Lu}/u.test(word.text) && /^\p{Ll}/u.test(baseForm.text);
+  return isNounOfAdjective && !word.folded.startsWith(baseForm.folded.replace(/e[mns]?$/, ''));
 }
 
 function startsWithBaseForm(word: Word, baseForm: Word, language: LanguageCode): boolean {

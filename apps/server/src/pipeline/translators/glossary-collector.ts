@@ -1,4 +1,9 @@
-import { foldText, PART_ID_SEPARATOR, type TermMatch } from '../glossary/index.js';
+import {
+  foldText,
+  PART_ID_SEPARATOR,
+  type GlossaryEntry,
+  type TermMatch,
+} from '../glossary/index.js';
 import type { LanguageCode } from '../languages.js';
 import type { GlossaryItem, TermSpan } from '../result.schema.js';
 import type { Passage, TranslatorRequest } from './translator.types.js';
@@ -18,14 +23,23 @@ export interface GlossaryCollector {
 
 type Definition = Pick<GlossaryItem, 'translatedTerm' | 'explanation' | 'origin'>;
 
-const SAME_WORD_PREFIX_LENGTH = 5;
-const MAX_ABBREVIATION_LENGTH = 6;
+const MAX_ABBREVIATION_LENGTH = 5;
 
-export function isSameWord(first: string, second: string, language: LanguageCode): boolean {
-  const [firstKey, secondKey] = [first, second].map((text) =>
-    foldText(text, language).replace(/[ .]/g, '').slice(0, SAME_WORD_PREFIX_LENGTH),
+/** In the report's own language, a printed synonym is not replaced with a second technical term. */
+function findPrintedSynonym(
+  printedTerm: string,
+  entry: GlossaryEntry,
+  language: LanguageCode,
+): string | undefined {
+  // A brand name stays beside its ingredient, which is what the explanation describes.
+  if (entry.category === 'ingredient') return undefined;
+  const foldedTerm = foldText(printedTerm, language);
+  return [entry.term, ...entry.variants].find(
+    (form) =>
+      form.length > MAX_ABBREVIATION_LENGTH &&
+      !form.endsWith('.') &&
+      foldedTerm.startsWith(foldText(form, language)),
   );
-  return firstKey === secondKey;
 }
 
 function defineEntry(
@@ -36,16 +50,9 @@ function defineEntry(
   const { glossary, sourceLang, targetLang } = request;
   const entry = glossary.getEntry(conceptId, targetLang);
   if (!entry) return null;
-  // In the report's own language, a printed synonym is not replaced with a second technical term.
-  const keepsSynonym =
-    sourceLang === targetLang &&
-    term.length > MAX_ABBREVIATION_LENGTH &&
-    !isSameWord(term, entry.term, targetLang);
-  return {
-    translatedTerm: keepsSynonym ? term : entry.term,
-    explanation: entry.explanation,
-    origin: 'entry',
-  };
+  const synonym =
+    sourceLang === targetLang ? findPrintedSynonym(term, entry, targetLang) : undefined;
+  return { translatedTerm: synonym ?? entry.term, explanation: entry.explanation, origin: 'entry' };
 }
 
 function defineFromParts(

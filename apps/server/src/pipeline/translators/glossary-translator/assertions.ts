@@ -11,7 +11,8 @@ export interface Assertion extends TextRange {
 }
 
 interface Cue extends Assertion {
-  followsTarget: boolean;
+  /** The words that the cue refers to. */
+  target: 'following' | 'preceding' | 'self';
 }
 
 export const ASSERTION_KINDS_BY_CONCEPT_ID: Partial<Record<string, AssertionKind>> = {
@@ -23,12 +24,17 @@ export const ASSERTION_KINDS_BY_CONCEPT_ID: Partial<Record<string, AssertionKind
   'status-post': 'history',
 };
 
-const CLAUSE_BOUNDARY = /[,;:،؛](?!\d)|[()\t]|(?<=\p{L}{4})\.(?= \p{Lu})|\.$/gu;
+const CLAUSE_BOUNDARY = /[,;:،؛](?!\d)|[()\t]|(?<=\p{L}{2}|\d{2})[.!?](?= [\p{Lu}\p{Lo}])|\.$/gu;
 const CONTENT = /[\p{L}\p{N}]/u;
+const ABBREVIATED_ADJECTIVE = /^ \p{Ll}+\. $/u;
 const LIST_ITEM = String.raw`[\p{L}-]+(?: [\p{L}-]+)?`;
 
-function findClause(text: string, cue: TextRange): TextRange {
-  const boundaries = [...text.matchAll(CLAUSE_BOUNDARY)].map((match) => match.index);
+/** The dots of "keine chron. Bronchitis" and "keine wesentl. Stenose" end no clause. */
+function findClause({ text, terms }: Passage, cue: TextRange): TextRange {
+  const boundaries = [...text.matchAll(CLAUSE_BOUNDARY)]
+    .map((match) => match.index)
+    .filter((index) => !terms.some((term) => term.start <= index && index < term.end))
+    .filter((index) => !ABBREVIATED_ADJECTIVE.test(text.slice(cue.end, index + 2)));
   return {
     start: (boundaries.findLast((index) => index < cue.start) ?? -1) + 1,
     end: boundaries.find((index) => index >= cue.end) ?? text.length,
@@ -51,35 +57,39 @@ function findListStart(text: string, clause: TextRange, language: LanguageCode):
 }
 
 /** "Kein Fieber, Husten oder Auswurf" negates the items after the comma too. */
-function findListEnd(text: string, clause: TextRange, language: LanguageCode): number {
+function findListEnd(passage: Passage, clause: TextRange, language: LanguageCode): number {
   const disjunction = getConjunction('disjunction', language);
   const trailingItems = new RegExp(`^(?:[,،] ${LIST_ITEM})+,?${disjunction}`, 'u');
-  const end = clause.end + (trailingItems.exec(text.slice(clause.end))?.[0].length ?? 0);
-  return findClause(text, { start: end, end }).end;
+  const end = clause.end + (trailingItems.exec(passage.text.slice(clause.end))?.[0].length ?? 0);
+  return findClause(passage, { start: end, end }).end;
 }
 
 /** A cue covers the rest of its clause, or the whole clause if it follows what it refers to. */
-function findScope(text: string, cue: Cue, language: LanguageCode): Assertion {
-  const clause = findClause(text, cue);
-  const followsTarget = cue.followsTarget || !CONTENT.test(text.slice(cue.end, clause.end));
+function findScope(passage: Passage, cue: Cue, language: LanguageCode): Assertion {
+  const { kind, start, end, target } = cue;
+  if (target === 'self') return { kind, start, end };
+  const clause = findClause(passage, cue);
+  const followsTarget =
+    target === 'preceding' || !CONTENT.test(passage.text.slice(end, clause.end));
   return followsTarget
-    ? { kind: cue.kind, start: findListStart(text, clause, language), end: clause.end }
-    : { kind: cue.kind, start: cue.start, end: findListEnd(text, clause, language) };
+    ? { kind, start: findListStart(passage.text, clause, language), end: clause.end }
+    : { kind, start, end: findListEnd(passage, clause, language) };
 }
 
 /** Of two overlapping cues the earlier in this list wins: "nicht ausgeschlossen" is no negation. */
 function findAssertionCues({ text, terms }: Passage, language: LanguageCode): Cue[] {
   const { cues } = getPhrases(language);
-  const findCuesOfKind = (kind: AssertionKind, list: string[], followsTarget = false): Cue[] =>
-    findCues(text, list, language).map((range) => ({ ...range, kind, followsTarget }));
+  const findCuesOfKind = (kind: AssertionKind, list: string[], target: Cue['target']): Cue[] =>
+    findCues(text, list, language).map((range) => ({ ...range, kind, target }));
   const candidates = [
-    ...findCuesOfKind('uncertainty', cues.uncertainty),
-    ...findCuesOfKind('negation', cues.negationAfter, true),
+    ...findCuesOfKind('uncertainty', cues.uncertainty, 'following'),
+    ...findCuesOfKind('negation', cues.negationAfter, 'preceding'),
+    ...findCuesOfKind('negation', cues.negatedWord, 'self'),
     ...terms.flatMap(({ conceptId, start, end }) => {
       const kind = ASSERTION_KINDS_BY_CONCEPT_ID[conceptId];
-      return kind ? [{ kind, start, end, followsTarget: false }] : [];
+      return kind ? [{ kind, start, end, target: 'following' as const }] : [];
     }),
-    ...findCuesOfKind('negation', cues.negationBefore),
+    ...findCuesOfKind('negation', cues.negationBefore, 'following'),
   ];
   return candidates
     .filter(
@@ -94,7 +104,7 @@ export function findAssertions(passage: Passage, language: LanguageCode): Assert
   const assertions: Assertion[] = [];
   for (const cue of findAssertionCues(passage, language)) {
     if (cue.start >= (assertions.at(-1)?.end ?? 0))
-      assertions.push(findScope(passage.text, cue, language));
+      assertions.push(findScope(passage, cue, language));
   }
   return assertions;
 }

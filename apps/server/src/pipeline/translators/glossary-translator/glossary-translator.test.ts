@@ -63,6 +63,17 @@ describe('sections', () => {
     expect(body.slice(termSpans[0].start, termSpans[0].end)).toBe('Ödemen');
   });
 
+  test('name the medication of a dose inside a sentence', async () => {
+    expect((await getParagraphs(['Wir begannen mit Ramipril 5 mg 1-0-0.'])).at(-1)).toMatch(
+      /^Ramipril 5 mg – Amount/,
+    );
+  });
+
+  test('do not define everyday words', async () => {
+    const { glossary } = await translate(['Die Therapie der Hypertonie begann gestern.']);
+    expect(glossary.map((item) => item.term)).toEqual(['Hypertonie']);
+  });
+
   test('write a dose in words', async () => {
     expect(await getParagraphs(['Medikation:', 'Ramipril 5 mg 1-0-½'])).toContain(
       'Amount in the report: 1 in the morning and ½ in the evening.',
@@ -103,6 +114,9 @@ describe('negation, doubt and history', () => {
       'Synkopen, Husten und Fieber wurden verneint',
       negation,
     ],
+    ['Es stellt sich ein Hämatom dar. Fraktur ausgeschlossen.', 'Fraktur ausgeschlossen', negation],
+    ['Keine wes. Stenose.', 'Keine wes. Stenose', negation],
+    ['Karzinom mit tumorfreien Lymphknoten.', 'tumorfreien', negation],
     ['Kein Verdacht auf Pneumonie.', 'Kein Verdacht auf Pneumonie', negation],
     [
       'Eine Pneumonie ist nicht ausgeschlossen.',

@@ -1,39 +1,54 @@
 import type { ConceptCategory } from '../../glossary/index.js';
 import type { CollectedTerm, GlossaryCollector } from '../glossary-collector.js';
-import type { Segment, TranslatorRequest } from '../translator.types.js';
+import type { Passage, Segment, TranslatorRequest } from '../translator.types.js';
+import { isInsideWord } from '../wording/cues.js';
 import { joinLinkedText, linkTerm, type LinkedText } from '../wording/linked-text.js';
 import { fillTemplate, getPhrases, quoteText, type HeadingKind } from '../wording/phrases.js';
 import { isolateLeftToRightRuns, isolateSourceText } from '../wording/text-direction.js';
 import { findAssertions } from './assertions.js';
 
 const MAX_KEY_TERM_COUNT = 3;
-const KEY_CATEGORIES: ConceptCategory[] = ['diagnosis', 'finding', 'procedure', 'analyte'];
 const KEY_HEADING_KINDS: (HeadingKind | null)[] = ['diagnoses', 'assessment'];
+
+/** In order of preference. */
+const KEY_CATEGORIES: ConceptCategory[] = ['diagnosis', 'finding', 'procedure'];
+const KEY_LAB_CATEGORIES: ConceptCategory[] = ['analyte'];
 
 function isKeySegment({ heading }: Segment): boolean {
   return KEY_HEADING_KINDS.includes(heading?.kind ?? null);
 }
 
 /** Leaves out the family's illnesses and every passage with a negation, doubt or history cue. */
+function selectKeyPassages({ segments, sourceLang }: TranslatorRequest): Passage[] {
+  return (segments.some(isKeySegment) ? segments.filter(isKeySegment) : segments)
+    .filter(({ heading }) => heading?.kind !== 'familyHistory')
+    .flatMap((segment) => segment.passages)
+    .filter(
+      (passage) => !passage.isLowConfidence && findAssertions(passage, sourceLang).length === 0,
+    );
+}
+
+/** Returns the terms that the summary and the questions mention. */
 export function findKeyTerms(
   collector: GlossaryCollector,
   request: TranslatorRequest,
 ): CollectedTerm[] {
-  const { segments, sourceLang } = request;
-  const keyTerms = new Map<string, CollectedTerm>();
-  const keySegments = segments.some(isKeySegment) ? segments.filter(isKeySegment) : segments;
-  const passages = keySegments
-    .filter(({ heading }) => heading?.kind !== 'familyHistory')
-    .flatMap((segment) => segment.passages);
-  for (const passage of passages) {
-    if (keyTerms.size === MAX_KEY_TERM_COUNT) break;
-    if (passage.isLowConfidence || findAssertions(passage, sourceLang).length > 0) continue;
-    const term = collector
+  const wholeWordTerms = selectKeyPassages(request).flatMap((passage) =>
+    collector
       .collectTerms(passage)
-      .find(({ category }) => KEY_CATEGORIES.includes(category));
-    if (term) keyTerms.set(term.conceptId, term);
-  }
-  return [...keyTerms.values()];
+      .filter(
+        ({ start, end }) => !isInsideWord(passage.text, start) && !isInsideWord(passage.text, end),
+      ),
+  );
+  const categories =
+    request.facts.documentKind === 'lab_report' ? KEY_LAB_CATEGORIES : KEY_CATEGORIES;
+  const rankedTerms = categories.flatMap((category) =>
+    wholeWordTerms.filter((term) => term.category === category),
+  );
+  return [...new Map(rankedTerms.map((term) => [term.conceptId, term])).values()].slice(
+    0,
+    MAX_KEY_TERM_COUNT,
+  );
 }
 
 function writeTermSentence(

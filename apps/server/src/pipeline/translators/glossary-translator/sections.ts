@@ -1,9 +1,10 @@
 import { foldText } from '../../glossary/index.js';
 import type { LanguageCode } from '../../languages.js';
 import type { Section } from '../../result.schema.js';
-import { isSameWord, type CollectedTerm, type GlossaryCollector } from '../glossary-collector.js';
+import type { CollectedTerm, GlossaryCollector } from '../glossary-collector.js';
 import { getLineIds } from '../segmentation/passages.js';
 import type { Heading, Passage, Segment, TranslatorRequest } from '../translator.types.js';
+import { isInsideWord } from '../wording/cues.js';
 import { describeDose, getMedicationLabel } from '../wording/doses.js';
 import {
   joinLinkedText,
@@ -61,10 +62,15 @@ function writeQuotation(
 
 /** Marks a term that is only one part of a compound: "Punktions…" in "Punktionsstelle". */
 function getPrintedTerm({ text }: Passage, { start, end }: CollectedTerm): string {
-  const [prefix, suffix] = [start - 1, end].map((offset) =>
-    /\p{L}/u.test(text.charAt(offset)) ? '…' : '',
-  );
+  const [prefix, suffix] = [start, end].map((offset) => (isInsideWord(text, offset) ? '…' : ''));
   return `${prefix}${text.slice(start, end)}${suffix}`;
+}
+
+/** An explanation may begin with the term itself, which the paragraph already shows. */
+function removeLeadingLabel(explanation: string, label: string): string {
+  const [leadingText = '', ...remainder] = explanation.split(': ');
+  const isLabel = remainder.length > 0 && leadingText.replace(/[„“”«»"]/g, '').trim() === label;
+  return isLabel ? remainder.join(': ') : explanation;
 }
 
 function writeDefinition(
@@ -81,14 +87,15 @@ function writeDefinition(
   }
 
   const label = capitalize(translatedTerm, targetLang);
-  const showsPrintedTerm =
-    sourceLang === targetLang
-      ? !isSameWord(printedTerm, label, targetLang)
-      : foldText(printedTerm, targetLang) !== foldText(label, targetLang);
+  const [printedKey = '', labelKey = ''] = [printedTerm, label].map((text) =>
+    foldText(text, targetLang).replace(/[ .-]/g, ''),
+  );
+  const isEvident =
+    sourceLang === targetLang ? printedKey.startsWith(labelKey) : printedKey === labelKey;
   return joinLinkedText([
     linkTerm(isolateLeftToRightRuns(label, targetLang), term.glossaryIndex),
-    showsPrintedTerm ? ` (${formatSourceText(getPrintedTerm(passage, term), request)})` : '',
-    explanation.startsWith(`${label}:`) ? explanation.slice(label.length) : `: ${explanation}`,
+    isEvident ? '' : ` (${formatSourceText(getPrintedTerm(passage, term), request)})`,
+    `: ${removeLeadingLabel(explanation, label)}`,
   ]);
 }
 
@@ -107,7 +114,11 @@ function writeDoses(passage: Passage, request: TranslatorRequest): string[] {
     const dose = describeDose(medication, passage, request).join(' ');
     if (dose === '') return [];
     const label = `${formatSourceText(getMedicationLabel(medication), request)} – `;
-    const text = passage.medications.length > 1 ? label + dose : dose;
+    const isOnlyMedication =
+      passage.medications.length === 1 &&
+      passage.text.startsWith(medication.name) &&
+      passage.terms.filter((term) => term.category === 'ingredient').length <= 1;
+    const text = isOnlyMedication ? dose : label + dose;
     return [isolateLeftToRightRuns(text, request.targetLang)];
   });
 }

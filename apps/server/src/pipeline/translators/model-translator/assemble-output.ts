@@ -3,6 +3,7 @@ import { replacePlaceholders } from '../../verification/index.js';
 import { findLineId, type GlossaryCollector } from '../glossary-collector.js';
 import { getLineIds } from '../segmentation/passages.js';
 import type { TranslatorOutput, TranslatorRequest } from '../translator.types.js';
+import { isInsideWord } from '../wording/cues.js';
 import { describeDose, getMedicationLabel } from '../wording/doses.js';
 import { replaceMasks } from '../wording/masks.js';
 import { getPhrases } from '../wording/phrases.js';
@@ -86,7 +87,7 @@ function findTermSpans(
     });
   const literalSpans = items.flatMap(({ origin, translatedTerm }, glossaryIndex) => {
     const start = origin === 'entry' ? -1 : text.indexOf(translatedTerm);
-    const isWordStart = start !== -1 && !/\p{L}/u.test(text.charAt(start - 1));
+    const isWordStart = start !== -1 && !isInsideWord(text, start);
     return isWordStart ? [{ start, end: start + translatedTerm.length, glossaryIndex }] : [];
   });
   const spans: TermSpan[] = [];

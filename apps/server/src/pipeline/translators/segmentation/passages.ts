@@ -1,9 +1,11 @@
-import type { TermMatch } from '../../glossary/index.js';
+import { needsExplanation, type TermMatch } from '../../glossary/index.js';
 import type { SourceLine } from '../../result.schema.js';
-import type { Passage, SegmentationInput } from '../translator.types.js';
+import type { Passage, ReportFacts, SegmentationInput } from '../translator.types.js';
 import type { TextRange } from '../wording/cues.js';
 
 const MIN_WRAPPED_LINE_LENGTH = 55;
+const FULL_LINE_PERCENTILE = 0.9;
+const MIN_WRAPPED_LINE_FILL = 0.7;
 const LIST_MARKER = /^\s*(?:[•·▪●*–-]|\d{1,2}[.)])\s/;
 const BULLET = /^\s*[•·▪●*]\s*/;
 const BROKEN_WORD = /\p{Ll}[-\u00ad]$/u;
@@ -11,38 +13,57 @@ const ELLIPTIC_CONJUNCTION = /^(?:und|oder|bzw|sowie|and|or)\b/;
 
 /** A short word before the dot may be an abbreviation, so only a long one ends a sentence. */
 const SENTENCE_BOUNDARY = /(?<=(?:\p{L}{6}|\p{Lu}\p{Ll}{4}|[)%])[.!?؟]) +(?=[\p{Lu}\p{Lo}])/gu;
+/** Endings of long German abbreviations, such as "seitengl." and "rektovag.". */
+const TRUNCATED_WORD = /(?:[bdfgkmnpstz][lr]|[ao]g)\.$/;
 
 export function getLineIds(passages: Passage[]): number[] {
   return [...new Set(passages.flatMap((passage) => passage.lines.map((line) => line.id)))];
 }
 
-/** Whether `line` continues the sentence of `previousLine`. */
-function continuesSentence(
-  previousLine: SourceLine,
-  line: SourceLine,
-  { facts }: SegmentationInput,
-): boolean {
-  const previousText = previousLine.text.replace(BULLET, '').trim();
-  const text = line.text.trim();
-  if (previousText.includes('\t') || text.includes('\t') || LIST_MARKER.test(text)) return false;
-  const startsEntry =
-    facts.medications.some((item) => item.sourceLineId === line.id && text.startsWith(item.name)) ||
-    facts.labValues.some(
-      (item) => item.sourceLineId === line.id && text.startsWith(item.parameter),
+/** A line that ends well before the right margin was not wrapped. */
+function getMinWrappedLength(lines: SourceLine[]): number {
+  const lengths = lines.map((line) => line.text.length).sort((first, second) => first - second);
+  const fullLength = lengths[Math.floor(lengths.length * FULL_LINE_PERCENTILE)] ?? 0;
+  return Math.max(MIN_WRAPPED_LINE_LENGTH, fullLength * MIN_WRAPPED_LINE_FILL);
+}
+
+function getText(line: SourceLine): string {
+  return line.text.replace(BULLET, '').trim();
+}
+
+/** Whether `line` begins a list item, table row, medication or lab value of its own. */
+function startsEntry(line: SourceLine, previousLine: SourceLine, facts: ReportFacts): boolean {
+  const text = getText(line);
+  if (LIST_MARKER.test(line.text) || text.includes('\t') || getText(previousLine).includes('\t'))
+    return true;
+  const startsWithMedication = (candidate: SourceLine): boolean =>
+    facts.medications.some(
+      (item) => item.sourceLineId === candidate.id && getText(candidate).startsWith(item.name),
     );
-  if (startsEntry) return false;
-  if (/^\p{Ll}/u.test(text) || /\p{L}[-\u00ad]$/u.test(previousText)) return true;
+  const hasMedication = facts.medications.some((item) => item.sourceLineId === line.id);
   return (
-    previousText.length >= MIN_WRAPPED_LINE_LENGTH && !/(?:\p{L}{4}\.|[!?:)])$/u.test(previousText)
+    startsWithMedication(line) ||
+    (hasMedication && startsWithMedication(previousLine)) ||
+    facts.labValues.some((item) => item.sourceLineId === line.id && text.startsWith(item.parameter))
   );
+}
+
+function continuesSentence(text: string, previousText: string, minWrappedLength: number): boolean {
+  if (/^\p{Ll}/u.test(text) || /\p{L}[-\u00ad]$/u.test(previousText)) return true;
+  return previousText.length >= minWrappedLength && !/(?:\p{L}{4}\.|[!?:)])$/u.test(previousText);
 }
 
 function groupWrappedLines(lines: SourceLine[], input: SegmentationInput): SourceLine[][] {
   const groups: SourceLine[][] = [];
+  const minWrappedLength = getMinWrappedLength(input.lines);
   for (const line of lines) {
-    const group = groups.at(-1);
-    const previousLine = group?.at(-1);
-    if (group && previousLine && continuesSentence(previousLine, line, input)) group.push(line);
+    const group = groups.at(-1) ?? [];
+    const previousLine = group.at(-1);
+    const isContinuation =
+      previousLine !== undefined &&
+      !startsEntry(line, previousLine, input.facts) &&
+      continuesSentence(getText(line), getText(previousLine), minWrappedLength);
+    if (isContinuation) group.push(line);
     else groups.push([line]);
   }
   return groups;
@@ -54,7 +75,7 @@ function joinLines(lines: SourceLine[]): {
 } {
   let text = '';
   const ranges = lines.map((line) => {
-    const lineText = line.text.replace(BULLET, '').trim();
+    const lineText = getText(line);
     const isWordContinued =
       /\p{L}[-\u00ad]$/u.test(text.slice(-2)) && !ELLIPTIC_CONJUNCTION.test(lineText);
     if (isWordContinued && BROKEN_WORD.test(text.slice(-2)) && /^\p{Ll}/u.test(lineText))
@@ -69,7 +90,9 @@ function joinLines(lines: SourceLine[]): {
 
 function findSentences(text: string, terms: TermMatch[]): TextRange[] {
   const boundaries = [...text.matchAll(SENTENCE_BOUNDARY)].filter(
-    ({ index }) => !terms.some((term) => term.start < index && index <= term.end),
+    ({ index }) =>
+      !TRUNCATED_WORD.test(text.slice(index - 3, index)) &&
+      !terms.some((term) => term.start < index && index <= term.end),
   );
   const starts = [0, ...boundaries.map((boundary) => boundary.index + boundary[0].length)];
   return starts.map((start, index) => ({ start, end: boundaries[index]?.index ?? text.length }));
@@ -77,7 +100,7 @@ function findSentences(text: string, terms: TermMatch[]): TextRange[] {
 
 function splitIntoSentences(lines: SourceLine[], input: SegmentationInput): Passage[] {
   const { text, ranges } = joinLines(lines);
-  const terms = input.glossary.findTerms(text, input.language);
+  const terms = input.glossary.findTerms(text, input.language).filter(needsExplanation);
   const medications = ranges.flatMap(({ line, start }) =>
     input.facts.medications
       .filter((medication) => medication.sourceLineId === line.id)

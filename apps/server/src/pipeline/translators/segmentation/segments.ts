@@ -61,7 +61,7 @@ function splitIntoBlocks(input: SegmentationInput): Block[] {
     if (headingLine && (headingLine.heading.kind !== null || !valueLineIds.has(line.id))) {
       const { heading } = headingLine;
       const isRecognized = heading.kind !== null || heading.conceptId !== null;
-      startBlock(heading, block.isLetterFrame && !isRecognized);
+      if (isRecognized || !block.isLetterFrame) startBlock(heading, false);
       if (isSelfExplanatory(headingLine, input)) continue;
     }
     block.lines.push(line);
@@ -80,7 +80,8 @@ function isClinical(passage: Passage, block: Block, input: SegmentationInput): b
   if (hasFact || isSentence) return true;
 
   const hasLetterheadCue = hasCue(passage.text, getPhrases(language).cues.letterhead, language);
-  if (block.isLetterFrame) return hasClinicalTerm(passage) && !hasLetterheadCue;
+  if (block.isLetterFrame)
+    return hasClinicalTerm(passage) && !hasLetterheadCue && !hasMask(passage.text);
   const isPageFooter = hasMask(passage.text) || (hasLetterheadCue && /\d/.test(passage.text));
   return hasClinicalTerm(passage) || !isPageFooter;
 }

@@ -6,6 +6,10 @@ export interface TextRange {
   end: number;
 }
 
+export function isInsideWord(text: string, offset: number): boolean {
+  return /^\p{L}{2}$/u.test(text.charAt(offset - 1) + text.charAt(offset));
+}
+
 function matchesCueWord(word: string, cueWord: string): boolean {
   const letters = cueWord.replaceAll('*', '');
   const allowsPrefix = cueWord.startsWith('*');

@@ -17,9 +17,9 @@ export const HEADING_KINDS = [
   'history',
   'lab',
   'examination',
+  'nextSteps',
   'procedures',
   'assessment',
-  'nextSteps',
   'course',
   'findings',
 ] as const;
@@ -62,6 +62,7 @@ const phrasesSchema = z.strictObject({
     z.enum([
       'negationBefore',
       'negationAfter',
+      'negatedWord',
       'uncertainty',
       'interval',
       'asNeeded',
