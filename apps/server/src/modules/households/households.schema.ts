@@ -16,7 +16,7 @@ const nameSchema = createLabelSchema(40);
 const memberParamsSchema = idParamsSchema.extend({ memberId: idSchema });
 
 const accessShape = {
-  permissions: z.array(categorySchema).max(CATEGORIES.length),
+  permissions: z.array(categorySchema).overwrite((permissions) => [...new Set(permissions)]),
   canEdit: z.boolean(),
 };
 

@@ -4,9 +4,7 @@ import { defineEndpoint } from '../../common/http/endpoint.js';
 import { idParamsSchema, idSchema, timestampSchema } from '../../common/schemas.js';
 import { languageCodeSchema, sourceLanguageSchema } from '../../pipeline/languages.js';
 import { translationResultSchema } from '../../pipeline/result.schema.js';
-
-export const MAX_PAGE_COUNT = 10;
-export const MAX_UPLOAD_BYTES = 20 * 1024 * 1024;
+import { MAX_PAGE_COUNT } from '../../pipeline/text-extraction/index.js';
 
 const fileIndexSchema = z.coerce.number().int().min(0).meta({ type: 'integer', minimum: 0 });
 
@@ -59,7 +57,8 @@ const uploadRequestSchema = z
       .min(1)
       .max(MAX_PAGE_COUNT),
     fileIndex: fileIndexSchema.optional().meta({
-      description: 'Index of the first file. Without it, files are appended.',
+      description:
+        'Index of the first file; defaults to 0. A repeated index replaces the stored file.',
     }),
   })
   .meta({ id: 'UploadRequest' });
@@ -94,6 +93,7 @@ export const translationEndpoints = {
     errorCodes: [
       'consent_required',
       'not_found',
+      'insufficient_credits',
       'translation_already_submitted',
       'translation_deleted',
       'payload_too_large',

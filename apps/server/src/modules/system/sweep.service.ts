@@ -1,0 +1,22 @@
+import type { Dependencies } from '../../dependencies.js';
+import { deleteScheduledFiles, purgeExpiredUploads } from '../translations/files.service.js';
+import { refundTimedOutJobs } from '../translations/jobs.service.js';
+import { deleteExpiredRows } from './sweep.repository.js';
+
+const SWEEP_STEPS: Record<string, (dependencies: Dependencies) => Promise<void>> = {
+  refundTimedOutJobs,
+  purgeExpiredUploads,
+  deleteScheduledFiles,
+  deleteExpiredRows: ({ pool }) => deleteExpiredRows(pool),
+};
+
+/** Every step is idempotent. A failed step does not stop the others, and the next sweep repeats it. */
+export async function runSweep(dependencies: Dependencies): Promise<void> {
+  for (const [step, runStep] of Object.entries(SWEEP_STEPS)) {
+    try {
+      await runStep(dependencies);
+    } catch (err) {
+      dependencies.logger.error({ err, step }, 'Sweep step failed');
+    }
+  }
+}

@@ -1,0 +1,88 @@
+import { runInTransaction, type Database } from '../../common/database.js';
+import type { JobPayloads } from '../../common/job-queue.repository.js';
+import type { Dependencies } from '../../dependencies.js';
+import { PipelineError } from '../../pipeline/pipeline-error.js';
+import * as ledgerRepository from '../credits/ledger.repository.js';
+import * as filesRepository from './files.repository.js';
+import { readStoredFile } from './files.service.js';
+import * as jobsRepository from './jobs.repository.js';
+import type { JobFailure, JobLanguages } from './jobs.repository.js';
+
+const TIMEOUT_FAILURE: JobFailure = { code: 'timeout', details: null };
+
+/** Ends with the job done or refunded. On shutdown it rejects, and another worker repeats it. */
+export async function runTranslationJob(
+  dependencies: Dependencies,
+  { translationId }: JobPayloads['translate'],
+  shutdownSignal: AbortSignal,
+): Promise<void> {
+  const { pool, logger, limits } = dependencies;
+  const languages = await jobsRepository.markProcessing(pool, translationId);
+  if (!languages) return;
+
+  const timeoutSignal = AbortSignal.timeout(limits.timeoutSeconds.processing * 1000);
+  const signal = AbortSignal.any([timeoutSignal, shutdownSignal]);
+  try {
+    await translateFiles(dependencies, translationId, languages, signal);
+  } catch (error) {
+    if (shutdownSignal.aborted) {
+      await jobsRepository.markRequeued(pool, translationId);
+      throw new Error('The worker shut down during the job');
+    }
+    const failure = timeoutSignal.aborted ? TIMEOUT_FAILURE : describeFailure(error);
+    logger.warn({ err: error, translationId, errorCode: failure.code }, 'Translation job failed');
+    await runInTransaction(pool, (transaction) => refundJob(transaction, translationId, failure));
+  }
+}
+
+/** Does nothing unless the job is queued or processing. `failure` is null for a deletion. */
+export async function refundJob(
+  transaction: Database,
+  translationId: string,
+  failure: JobFailure | null,
+): Promise<void> {
+  const accountId = await jobsRepository.markRefunded(transaction, translationId, failure);
+  if (accountId === null) return;
+  await ledgerRepository.insertTranslationEntry(transaction, 'refund', accountId, translationId);
+}
+
+/** Covers jobs whose worker was killed, and jobs that no worker took. */
+export async function refundTimedOutJobs({ pool, limits }: Dependencies): Promise<void> {
+  for (const id of await jobsRepository.listTimedOutJobIds(pool, limits.timeoutSeconds)) {
+    await runInTransaction(pool, (transaction) => refundJob(transaction, id, TIMEOUT_FAILURE));
+  }
+}
+
+async function translateFiles(
+  dependencies: Dependencies,
+  translationId: string,
+  languages: JobLanguages,
+  signal: AbortSignal,
+): Promise<void> {
+  const { pool, logger, pipeline, encryption } = dependencies;
+  const cancellation = new AbortController();
+
+  function reportProgress(progressPercent: number): void {
+    jobsRepository
+      .updateProgress(pool, translationId, Math.floor(progressPercent))
+      .then((isProcessing) => {
+        if (!isProcessing) cancellation.abort();
+      })
+      .catch((err: unknown) => logger.warn({ err, translationId }, 'Progress update failed'));
+  }
+
+  const fileRows = await filesRepository.listFiles(pool, translationId);
+  const { result } = await pipeline.translateDocument({
+    ...languages,
+    files: await Promise.all(fileRows.map((file) => readStoredFile(dependencies, file))),
+    signal: AbortSignal.any([signal, cancellation.signal]),
+    onProgress: reportProgress,
+  });
+  await jobsRepository.markDone(pool, translationId, encryption.encryptJson(result, translationId));
+}
+
+function describeFailure(error: unknown): JobFailure {
+  return error instanceof PipelineError
+    ? { code: error.code, details: error.details }
+    : { code: 'internal_error', details: null };
+}
