@@ -4,7 +4,6 @@ export interface Span {
   end: number;
 }
 
-export const WORD_START = String.raw`(?<![\p{L}\d])`;
 export const WORD_END = String.raw`(?![\p{L}\d])`;
 
 const LETTER_VARIANTS: Record<string, string> = { ı: 'i', ł: 'l', ς: 'σ', ی: 'ي', ک: 'ك', μ: 'µ' };
@@ -33,14 +32,13 @@ export function foldText(text: string): string {
 }
 
 function convertKeywordToSource(keyword: string): string {
-  const source = foldText(keyword)
+  return foldText(keyword)
     .replace(/[()+?[\]]/g, '\\$&')
     .replaceAll(' ', '[ -]{1,2}')
     .replace(/\.(?!$)/g, '\\. ?')
     .replace(/\.$/, '\\.?')
     .replaceAll('ß', '(?:ß|ss)')
     .replaceAll('*', '\\p{L}{0,24}');
-  return source;
 }
 
 /**

@@ -43,7 +43,7 @@ export function findIdentifiers({ lines, language, glossary }: DocumentInput): M
   const names = findPersonNames(
     texts.map((line, index) => ({
       ...line,
-      words: splitWords(line, glossary.findTerms(line.text, language)),
+      words: splitWords(line, () => glossary.findTerms(line.text, language)),
       birthDateStarts: birthDates[index]?.map(({ labelStart }) => labelStart) ?? [],
       startsWithAddress:
         contactDetails[index]?.some(({ kind, start }) => kind === 'ADDRESS' && start === 0) ??

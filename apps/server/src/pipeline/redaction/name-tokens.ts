@@ -16,16 +16,24 @@ export interface Word extends Span {
   /** The characters between the previous word and this one. */
   gapBefore: string;
   /** The word is part of a glossary term. */
-  isClinical: boolean;
+  readonly isClinical: boolean;
 }
 
 const MAX_NAME_WORD_COUNT = 5;
 const CELL_GAP = /[\t|]| {2}/;
 const WORD_PATTERN = /\p{L}(?:[\p{L}\p{M}]|['-](?=\p{L}))*/gu;
 
-export function splitWords({ text, foldedText }: LineText, terms: Span[]): Word[] {
-  const clinicalOffsets = new Uint8Array(text.length);
-  for (const { start, end } of terms) clinicalOffsets.fill(1, start, end);
+/** `findTerms` is costly, so it runs only for lines in which `isClinical` is read. */
+export function splitWords({ text, foldedText }: LineText, findTerms: () => Span[]): Word[] {
+  let clinicalOffsets: Uint8Array | undefined;
+  const isClinicalOffset = (offset: number): boolean => {
+    if (clinicalOffsets === undefined) {
+      clinicalOffsets = new Uint8Array(text.length);
+      for (const { start, end } of findTerms()) clinicalOffsets.fill(1, start, end);
+    }
+    return clinicalOffsets[offset] === 1;
+  };
+
   let previousEnd = 0;
   return Array.from(text.matchAll(WORD_PATTERN), ({ 0: word, index: start }) => {
     const end = start + word.length;
@@ -37,7 +45,9 @@ export function splitWords({ text, foldedText }: LineText, terms: Span[]): Word[
       text: word,
       foldedText: foldedText.slice(start, end),
       gapBefore,
-      isClinical: clinicalOffsets[start] === 1,
+      get isClinical(): boolean {
+        return isClinicalOffset(start);
+      },
     };
   });
 }

@@ -11,7 +11,9 @@ import type { TableHeader } from './table-header.js';
 const MAX_ROW_TOKEN_COUNT = 80;
 const MAX_PARAMETER_WORD_COUNT = 8;
 const MAX_NAME_TOKEN_COUNT = 20;
-const VITAL_SIGN_UNIT = /^(?:\/ ?min|mm|bpm|cm|kg)/;
+const VITAL_SIGN_UNIT = /^(?:\/ ?min|mm(?!o)|bpm|cm|kg)/;
+/** Stands in the first cell of the first row of a susceptibility test. */
+const GROUP_LABEL = /^(?:antibiogram|resistogram)/;
 const SEX_LABEL =
   /^(?:m|w|f|manner|frauen|mannlich|weiblich|male|female|men|women|hommes?|femmes?)$/;
 const NON_PARAMETER = compileKeywords(
@@ -66,7 +68,11 @@ function selectParameter(
   resolveAnalyte: AnalyteResolver,
 ): Pick<LabReading, 'parameter' | 'analyteId'> {
   const names = [
-    ...new Set(nameTokens.filter(({ kind }) => kind === 'word').map(({ cellIndex }) => cellIndex)),
+    ...new Set(
+      nameTokens
+        .filter(({ kind, foldedText }) => kind === 'word' && !GROUP_LABEL.test(foldedText))
+        .map(({ cellIndex }) => cellIndex),
+    ),
   ].map((cellIndex) =>
     joinTokens(nameTokens.filter((token) => token.cellIndex === cellIndex)).replace(
       /^[-•*·\s]+|[\s:=(*+!-]{1,8}$|\.{2,}/g,
@@ -193,7 +199,8 @@ function isResultRow(
   if (range)
     return (
       isInTable ||
-      (unit?.kind === 'unit' && (hasCells || header !== null || countWords(parameter) <= 4))
+      (unit?.kind === 'unit' &&
+        (hasCells || header !== null || (countWords(parameter) <= 4 && /[/%]/.test(unit.text))))
     );
   if (unit === undefined || VITAL_SIGN_UNIT.test(unit.foldedText)) return false;
   return unit.text.includes('/')

@@ -19,7 +19,7 @@ const TIMES = buildKeywordSource(
 const SLOT_SOURCE = String.raw`(?<![\p{L}\d/]|\d[.,-])(?:${AMOUNT}(?: ?- ?${AMOUNT}){2,4}(?: ?mg)?|[0-2](?:/[0-2]){2,3}|(?<=\t)(?:${AMOUNT}|-)(?:\t(?:${AMOUNT}|-)){2,3}(?=\t|$))(?![\p{L}\d]|[.,/-]\d)`;
 const FREQUENCY_SOURCES = [
   String.raw`(?<![\p{L}\d]|\d[.,])[1-6] ?[x×] ?(?:${FREQUENCY} ?)?(?:${NUMBER} ?(?:${STRENGTH_UNIT}|gtt\.?|hub|tropfen|trpf\.?)|${AMOUNT})(?![\p{L}\d]|[.,]\d| ?(?:[mc]m|[x×])(?!\p{L}))`,
-  String.raw`(?:(?<![\p{L}\d.,])(?:[1-6] ?- ?)?[1-6][ -]?(?:[x×]|mal|times|fois|veces|volte|razy|раза?|рази|ori|puta|vezes)|${TIMES})[ /]?(?:${FREQUENCY}|(?<=/)(?:d|j|tag|jour|woche)(?!\p{L}))`,
+  String.raw`(?:(?<![\p{L}\d.,])(?:[1-6] ?- ?)?[1-6][ -]?(?:[x×]|mal|times|fois|veces|volte|razy|раза?|рази|ori|puta|vezes)|${TIMES})[ /]?(?:${FREQUENCY}|(?<=x)(?:taglich|tagl\.?|tgl\.?)|(?<=/)(?:d|j|tag|jour|woche)(?!\p{L}))`,
   buildKeywordSource('od, bd, bid, tds, tid, qds, qid, nocte, mane'),
 ];
 const SLOT_PATTERN = new RegExp(SLOT_SOURCE, 'u');

@@ -9,6 +9,7 @@ import {
   DEFERRED_STOP,
   DISCONTINUED,
   NOT_PRESCRIBED,
+  RECOMMENDATION,
   REPLACED,
   SCHEDULE,
   STOP_REQUEST,
@@ -19,6 +20,8 @@ import { findInstructions, findStatements, SENTENCE_END, type Statement } from '
 const CONJUNCTION = /^[\s,]{0,3}(?:und|sowie|and|et)?\s?$/;
 const CONTINUATION_WORD =
   /^\(|^(?:dann|danach|fur|bis|ab|alle|jeden|nur|max\.?|then|for|every|puis)$/;
+const UNTITLED_LIST: LineSection = { kind: 'medications', heading: '', contentStart: 0 };
+const MAX_LIST_ITEM_LENGTH = 80;
 const MAX_ENUMERATION_LENGTH = 6;
 /** In running text, a stop word that is further from the name belongs to something else. */
 const MAX_STOP_DISTANCE = 70;
@@ -159,26 +162,63 @@ function extractLineMedications(
   });
 }
 
-export function extractMedications(input: DocumentInput): ExtractedMedication[] {
-  const { lines } = input;
-  const sections = assignSections(lines.map((line) => foldText(line.text)));
-  const entries = lines.flatMap((line, lineIndex) => {
-    const section = sections[lineIndex];
+interface Mention {
+  medication: ExtractedMedication;
+  source: 'current_list' | 'admission_list' | 'text';
+}
+
+function findMentions(input: DocumentInput): Mention[] {
+  const sections = assignSections(input.lines.map((line) => foldText(line.text)));
+  let followsListItem = false;
+  return input.lines.flatMap((line) => {
+    const section = sections[line.id];
     if (section === undefined) return [];
     const isListed = section.kind === 'medications';
-    const isOnAdmission = isListed && ADMISSION_HEADING.test(section.heading);
-    return extractLineMedications(line, section, input).map((medication) => ({
+    // A list under an unknown heading continues for as long as its lines name medications.
+    const continuesList =
+      !isListed &&
+      followsListItem &&
+      section.contentStart === 0 &&
+      line.text.length < MAX_LIST_ITEM_LENGTH;
+    const medications = extractLineMedications(
+      line,
+      continuesList ? UNTITLED_LIST : section,
+      input,
+    );
+    followsListItem = medications.length === 1 && line.text.length < MAX_LIST_ITEM_LENGTH;
+    const listSource = ADMISSION_HEADING.test(section.heading) ? 'admission_list' : 'current_list';
+    return medications.map((medication): Mention => ({
       medication,
-      isOnAdmission,
-      isCurrent: isListed && !isOnAdmission,
+      source: isListed ? listSource : 'text',
     }));
   });
-  // The list at discharge supersedes the list on admission.
-  const hasCurrentList = entries.some(({ isCurrent }) => isCurrent);
-  return entries
-    .filter(
-      ({ medication, isOnAdmission }) =>
-        !(hasCurrentList && isOnAdmission) || medication.isDiscontinued,
-    )
+}
+
+function getNameKey({ name }: ExtractedMedication): string {
+  return foldText(name).replace('®', '');
+}
+
+/** Returns the medications to take and the discontinued ones, without superseded mentions. */
+export function extractMedications(input: DocumentInput): ExtractedMedication[] {
+  const mentions = findMentions(input);
+  const currentListIndex = mentions.findLastIndex(
+    ({ medication, source }) => source === 'current_list' && !medication.isDiscontinued,
+  );
+  const discontinuedNames = new Set(
+    mentions
+      .filter(({ medication }) => medication.isDiscontinued)
+      .map(({ medication }) => getNameKey(medication)),
+  );
+  const recommendationLineIds = new Set(
+    input.lines.filter(({ text }) => RECOMMENDATION.test(foldText(text))).map(({ id }) => id),
+  );
+  return mentions
+    .filter(({ medication, source }, index) => {
+      if (medication.isDiscontinued || source === 'current_list') return true;
+      // The current list supersedes the list on admission and the narrative that leads up to it.
+      if (source === 'text')
+        return index > currentListIndex || recommendationLineIds.has(medication.sourceLineId);
+      return currentListIndex < 0 && !discontinuedNames.has(getNameKey(medication));
+    })
     .map(({ medication }) => medication);
 }

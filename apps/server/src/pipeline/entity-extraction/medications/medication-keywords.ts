@@ -39,6 +39,10 @@ export const NOT_PRESCRIBED = compileKeywords(
   '*allergi*, allergy, *unverträglich*, intoleran*, cave, kontraindi*, kein, keine, verzicht*, meiden, vermeiden, avoid, erhielt, verabreicht, bolus, einmalig*, *spiegel, received, administered',
 );
 
+export const RECOMMENDATION = compileKeywords(
+  'empfehl*, empfohlen, bitte, bitten, recommend*, please',
+);
+
 export const ADMISSION_HEADING = compileKeywords(
   'aufnahme*, vormedikation, hausmedikation, bisherige*, häusliche*, einweisung, letzte, verabreichte*, admission, previous, entrée',
 );

@@ -69,7 +69,7 @@ function parseStatement(
     );
   // `(1 x 20 Stück)` is a pack size.
   const doses = amountsAfter.doses.filter(
-    ({ start, end }) => !(body[start - 1] === '(' && body.startsWith(' st', end)),
+    ({ start }) => !(body[start - 1] === '(' && body[start] === '1'),
   );
   const dose = selectAmount(doses, amountsBefore.doses);
   const isLimit = dose !== undefined && DOSE_LIMIT.test(sliceBefore(foldedText, dose.start, 12));
@@ -98,7 +98,8 @@ function hasListShape(foldedText: string, amounts: Span[], section: LineSection)
   }
   const isAmountNear = firstAmount.start - section.contentStart < 60;
   return (
-    isAmountNear && (isInList || (isShort && !content.includes('. ')) || hasDosePattern(content))
+    isAmountNear &&
+    (isInList || (isShort && !/\p{L}{5}\. /u.test(content)) || hasDosePattern(content))
   );
 }
 
