@@ -1,13 +1,17 @@
 import path from 'node:path';
 
 import { evaluateCodes } from './evaluation/evaluate-codes.js';
+import { evaluateGlossary } from './evaluation/evaluate-glossary.js';
 import { evaluateLabValues } from './evaluation/evaluate-lab-values.js';
+import { evaluateModel } from './evaluation/evaluate-model.js';
 import { evaluateRedaction } from './evaluation/evaluate-redaction.js';
 
 const EVALUATIONS = new Map<string, (dataDirectory: string) => Promise<void>>([
   ['codes', evaluateCodes],
   ['lab-values', evaluateLabValues],
   ['redaction', evaluateRedaction],
+  ['glossary', evaluateGlossary],
+  ['model', evaluateModel],
 ]);
 
 const [directoryArgument, ...requestedNames] = process.argv.slice(2);

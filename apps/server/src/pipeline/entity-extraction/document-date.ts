@@ -8,7 +8,7 @@ const CONNECTOR = buildKeywordSource('vom, am, den, du, le, on, of, del, de, em,
 /** Matches a label at the end of the text that precedes a date. */
 function compileDateLabel(...keywordLists: string[]): RegExp {
   return new RegExp(
-    String.raw`${buildKeywordSource(...keywordLists)}(?:[\s:,|]{0,4}${CONNECTOR})?[\s:,|]{0,6}$`,
+    String.raw`${buildKeywordSource(...keywordLists)}(?:[\s:,|]{0,4}${CONNECTOR})?[\s:,|(]{0,6}$`,
     'u',
   );
 }

@@ -44,7 +44,7 @@ const CITY_AFTER_STREET = new RegExp(
 );
 /** A street without a known suffix, or without a number, counts only beside a postal code. */
 const STREET_BESIDE_CITY = new RegExp(
-  String.raw`(?:^|(?<=, |\t))(?:(?:[\p{L}.'-]{2,30} ){1,3}${HOUSE_NUMBER}|(?:Am|An|Im|In|Zu[mr]|Auf)(?: \p{L}{2,30}){1,3}|[\p{L}-]{2,40}${STREET_TYPE})(?=[ ,]{0,3}$)`,
+  String.raw`(?:^|(?<=, |\t))(?:(?=\p{Lu})(?:[\p{L}.'-]{2,30} ){1,3}${HOUSE_NUMBER}|(?:Am|An|Im|In|Zu[mr]|Auf)(?: \p{L}{2,30}){1,3}|[\p{L}-]{2,40}${STREET_TYPE})(?=[ ,]{0,3}$)`,
   'u',
 );
 

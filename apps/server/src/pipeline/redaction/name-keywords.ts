@@ -47,7 +47,7 @@ export const COMMON_NOUN =
 /** Field labels whose value is a person's name. */
 export const NAME_LABEL = new RegExp(
   String.raw`(?:${buildKeywordSource(
-    'name, vorname*, nachname, familienname, geburtsname, patientenname, patient, patientin, patient/in, patient(in), pat., versicherte*, betreff, betrifft, betr., für, ansprechpartner*, angehörige*, betreuer*, operateur*, assistenz, anästhesist*, untersucher*, befunder*',
+    'name, vorname*, nachname, familienname, geburtsname, patientenname, patient, patientin, patient/in, patient(in), pat., versicherte*, betreff, betrifft, betr., für, ansprechpartner*, angehörige*, betreuer*, operateur*, assistenz, anästhesist*, untersucher*, befunder*, *arzt, *ärztin',
     'surname, re, next of kin, nom, prénom, prénom(s), nom de naissance, prénom(s) de naissance, prénom utilisés, patiente',
     'adı soyadı, ad soyad, hasta adı, hasta, adı, soyadı, nombre, apellidos, paciente, nome, cognome, paziente, nazwisko, imię, pacjent*, фио, ф.и.о., пациент*, фамилия, піб, п.і.б., пацієнт*, прізвище, nume, prenume, pacient*, ονοματεπώνυμο, επώνυμο, όνομα, ασθενής, prezime, ime, pacijent*, utente, الاسم, اسم المريض, المريض, نام, نام خانوادگی, نام بیمار, بیمار',
   )}(?: ?:| ?[\t|])|${buildKeywordSource(
@@ -72,4 +72,4 @@ export const GREETING = compileWordList('liebe, lieber, hallo, dear, cher, chèr
 export const EPONYM_PREFIX =
   /(?<!\p{L})(?:morbus|m\.|nach|typ|maladie de|syndrome de|der|die|das|dem|des|am|im|linke[nrm]?|rechte[nrm]?) $/u;
 export const EPONYM_SUFFIX =
-  /^(?:'s)?[ -](?:syndrom|krankheit|disease|zeichen|sign|test|reflex|kontraktur|fraktur)/u;
+  /^- und|^(?:'s)?[ -](?:syndrom|krankheit|disease|zeichen|sign|test|reflex|kontraktur|fraktur)/u;

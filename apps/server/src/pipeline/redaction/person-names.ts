@@ -43,12 +43,15 @@ const MIN_FUZZY_NAME_LENGTH = 6;
 
 type Introducer = 'honorific' | 'title' | 'patient_noun';
 
+/** In capitals, `MR`, `MS`, `HR` and `DNA` are clinical abbreviations; outside French, so is `M.`. */
+function isHonorific({ text, foldedText }: Word, language: LanguageCode): boolean {
+  if (text === 'M') return language === 'fr';
+  return HONORIFIC.test(foldedText) && /^[\p{Lu}\p{Lo}]\P{Lu}|^(?:MME|HERRN?|FRAU)$/u.test(text);
+}
+
 function classifyIntroducer(word: Word, index: number, language: LanguageCode): Introducer | null {
   const { text, foldedText } = word;
-  // In capitals, `MR`, `MS`, `HR` and `DNA` are clinical abbreviations; outside French, so is `M.`.
-  if (HONORIFIC.test(foldedText) && /^[\p{Lu}\p{Lo}]\P{Lu}|^(?:MME|HERRN?|FRAU)$/u.test(text))
-    return 'honorific';
-  if (language === 'fr' && text === 'M') return 'honorific';
+  if (isHonorific(word, language)) return 'honorific';
   if (TITLE.test(foldedText) && /^[\p{Lu}\p{Lo}]|^(?:gez|dr|dott)$/u.test(text)) return 'title';
   if (index === 0 && GREETING.test(foldedText)) return 'title';
   return PATIENT_NOUN.test(foldedText) ? 'patient_noun' : null;
@@ -70,7 +73,7 @@ function findIntroducedNames(
       isLineEnd && (introducer !== 'title' || /^(?:dr|prof)$/.test(word.foldedText));
     const following = wrapsToNextLine ? nextWords : words.slice(index + 1, index + 13);
     const [first] = following;
-    const allowedGap = introducer === 'patient_noun' ? /^,? {0,2}$/ : /^:? {0,2}$/;
+    const allowedGap = introducer === 'patient_noun' ? /^,? {0,2}\(?$/ : /^:? {0,2}$/;
     const gap = word.text.length <= 4 ? first?.gapBefore.replace(/^\./, '') : first?.gapBefore;
     if (
       first === undefined ||
@@ -202,7 +205,11 @@ function listSpellings(name: string): string[] {
 /** Returns the spans of person names for each of `lines`. */
 export function findPersonNames(lines: NameLine[], language: LanguageCode): Span[][] {
   const mentions = findMentions(lines, language);
-  const mentionedWords = new Set(mentions.flatMap(({ words }) => words));
+  const mentionedWords = new Set(
+    mentions.flatMap(({ words }) =>
+      words.filter((word, index) => index > 0 || !isHonorific(word, language)),
+    ),
+  );
   const knownNames = new Set(
     mentions
       .flatMap(({ words, isPropagated }) => (isPropagated ? words : []))

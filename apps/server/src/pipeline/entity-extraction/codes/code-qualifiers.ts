@@ -44,8 +44,14 @@ const LATERALITY_KEYWORDS = Object.entries({
 const CLAUSE_SEPARATOR =
   /[,;](?!\d)|(?<=\p{L}{5})\. | (?:bei|wegen|infolge|due to) | (?:mit |und )?\(?(?=Z\. ?n\.|V\. ?a\.|DD )(?<=\p{L}{4} (?:mit |und )?\(?)/u;
 const NOUN = /\p{Lu}\p{Ll}{3}|\p{Lu}{3}|(?:\p{L}{4,20} ){2}\p{L}{4}$/u;
-const TRAILING_QUALIFIER =
-  /^[ )\]:|\t-]{0,5}(?:(?:wurde|konnte|ist|was|nicht|sicher|not) ){0,3}(?:ausgeschlossen|auszuschlie|gesichert|excluded|ruled out|suspected|exclue?|verdacht(?! auf)|links|rechts|beidseits|bds)\p{L}{0,6}/u;
+const TRAILING_QUALIFIER = new RegExp(
+  String.raw`^[ ()\]:|\t-]{0,5}(?:${[
+    String.raw`(?:(?:wurde|konnte|ist|was|nicht|sicher|not) ){0,3}(?:ausgeschlossen|auszuschlie|gesichert|excluded|ruled out|suspected|exclu|links|rechts|beidseits|bds)\p{L}{0,6}`,
+    // Followed by a noun, these would qualify the next diagnosis.
+    String.raw`(?:z\. ?n\.|v\. ?a\.|verdacht(?: auf)?|zustand nach|ausschluss)(?= ?(?:[),;\t]|$))`,
+  ].join('|')})`,
+  'u',
+);
 
 export function hasTitleWord(title: string | null, foldedText: string): boolean {
   const words = foldText(title ?? '').match(/\p{L}{7,}/gu) ?? [];

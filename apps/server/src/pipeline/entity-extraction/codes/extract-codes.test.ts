@@ -70,6 +70,8 @@ test.each([
   ['Koronare Herzkrankheit, Z.n. Stent (I25.12)', null],
   ['Koronare Herzkrankheit (I25.12), Z. n. PTCA', null],
   ['Diabetes mellitus, keine Insulinpflicht (E11.90)', null],
+  ['Pneumonie J18.9 (Verdacht)', 'suspected'],
+  ['Mammakarzinom (C50.9) - Z.n.', 'history'],
   ['I65.2 A. carotis interna', null],
 ])('reads the certainty of %j as %s', (text, certainty) => {
   expect(extractCodes(text)).toMatchObject([{ certainty }]);

@@ -3,7 +3,7 @@ import type { AnalyteResolver } from './lab-tokens.js';
 
 /** Wording that does not change which analyte a name denotes. */
 const NEUTRAL_AFFIX =
-  /^(?:serum|plasma)-?|-?(?:wert|spiegel)e?s?$| (?:im (?:serum|plasma|blut)|i\. ?[SP]\.?|level)$/i;
+  /^(?:serum|plasma)-?|-?(?:wert|spiegel)e?s?$| (?:im (?:serum|plasma|blut)|i\. ?[SP]\.?|level|\((?:EDTA|Jaff[eé]|enzym\p{L}*\.?|E?CLIA|CMIA|ELISA|ISE|HPLC|venös)\))$/iu;
 
 /** Creates a memoized look-up of analyte ids for one document. */
 export function createAnalyteResolver({ glossary, language }: DocumentInput): AnalyteResolver {

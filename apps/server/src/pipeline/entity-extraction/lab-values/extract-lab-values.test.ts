@@ -122,6 +122,13 @@ describe('table layout', () => {
     );
   });
 
+  test.each(['CRP\tmg/l\t< 5', 'Eisen O,9 mg/l 0,5 - 1,7', 'Mangel\t< 20\tng/ml'])(
+    'finds no result in the row %j',
+    (row) => {
+      expect(extractRows(row)).toEqual([]);
+    },
+  );
+
   test('reads both rows of a page with two columns', () => {
     expect(extractRows('Lipase\t30\tU/l\t13-60\tAmylase\t50\tU/l\t28-100')).toMatchObject([
       { parameter: 'Lipase', value: 30, refHigh: 60 },

@@ -62,7 +62,7 @@ const TOKEN_SOURCES: [TokenKind, string][] = [
   ['textResult', String.raw`${TEXT_RESULT}|1 ?: ?\d{2,5}`],
   [
     'number',
-    String.raw`(?<single>${NUMBER})(?=(?:${UNIT_SOURCE}|[hl])${WORD_END}(?<!\dh)|%|(?!-?\p{L}|-\d))`,
+    String.raw`(?<!(?<!\p{L})[oil][.,])(?<single>${NUMBER})(?=(?:${UNIT_SOURCE}|[hl])${WORD_END}(?<!\dh)|%|(?!-?\p{L}|-\d))`,
   ],
   ['flag', String.raw`[-+*!↑↓▲▼]{1,3}|(?:hh?|ll?|n)(?![\p{L}\d.-])`],
   ['word', String.raw`[\p{L}\d](?:[\p{L}\p{M}\d]|[-/'.](?=[\p{L}\d])){0,60}`],

@@ -18,6 +18,8 @@ const SEX_LABEL =
   /^(?:m|w|f|manner|frauen|mannlich|weiblich|male|female|men|women|hommes?|femmes?)$/;
 const NON_PARAMETER = compileKeywords(
   'seite, page, version, tel., telefon, fax, *nummer, nr., alter, age, datum, date, ziel*, target, *ziffer, referenz*, normbereich, normwert*, gewicht, größe',
+  // Legends that explain a result.
+  '*mangel, optimal, normal, erhöht, erniedrigt, *diabetes, männer, frauen, kinder, graubereich, *risiko, deficien*, desirable, borderline, carence',
 );
 
 /** Returns the index of the first token after the parameter name, or -1. */
@@ -221,9 +223,12 @@ function parseRow(
   const result = findGradedResult(nameTokens, data) ?? selection.result;
   const lastNameToken = nameTokens.at(-1);
   const unitBeforeResult =
-    lastNameToken?.kind === 'unit' && lastNameToken.text.includes('/')
+    lastNameToken?.kind === 'unit' &&
+    (lastNameToken.text.includes('/') || lastNameToken.isCellStart)
       ? nameTokens.pop()
       : undefined;
+  // In `CRP | mg/l | < 5`, the result is missing and the bound is the range.
+  if (unitBeforeResult && result.kind === 'bound' && selection.range === undefined) return null;
   if (nameTokens.length > 1 && lastNameToken?.kind === 'flag') nameTokens.pop();
 
   const reading = {

@@ -61,6 +61,8 @@ describe('discontinuation', () => {
     ['Umstellung von Ramipril auf Candesartan 8 mg 1-0-0', [true, false]],
     ['Ramipril wurde abgesetzt und Candesartan 8 mg 1-0-0 begonnen.', [true, false]],
     ['Ramipril 5 mg 1-0-0, Metformin 500 mg pausiert', [false, true]],
+    ['ASS 100 mg 0-1-0 ab sofort absetzen', [true]],
+    ['Clopidogrel 75 mg 1-0-0, Stopp am 01.07.2026', [false]],
     ['ASS 100 mg 1-0-0 bitte nicht absetzen', [false]],
     ['Cefuroxim 500 mg 1-0-1 bis 10.02., dann absetzen', [false]],
     ['Apixaban 5 mg 1-0-1, 2 Tage vor dem Eingriff pausieren', [false]],

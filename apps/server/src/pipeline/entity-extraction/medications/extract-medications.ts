@@ -8,6 +8,7 @@ import {
   AS_NEEDED,
   DEFERRED_STOP,
   DISCONTINUED,
+  IMMEDIATELY,
   NOT_PRESCRIBED,
   RECOMMENDATION,
   REPLACED,
@@ -77,7 +78,8 @@ function getWordings(foldedText: string, statements: Statement[], nextText: stri
 
 function statesDiscontinuation(wording: string): boolean {
   const isDeferred =
-    DEFERRED_STOP.test(wording) || (STOP_REQUEST.test(wording) && TIME_CONDITION.test(wording));
+    DEFERRED_STOP.test(wording) ||
+    (STOP_REQUEST.test(wording) && TIME_CONDITION.test(wording) && !IMMEDIATELY.test(wording));
   return DISCONTINUED.test(wording) && !isDeferred;
 }
 

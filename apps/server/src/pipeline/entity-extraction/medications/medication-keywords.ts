@@ -20,7 +20,10 @@ export const DEFERRED_STOP = compileKeywords(
   'nicht absetzen, nicht abgesetzt, nicht pausier*, nicht eigenmächtig, nicht abrupt, keinesfalls, ohne pause, nicht mehr als, dann, danach, anschließend, falls, wenn, sobald, werden, wieder, tage pause, vor op, vor der',
   'do not, not stop*, not be, then, if, before, restarted, resumed, ne pas, puis, si',
 );
-export const STOP_REQUEST = compileKeywords('absetzen, pausieren, stop, discontinue, arrêter');
+export const STOP_REQUEST = compileKeywords(
+  'absetzen, pausieren, stopp, stop, discontinue, arrêter',
+);
+export const IMMEDIATELY = compileKeywords('sofort, heute, jetzt, seit, now, today');
 export const TIME_CONDITION = compileKeywords('nach, in, ab, am, bei, vor, after, on, après, dans');
 
 /** Directly before a dose, makes it an upper limit rather than a schedule. */

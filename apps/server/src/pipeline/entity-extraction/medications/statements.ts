@@ -116,12 +116,22 @@ export function findStatements(
   if (amounts.length === 0 && !isInList && !DISCONTINUED.test(foldedText)) return [];
 
   const isListLine = hasListShape(foldedText, amounts, section);
-  const listItemName = isListLine
-    ? findListItemName(text, section.contentStart, isInList && language !== 'de')
-    : null;
   const ingredients = glossary
     .findTerms(line.text, language)
     .filter(({ category }) => category === 'ingredient');
+  const firstName = isListLine
+    ? findListItemName(text, section.contentStart, isInList && language !== 'de')
+    : null;
+  // In `Allergie auf Ibuprofen 400 mg`, the first word begins a sentence about another name.
+  const wordsAfterName = text.slice(
+    firstName?.end,
+    amounts[0]?.start ?? ingredients[0]?.start ?? 0,
+  );
+  const listItemName =
+    /^ \p{Ll}{2,}.{0,40} \p{Lu}/u.test(wordsAfterName) &&
+    ingredients.some(({ start }) => start > (firstName?.end ?? 0))
+      ? null
+      : firstName;
   const names = findNames(text, { ingredients, amounts, listItemName });
   const isListItem =
     isListLine && names.length === 1 && (isInList || names[0]?.start === listItemName?.start);
