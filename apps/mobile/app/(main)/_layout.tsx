@@ -1,0 +1,3 @@
+export { StackNavigator as default } from '@/shell/root-navigator';
+
+export const unstable_settings = { anchor: '(tabs)' };

@@ -1,0 +1,1 @@
+export { NewTranslationScreen as default } from '@/features/reports';

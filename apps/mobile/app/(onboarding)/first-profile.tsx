@@ -1,0 +1,1 @@
+export { FirstProfileScreen as default } from '@/features/onboarding';

@@ -1,0 +1,1 @@
+export { CrashScreen as ErrorBoundary, RootNavigator as default } from '@/shell/root-navigator';

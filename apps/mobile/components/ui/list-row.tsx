@@ -1,0 +1,65 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { LanguageCode } from '@/lib/i18n';
+import type { Tone } from '@/lib/theme';
+
+import { Icon, IconTile, type IconName } from './icon';
+import { Column } from './layout';
+import { SelectionMark, SwitchMark } from './selection-marks';
+import { Text } from './text';
+import { Touchable, type TouchableProps } from './touchable';
+
+export interface ListRowProps extends Pick<TouchableProps, 'role' | 'aria-checked' | 'aria-label' | 'disabled'> {
+  title: string;
+  subtitle?: string | null;
+  titleLanguage?: LanguageCode;
+  icon?: IconName;
+  tone?: Tone;
+  /** Replaces the icon tile. */
+  leading?: ReactNode;
+  /** Replaces the chevron of a pressable row. */
+  trailing?: ReactNode;
+  onPress?: () => void;
+}
+
+export function ListRow({ title, subtitle, titleLanguage, icon, tone, leading, trailing, onPress, ...props }: ListRowProps): ReactElement {
+  const content = (
+    <>
+      {leading ?? (icon && <IconTile name={icon} tone={tone} />)}
+      <Column isFlexible gap={2} align="flex-start">
+        <Text variant="rowTitle" language={titleLanguage} style={styles.text}>{title}</Text>
+        {subtitle ? <Text variant="caption" color="secondary" style={styles.text}>{subtitle}</Text> : null}
+      </Column>
+      {trailing === undefined && onPress ? <Icon name="chevron-forward" size={18} color="secondary" /> : trailing}
+    </>
+  );
+  if (!onPress) return <View style={styles.row}>{content}</View>;
+  return (
+    <Touchable {...props} onPress={() => onPress()} style={styles.row}>
+      {content}
+    </Touchable>
+  );
+}
+
+interface ToggleRowProps extends Omit<ListRowProps, 'onPress' | 'role'> {
+  value: boolean;
+  onChange: (value: boolean) => void;
+}
+
+export function SwitchRow({ value, onChange, ...props }: ToggleRowProps): ReactElement {
+  return <ListRow {...props} role="switch" aria-checked={value} onPress={() => onChange(!value)} trailing={<SwitchMark isOn={value} />} />;
+}
+
+export function CheckboxRow({ value, onChange, trailing = null, ...props }: ToggleRowProps): ReactElement {
+  return <ListRow {...props} role="checkbox" aria-checked={value} onPress={() => onChange(!value)} leading={<SelectionMark isSelected={value} shape="square" />} trailing={trailing} />;
+}
+
+export function RadioRow({ isSelected, ...props }: ListRowProps & { isSelected: boolean }): ReactElement {
+  return <ListRow {...props} role="radio" aria-checked={isSelected} trailing={<SelectionMark isSelected={isSelected} />} />;
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: 12, paddingVertical: 12, minHeight: 56 },
+  text: { maxWidth: '100%' },
+});

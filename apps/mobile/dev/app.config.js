@@ -1,0 +1,11 @@
+const { expo: releaseConfig } = require('../app.json');
+
+// Asset paths in app.json are relative to the release project, one directory up.
+const config = JSON.parse(JSON.stringify(releaseConfig).replaceAll('"./', '"../'));
+
+module.exports = {
+  ...config,
+  platforms: [...config.platforms, 'web'],
+  web: { output: 'single', favicon: config.icon },
+  extra: { apiPort: process.env.PORT ?? '4000' },
+};

@@ -1,0 +1,79 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Banner, Button, Column, EmptyState, Icon, QueryFallback, Row, Screen, ScreenHeader, SectionHeader, showToast, Text } from '@/components/ui';
+import { useAccountRefresh } from '@/features/account';
+import type { ProductId } from '@/lib/device';
+import { getErrorText } from '@/lib/i18n';
+import { useAppMutation, useIsOnline } from '@/lib/query';
+
+import { BalanceHero } from './balance-hero';
+import { PackageOption } from './package-option';
+import { useProducts } from './purchases.queries';
+import { buyPackage, CREDITS_BY_PRODUCT, restorePurchases } from './purchases.service';
+
+const BENEFIT_KEYS = ['benefits.noSubscription', 'benefits.noExpiry', 'benefits.refund'] as const;
+
+export function CreditsScreen(): ReactElement {
+  const { t } = useTranslation('credits');
+  const isOnline = useIsOnline();
+  const accountQuery = useAccountRefresh();
+  const productsQuery = useProducts();
+  const purchase = useAppMutation(buyPackage, { isErrorInline: true });
+  const restore = useAppMutation(restorePurchases);
+  const [selectedProductId, setSelectedProductId] = useState<ProductId>('credits_5');
+
+  const products = productsQuery.data;
+  const selectedProduct = products?.find(({ id }) => id === selectedProductId) ?? products?.[0];
+  const error = purchase.error ?? accountQuery.error;
+
+  function buyProduct(productId: ProductId): void {
+    purchase.mutate(productId, {
+      onSuccess: (status) => status === 'purchased' && showToast({ text: t('added', { count: CREDITS_BY_PRODUCT[productId] }) }),
+    });
+  }
+
+  return (
+    <Screen
+      header={<ScreenHeader title={t('title')} backIcon="close" />}
+      footer={
+        selectedProduct && (
+          <>
+            <Button
+              label={t('buy', { quantity: CREDITS_BY_PRODUCT[selectedProduct.id], price: selectedProduct.displayPrice })}
+              onPress={() => buyProduct(selectedProduct.id)}
+              isLoading={purchase.isPending}
+              isDisabled={!isOnline}
+            />
+            <Button variant="text" label={t('restore')} onPress={() => restore.mutate(undefined, { onSuccess: () => showToast({ text: t('restored') }) })} isLoading={restore.isPending} isDisabled={!isOnline} />
+          </>
+        )
+      }
+    >
+      <BalanceHero />
+      {!isOnline && products && <Banner tone="warning" icon="cloud-offline" text={t('offline')} />}
+      {isOnline && error && <Banner tone="danger" text={getErrorText(error)} />}
+      {purchase.data === 'pending' && <Banner icon="time" text={t('pending')} />}
+      {!products && <QueryFallback query={productsQuery} />}
+      {products?.length === 0 && <EmptyState icon="bag-handle" title={t('unavailable.title')} text={t('unavailable.text')} />}
+      {selectedProduct && (
+        <>
+          <SectionHeader title={t('choosePackage')} />
+          <Column role="radiogroup" aria-label={t('choosePackage')} gap={12}>
+            {products?.map((product) => (
+              <PackageOption key={product.id} product={product} isSelected={product === selectedProduct} onSelect={() => setSelectedProductId(product.id)} />
+            ))}
+          </Column>
+          <Column gap={8}>
+            {BENEFIT_KEYS.map((key) => (
+              <Row key={key} gap={8}>
+                <Icon name="checkmark" size={18} color="primary" />
+                <Text>{t(key)}</Text>
+              </Row>
+            ))}
+          </Column>
+        </>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,2 @@
+export { FirstProfileScreen } from './first-profile-screen';
+export { WelcomeScreen } from './welcome-screen';

@@ -1,0 +1,24 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+
+import { useAppMutation, useLocalQuery, type Mutation } from '@/lib/query';
+import { selectProfile, useActiveProfileStore } from '@/store/active-profile';
+
+import { insertProfile, listProfiles, type Profile } from './profiles.repository';
+
+export function useProfiles(): UseQueryResult<Profile[]> {
+  return useLocalQuery(['profiles'], listProfiles);
+}
+
+/** For screens behind first launch, which the navigator shows only while a profile exists. */
+export function useActiveProfile(): Profile {
+  const profiles = useProfiles().data ?? [];
+  const profileId = useActiveProfileStore((state) => state.profileId);
+  const profile = profiles.find(({ id }) => id === profileId) ?? profiles[0];
+  if (!profile) throw new Error('useActiveProfile() was called while no profile exists');
+  return profile;
+}
+
+/** Creates a profile and makes it the active one. */
+export function useCreateProfile(): Mutation<void, Pick<Profile, 'displayName'>> {
+  return useAppMutation(async ({ database }, input) => selectProfile(await insertProfile(database, input)));
+}

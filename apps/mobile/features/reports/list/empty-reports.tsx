@@ -1,0 +1,27 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button, CardList, DocumentArtwork, EmptyState, Hero, ListRow } from '@/components/ui';
+import { RADII } from '@/lib/theme';
+
+export function EmptyReports(): ReactElement {
+  const { t } = useTranslation('reports');
+  return (
+    <EmptyState
+      title={t('empty.title')}
+      text={t('empty.text')}
+      artwork={
+        <Hero style={{ borderRadius: RADII.full, padding: 24 }}>
+          <DocumentArtwork size={108} />
+        </Hero>
+      }
+    >
+      <CardList>
+        <ListRow icon="camera" title={t('empty.pagesTitle')} subtitle={t('empty.pagesText')} />
+        <ListRow icon="language" title={t('empty.languageTitle')} subtitle={t('empty.languageText')} />
+      </CardList>
+      <Button variant="primary" icon="add" label={t('new.title')} onPress={() => router.push('/reports/new')} />
+    </EmptyState>
+  );
+}

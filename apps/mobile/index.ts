@@ -1,0 +1,4 @@
+import { createDeviceServices } from '@/lib/device/phone';
+import { registerApp } from '@/shell/register-app';
+
+registerApp(createDeviceServices());

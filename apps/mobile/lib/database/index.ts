@@ -1,0 +1,4 @@
+export * from './create-database';
+export * from './database.types';
+export * from './migrations';
+export * from './stored-values';

@@ -1,0 +1,60 @@
+import { randomUUID } from 'expo-crypto';
+import { Directory, File, Paths, UploadType } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+
+import { compressImage } from '../compress-image';
+import type { Files } from '../files.types';
+
+const TEMPORARY_DIRECTORY_NAME = 'temporary';
+
+function writeTemporaryFile(bytes: Uint8Array, fileName: string): File {
+  const file = new File(Paths.cache, TEMPORARY_DIRECTORY_NAME, randomUUID(), fileName);
+  file.create({ intermediates: true });
+  file.write(bytes);
+  return file;
+}
+
+async function runWithTemporaryFile<Result>(bytes: Uint8Array, task: (file: File) => Promise<Result>): Promise<Result> {
+  const file = writeTemporaryFile(bytes, 'page');
+  try {
+    return await task(file);
+  } finally {
+    file.parentDirectory.delete();
+  }
+}
+
+export const phoneFiles: Files = {
+  async takeFile(uri) {
+    const file = new File(uri);
+    const bytes = await file.bytes();
+    file.delete();
+    return bytes;
+  },
+  compressPhoto: ({ bytes }) =>
+    runWithTemporaryFile(bytes, async (file) => {
+      const { photo, outputUri } = await compressImage(file.uri);
+      new File(outputUri).delete();
+      return photo;
+    }),
+  uploadFile: ({ url, headers, fields, file: { bytes, mediaType }, signal, onProgress }) =>
+    runWithTemporaryFile(bytes, (file) =>
+      file.upload(url, {
+        uploadType: UploadType.MULTIPART,
+        fieldName: 'file',
+        mimeType: mediaType,
+        parameters: fields,
+        // A background session would wait for a connection instead of failing to the outbox.
+        sessionType: 'foreground',
+        headers,
+        signal,
+        onProgress: ({ bytesSent, totalBytes }) => onProgress(bytesSent / totalBytes),
+      }),
+    ),
+  // On Android the receiving app may read the file after `shareAsync` resolves, so the copy stays
+  // until `deleteTemporaryFiles` runs at the next start.
+  shareFile: ({ bytes, mediaType }, fileName) => shareAsync(writeTemporaryFile(bytes, fileName).uri, { mimeType: mediaType }),
+  deleteTemporaryFiles() {
+    const directory = new Directory(Paths.cache, TEMPORARY_DIRECTORY_NAME);
+    if (directory.exists) directory.delete();
+  },
+};

@@ -1,0 +1,4 @@
+export * from './connectivity';
+export * from './query-client';
+export * from './use-app-mutation';
+export * from './use-local-query';

@@ -1,0 +1,5 @@
+export * from './font-assets';
+export * from './metrics';
+export * from './palettes';
+export * from './typography';
+export * from './use-theme';

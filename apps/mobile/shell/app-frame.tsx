@@ -1,0 +1,23 @@
+import { SplashScreen } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, type PropsWithChildren, type ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { PortalHost, ToastHost } from '@/components/ui';
+import { useDirection } from '@/lib/i18n';
+import { usePalette, useResolvedColorScheme } from '@/lib/theme';
+
+/** Sets the layout direction and hosts sheets and toasts. */
+export function AppFrame({ children }: PropsWithChildren): ReactElement {
+  const direction = useDirection();
+  const backgroundColor = usePalette().page;
+  const colorScheme = useResolvedColorScheme();
+  useEffect(() => SplashScreen.hide(), []);
+  return (
+    <View style={{ flex: 1, direction, backgroundColor }}>
+      <StatusBar style={colorScheme === 'dark' ? 'light' : 'dark'} />
+      <PortalHost>{children}</PortalHost>
+      <ToastHost />
+    </View>
+  );
+}

@@ -1,0 +1,37 @@
+import { useEffect } from 'react';
+
+import { useAccountRefresh } from '@/features/account';
+import { usePurchaseRecovery } from '@/features/credits';
+import { REPORT_OUTBOX_HANDLERS, useJobPolling } from '@/features/reports';
+import { useDependencies, type OutboxHandlers } from '@/lib/dependencies';
+import { startOutbox } from '@/lib/outbox';
+import { subscribeToResume } from '@/lib/query';
+
+const OUTBOX_HANDLERS: OutboxHandlers = { ...REPORT_OUTBOX_HANDLERS };
+
+function useOutbox(): void {
+  const dependencies = useDependencies();
+  useEffect(() => {
+    const outbox = startOutbox({
+      database: dependencies.database,
+      sendEntry: (entry, signal) => {
+        const handleEntry = OUTBOX_HANDLERS[entry.kind];
+        if (!handleEntry) throw new Error(`No outbox handler for kind ${entry.kind}`);
+        return handleEntry(dependencies, entry, signal);
+      },
+    });
+    const unsubscribe = subscribeToResume(outbox.retryNow);
+    return () => {
+      unsubscribe();
+      outbox.stop();
+    };
+  }, [dependencies]);
+}
+
+/** Everything that runs for as long as the app is open, whichever screen it shows. */
+export function useBackgroundTasks(): void {
+  useOutbox();
+  useAccountRefresh();
+  usePurchaseRecovery();
+  useJobPolling();
+}
