@@ -28,18 +28,30 @@ function createTransaction({ transactionId, productId }: Purchase): StoreTransac
     store: 'dev',
     productId,
     receipt: transactionId,
-    finish: async () => writePurchases((await readPurchases()).filter((purchase) => purchase.transactionId !== transactionId)),
+    finish: async () =>
+      writePurchases(
+        (await readPurchases()).filter((purchase) => purchase.transactionId !== transactionId),
+      ),
   };
 }
 
 /** A store that charges nothing and, like a real one, keeps a transaction until it is finished. */
 export function createFakeBilling(): Billing {
   return {
-    getProducts: (productIds) => Promise.resolve(productIds.map((id) => ({ id, price: PRICES[id], displayPrice: `€${PRICES[id]}`, currencyCode: 'EUR' }))),
+    getProducts: (productIds) =>
+      Promise.resolve(
+        productIds.map((id) => ({
+          id,
+          price: PRICES[id],
+          displayPrice: `€${PRICES[id]}`,
+          currencyCode: 'EUR',
+        })),
+      ),
     async buy(productId) {
       const outcome = await AsyncStorage.getItem(NEXT_OUTCOME_KEY);
       if (outcome === 'cancelled' || outcome === 'pending') return { status: outcome };
-      if (outcome === 'refused') throw new AppError('purchase_refused', `The fake store refused ${productId}`);
+      if (outcome === 'refused')
+        throw new AppError('purchase_refused', `The fake store refused ${productId}`);
       const purchase = { transactionId: randomUUID(), productId };
       await writePurchases([...(await readPurchases()), purchase]);
       return { status: 'purchased', transaction: createTransaction(purchase) };

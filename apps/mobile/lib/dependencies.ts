@@ -12,7 +12,10 @@ export interface Dependencies {
 }
 
 /** Handlers by message kind. A handler rejects to have its entry retried. */
-export type OutboxHandlers = Record<string, (dependencies: Dependencies, entry: OutboxEntry, signal: AbortSignal) => Promise<void>>;
+export type OutboxHandlers = Record<
+  string,
+  (dependencies: Dependencies, entry: OutboxEntry, signal: AbortSignal) => Promise<void>
+>;
 
 export const DependenciesContext = createContext<Dependencies | null>(null);
 

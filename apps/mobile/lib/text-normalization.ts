@@ -1,7 +1,15 @@
 const ARABIC_INDIC_ZERO = 0x0660;
 const EXTENDED_ARABIC_INDIC_ZERO = 0x06f0;
 
-const LETTER_FOLDS: Record<string, string> = { ı: 'i', ß: 'ss', ł: 'l', đ: 'd', ς: 'σ', ي: 'ی', ك: 'ک' };
+const LETTER_FOLDS: Record<string, string> = {
+  ı: 'i',
+  ß: 'ss',
+  ł: 'l',
+  đ: 'd',
+  ς: 'σ',
+  ي: 'ی',
+  ك: 'ک',
+};
 
 /** Replaces Arabic and Persian digits and separators with their ASCII forms. */
 export function normalizeDigits(text: string): string {

@@ -11,14 +11,22 @@ function checkBundle(platform: string): void {
   if (!bundleName) throw new Error(`${directory} holds no Hermes bytecode`);
 
   const bundlePath = path.join(directory, bundleName);
-  const { sources } = JSON.parse(readFileSync(`${bundlePath}.map`, 'utf8')) as { sources: string[] };
+  const { sources } = JSON.parse(readFileSync(`${bundlePath}.map`, 'utf8')) as {
+    sources: string[];
+  };
   const ownSources = sources.filter((source) => !source.includes('node_modules/'));
   const forbiddenSources = ownSources.filter((source) => NON_RELEASE_SOURCE.test(source));
-  if (forbiddenSources.length > 0) throw new Error(`The ${platform} release contains ${forbiddenSources.join(', ')}`);
+  if (forbiddenSources.length > 0)
+    throw new Error(`The ${platform} release contains ${forbiddenSources.join(', ')}`);
 
   const { size } = statSync(bundlePath);
-  if (size > MAX_BYTECODE_BYTES) throw new Error(`The ${platform} bytecode has ${size} bytes; the limit is ${MAX_BYTECODE_BYTES}`);
-  console.log(`${platform}: ${size} bytes of bytecode, ${ownSources.length} source files, none from dev/ or test/`);
+  if (size > MAX_BYTECODE_BYTES)
+    throw new Error(
+      `The ${platform} bytecode has ${size} bytes; the limit is ${MAX_BYTECODE_BYTES}`,
+    );
+  console.log(
+    `${platform}: ${size} bytes of bytecode, ${ownSources.length} source files, none from dev/ or test/`,
+  );
 }
 
 checkBundle('ios');

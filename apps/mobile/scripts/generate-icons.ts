@@ -16,7 +16,11 @@ const SILHOUETTE = `<path d="M28 8h44a10 10 0 0 1 10 10v64a10 10 0 0 1-10 10H28a
 const ICONS = [
   { fileName: 'icon.png', sizePx: 1024, markup: BACKGROUND + SHEET },
   // Android masks all but the central two thirds of an adaptive icon.
-  { fileName: 'adaptive-icon.png', sizePx: 1024, markup: `<g transform="translate(17 17) scale(.66)">${SHEET}</g>` },
+  {
+    fileName: 'adaptive-icon.png',
+    sizePx: 1024,
+    markup: `<g transform="translate(17 17) scale(.66)">${SHEET}</g>`,
+  },
   { fileName: 'notification-icon.png', sizePx: 96, markup: SILHOUETTE },
 ];
 
@@ -25,7 +29,9 @@ async function generateIcons(): Promise<void> {
   const page = await browser.newPage();
   for (const { fileName, sizePx, markup } of ICONS) {
     await page.setViewportSize({ width: sizePx, height: sizePx });
-    await page.setContent(`<body style="margin:0"><svg style="display:block" viewBox="0 0 100 100">${markup}</svg>`);
+    await page.setContent(
+      `<body style="margin:0"><svg style="display:block" viewBox="0 0 100 100">${markup}</svg>`,
+    );
     await page.screenshot({ path: path.join(ASSET_DIRECTORY, fileName), omitBackground: true });
   }
   await browser.close();

@@ -4,15 +4,22 @@ import path from 'node:path';
 const LOCALE_DIRECTORY = path.join(__dirname, '../locales');
 
 function listNamespaces(language: string): string[] {
-  return readdirSync(path.join(LOCALE_DIRECTORY, language)).map((fileName) => path.basename(fileName, '.json')).sort();
+  return readdirSync(path.join(LOCALE_DIRECTORY, language))
+    .map((fileName) => path.basename(fileName, '.json'))
+    .sort();
 }
 
 function renderLoaders(language: string): string {
-  const loaders = listNamespaces(language).map((namespace) => `    ${namespace}: () => require('./${language}/${namespace}.json'),`);
+  const loaders = listNamespaces(language).map(
+    (namespace) => `    ${namespace}: () => require('./${language}/${namespace}.json'),`,
+  );
   return [`  ${language}: {`, ...loaders, '  },'].join('\n');
 }
 
-const languages = readdirSync(LOCALE_DIRECTORY, { withFileTypes: true }).filter((entry) => entry.isDirectory()).map((entry) => entry.name).sort();
+const languages = readdirSync(LOCALE_DIRECTORY, { withFileTypes: true })
+  .filter((entry) => entry.isDirectory())
+  .map((entry) => entry.name)
+  .sort();
 const namespaces = listNamespaces('en');
 
 writeFileSync(

@@ -10,9 +10,15 @@ function showError(error: unknown): void {
   showToast({ text: getErrorText(error), isError: true });
 }
 
-export function AppProviders({ dependencies, children }: PropsWithChildren<{ dependencies: Dependencies }>): ReactElement {
+export function AppProviders({
+  dependencies,
+  children,
+}: PropsWithChildren<{ dependencies: Dependencies }>): ReactElement {
   const [queryClient] = useState(() => createQueryClient(showError));
-  useEffect(() => dependencies.database.subscribe(() => invalidateLocalQueries(queryClient)), [dependencies, queryClient]);
+  useEffect(
+    () => dependencies.database.subscribe(() => invalidateLocalQueries(queryClient)),
+    [dependencies, queryClient],
+  );
   return (
     <DependenciesContext value={dependencies}>
       <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>

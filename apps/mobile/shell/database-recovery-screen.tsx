@@ -12,7 +12,11 @@ export function DatabaseRecoveryScreen({ device }: { device: DeviceServices }): 
   const [isConfirming, setIsConfirming] = useState(false);
 
   function eraseDatabase(): void {
-    device.databaseFile.erase().then(restartApp, (error: unknown) => showToast({ text: getErrorText(error), isError: true }));
+    device.databaseFile
+      .erase()
+      .then(restartApp, (error: unknown) =>
+        showToast({ text: getErrorText(error), isError: true }),
+      );
   }
 
   return (
@@ -20,13 +24,29 @@ export function DatabaseRecoveryScreen({ device }: { device: DeviceServices }): 
       footer={
         <>
           <Button icon="refresh" label={t('retry')} onPress={restartApp} />
-          <Button variant="danger" label={t('recovery.erase')} onPress={() => setIsConfirming(true)} />
+          <Button
+            variant="danger"
+            label={t('recovery.erase')}
+            onPress={() => setIsConfirming(true)}
+          />
         </>
       }
     >
-      <EmptyState icon="lock-closed" tone="warning" title={t('recovery.title')} text={t('recovery.text')} />
+      <EmptyState
+        icon="lock-closed"
+        tone="warning"
+        title={t('recovery.title')}
+        text={t('recovery.text')}
+      />
       {isConfirming && (
-        <ConfirmSheet title={t('recovery.erase')} message={t('recovery.eraseMessage')} confirmLabel={t('delete')} isDestructive onConfirm={eraseDatabase} onClose={() => setIsConfirming(false)} />
+        <ConfirmSheet
+          title={t('recovery.erase')}
+          message={t('recovery.eraseMessage')}
+          confirmLabel={t('delete')}
+          isDestructive
+          onConfirm={eraseDatabase}
+          onClose={() => setIsConfirming(false)}
+        />
       )}
     </Screen>
   );

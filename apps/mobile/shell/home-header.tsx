@@ -12,10 +12,17 @@ export function HomeHeader(): ReactElement {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   return (
-    <Row gap={8} style={{ paddingHorizontal: GUTTER, paddingTop: insets.top + 8, paddingBottom: 8 }}>
+    <Row
+      gap={8}
+      style={{ paddingHorizontal: GUTTER, paddingTop: insets.top + 8, paddingBottom: 8 }}
+    >
       <ProfileSwitcher />
       <CreditChip />
-      <IconButton icon="settings-outline" label={t('settings')} onPress={() => router.push('/settings')} />
+      <IconButton
+        icon="settings-outline"
+        label={t('settings')}
+        onPress={() => router.push('/settings')}
+      />
     </Row>
   );
 }

@@ -12,7 +12,10 @@ export function HomeNavigator(): ReactElement {
   return (
     <View style={{ flex: 1, backgroundColor }}>
       <HomeHeader />
-      <Tabs tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false, freezeOnBlur: true, sceneStyle: { backgroundColor } }}>
+      <Tabs
+        tabBar={(props) => <TabBar {...props} />}
+        screenOptions={{ headerShown: false, freezeOnBlur: true, sceneStyle: { backgroundColor } }}
+      >
         {TABS.map(({ routeName }) => (
           <Tabs.Screen key={routeName} name={routeName} />
         ))}

@@ -8,7 +8,10 @@ import { observeConnectivity } from '@/lib/query';
 import { AppRoot } from './app-root';
 
 /** `Wrapper` lets an entry point render its own views around the app. */
-export function registerApp(device: DeviceServices, Wrapper: ComponentType<PropsWithChildren> = Fragment): void {
+export function registerApp(
+  device: DeviceServices,
+  Wrapper: ComponentType<PropsWithChildren> = Fragment,
+): void {
   void SplashScreen.preventAutoHideAsync();
   observeConnectivity(device.apiUrl);
   device.files.deleteTemporaryFiles();

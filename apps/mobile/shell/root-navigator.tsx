@@ -50,7 +50,12 @@ export function CrashScreen({ error, retry }: ErrorBoundaryProps): ReactElement 
   const { t } = useTranslation();
   return (
     <Screen footer={<Button icon="refresh" label={t('retry')} onPress={() => void retry()} />}>
-      <EmptyState icon="alert-circle" tone="danger" title={t('loadFailed')} text={getErrorText(error)} />
+      <EmptyState
+        icon="alert-circle"
+        tone="danger"
+        title={t('loadFailed')}
+        text={getErrorText(error)}
+      />
     </Screen>
   );
 }

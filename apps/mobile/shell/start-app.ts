@@ -9,12 +9,18 @@ import { FONT_ASSETS } from '@/lib/theme';
 import { useActiveProfileStore } from '@/store/active-profile';
 import { usePreferences } from '@/store/preferences';
 
-export type Startup = { status: 'ready'; dependencies: Dependencies } | { status: 'database_unreadable'; error: unknown };
+export type Startup =
+  | { status: 'ready'; dependencies: Dependencies }
+  | { status: 'database_unreadable'; error: unknown };
 
 async function openDependencies(device: DeviceServices): Promise<Dependencies> {
   const connection = await device.databaseFile.open();
   try {
-    return { device, database: await createDatabase(connection, MIGRATIONS), api: createApiClient(device) };
+    return {
+      device,
+      database: await createDatabase(connection, MIGRATIONS),
+      api: createApiClient(device),
+    };
   } catch (error) {
     await connection.close();
     throw error;

@@ -15,9 +15,20 @@ interface BadgeProps {
 export function Badge({ label, tone = 'primary', icon }: BadgeProps): ReactElement {
   const backgroundColor = usePalette().tones[tone].background;
   return (
-    <Row gap={4} style={{ backgroundColor, borderRadius: RADII.full, paddingHorizontal: 10, paddingVertical: 4, flexShrink: 1 }}>
+    <Row
+      gap={4}
+      style={{
+        backgroundColor,
+        borderRadius: RADII.full,
+        paddingHorizontal: 10,
+        paddingVertical: 4,
+        flexShrink: 1,
+      }}
+    >
       {icon && <Icon name={icon} size={14} color={tone} />}
-      <Text variant="caption" weight={700} color={tone}>{label}</Text>
+      <Text variant="caption" weight={700} color={tone}>
+        {label}
+      </Text>
     </Row>
   );
 }

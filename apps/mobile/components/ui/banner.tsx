@@ -28,12 +28,23 @@ export function Banner({ text, title, tone = 'primary', icon, action }: BannerPr
       role={tone === 'danger' ? 'alert' : undefined}
       align="flex-start"
       gap={10}
-      style={{ backgroundColor, borderRadius: RADII.control, padding: 14, paddingBottom: action ? 2 : 14 }}
+      style={{
+        backgroundColor,
+        borderRadius: RADII.control,
+        padding: 14,
+        paddingBottom: action ? 2 : 14,
+      }}
     >
       <Icon name={icon ?? (isProblem ? 'alert-circle' : 'information-circle')} color={tone} />
       <Column isFlexible gap={2}>
-        {title && <Text variant="label" weight={700}>{title}</Text>}
-        <Text variant="label" weight={500}>{text}</Text>
+        {title && (
+          <Text variant="label" weight={700}>
+            {title}
+          </Text>
+        )}
+        <Text variant="label" weight={500}>
+          {text}
+        </Text>
         {action && <Button variant="text" {...action} style={{ alignSelf: 'flex-start' }} />}
       </Column>
     </Row>

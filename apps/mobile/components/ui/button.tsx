@@ -23,7 +23,10 @@ export interface ButtonProps {
   style?: StyleProp<ViewStyle>;
 }
 
-function getButtonColors(palette: Palette, variant: ButtonVariant): { background: string; foreground: string } {
+function getButtonColors(
+  palette: Palette,
+  variant: ButtonVariant,
+): { background: string; foreground: string } {
   const filledColors = { background: palette.primaryFill, foreground: palette.onPrimary };
   return {
     gradient: filledColors,
@@ -35,7 +38,17 @@ function getButtonColors(palette: Palette, variant: ButtonVariant): { background
   }[variant];
 }
 
-export function Button({ label, onPress, variant = 'gradient', size = 'regular', icon, accessibilityLabel, isDisabled, isLoading, style }: ButtonProps): ReactElement {
+export function Button({
+  label,
+  onPress,
+  variant = 'gradient',
+  size = 'regular',
+  icon,
+  accessibilityLabel,
+  isDisabled,
+  isLoading,
+  style,
+}: ButtonProps): ReactElement {
   const { background, foreground } = getButtonColors(usePalette(), variant);
   const isCompact = size === 'compact' || variant === 'text';
   return (
@@ -55,8 +68,17 @@ export function Button({ label, onPress, variant = 'gradient', size = 'regular',
     >
       {variant === 'gradient' && <GradientFill />}
       <Row gap={isCompact ? 6 : 8} justify="center">
-        {isLoading ? <ActivityIndicator aria-hidden color={foreground} /> : icon && <Icon name={icon} size={isCompact ? 17 : 20} tint={foreground} />}
-        <Text variant={isCompact ? 'body' : 'rowTitle'} weight={700} isCentered style={{ color: foreground }}>
+        {isLoading ? (
+          <ActivityIndicator aria-hidden color={foreground} />
+        ) : (
+          icon && <Icon name={icon} size={isCompact ? 17 : 20} tint={foreground} />
+        )}
+        <Text
+          variant={isCompact ? 'body' : 'rowTitle'}
+          weight={700}
+          isCentered
+          style={{ color: foreground }}
+        >
           {label}
         </Text>
       </Row>
@@ -73,10 +95,21 @@ interface IconButtonProps {
   shape?: 'circle' | 'square';
 }
 
-export function IconButton({ icon, label, onPress, isDisabled, shape = 'circle' }: IconButtonProps): ReactElement {
+export function IconButton({
+  icon,
+  label,
+  onPress,
+  isDisabled,
+  shape = 'circle',
+}: IconButtonProps): ReactElement {
   const backgroundColor = usePalette().field;
   return (
-    <Touchable onPress={() => onPress()} disabled={isDisabled} aria-label={label} style={[styles[shape], { backgroundColor }]}>
+    <Touchable
+      onPress={() => onPress()}
+      disabled={isDisabled}
+      aria-label={label}
+      style={[styles[shape], { backgroundColor }]}
+    >
       <Icon name={icon} size={21} />
     </Touchable>
   );

@@ -1,11 +1,22 @@
-import { Children, Fragment, isValidElement, type PropsWithChildren, type ReactElement } from 'react';
+import {
+  Children,
+  Fragment,
+  isValidElement,
+  type PropsWithChildren,
+  type ReactElement,
+} from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 
 import { CARD_SHADOW, RADII, usePalette } from '@/lib/theme';
 
 export function Card({ style, ...props }: ViewProps): ReactElement {
   const palette = usePalette();
-  return <View {...props} style={[styles.card, { backgroundColor: palette.card, borderColor: palette.hairline }, style]} />;
+  return (
+    <View
+      {...props}
+      style={[styles.card, { backgroundColor: palette.card, borderColor: palette.hairline }, style]}
+    />
+  );
 }
 
 export function Divider(): ReactElement {
@@ -35,7 +46,14 @@ interface CardListItemProps extends PropsWithChildren {
 export function CardListItem({ index, itemCount, children }: CardListItemProps): ReactElement {
   const palette = usePalette();
   return (
-    <View style={[styles.item, index === 0 && styles.firstItem, index === itemCount - 1 && styles.lastItem, { backgroundColor: palette.card, borderColor: palette.hairline }]}>
+    <View
+      style={[
+        styles.item,
+        index === 0 && styles.firstItem,
+        index === itemCount - 1 && styles.lastItem,
+        { backgroundColor: palette.card, borderColor: palette.hairline },
+      ]}
+    >
       {index > 0 && <Divider />}
       {children}
     </View>
@@ -46,6 +64,14 @@ const styles = StyleSheet.create({
   card: { borderRadius: RADII.card, borderWidth: 1, padding: 16, gap: 12, boxShadow: CARD_SHADOW },
   list: { paddingVertical: 2, gap: 0 },
   item: { borderLeftWidth: 1, borderRightWidth: 1, paddingHorizontal: 16 },
-  firstItem: { borderTopWidth: 1, borderTopLeftRadius: RADII.card, borderTopRightRadius: RADII.card },
-  lastItem: { borderBottomWidth: 1, borderBottomLeftRadius: RADII.card, borderBottomRightRadius: RADII.card },
+  firstItem: {
+    borderTopWidth: 1,
+    borderTopLeftRadius: RADII.card,
+    borderTopRightRadius: RADII.card,
+  },
+  lastItem: {
+    borderBottomWidth: 1,
+    borderBottomLeftRadius: RADII.card,
+    borderBottomRightRadius: RADII.card,
+  },
 });

@@ -17,7 +17,14 @@ interface ChipProps {
   accessibilityLabel?: string;
 }
 
-export function Chip({ label, onPress, icon, isSelected, role = 'radio', accessibilityLabel }: ChipProps): ReactElement {
+export function Chip({
+  label,
+  onPress,
+  icon,
+  isSelected,
+  role = 'radio',
+  accessibilityLabel,
+}: ChipProps): ReactElement {
   const palette = usePalette();
   const foreground = isSelected ? palette.page : palette.text;
   return (
@@ -26,10 +33,17 @@ export function Chip({ label, onPress, icon, isSelected, role = 'radio', accessi
       aria-checked={isSelected}
       aria-label={accessibilityLabel}
       onPress={() => onPress()}
-      style={[styles.chip, isSelected ? { backgroundColor: palette.text, borderColor: palette.text } : { backgroundColor: palette.card, borderColor: palette.hairline }]}
+      style={[
+        styles.chip,
+        isSelected
+          ? { backgroundColor: palette.text, borderColor: palette.text }
+          : { backgroundColor: palette.card, borderColor: palette.hairline },
+      ]}
     >
       {icon && <Icon name={icon} size={15} tint={foreground} />}
-      <Text variant="label" style={{ color: foreground }}>{label}</Text>
+      <Text variant="label" style={{ color: foreground }}>
+        {label}
+      </Text>
     </Touchable>
   );
 }
@@ -37,14 +51,28 @@ export function Chip({ label, onPress, icon, isSelected, role = 'radio', accessi
 /** One line of chips that scrolls to the edges of the screen. */
 export function ChipScroller({ children }: PropsWithChildren): ReactElement {
   return (
-    <ScrollView horizontal showsHorizontalScrollIndicator={false} keyboardShouldPersistTaps="handled" style={styles.scroller} contentContainerStyle={styles.scrollerContent}>
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.scroller}
+      contentContainerStyle={styles.scrollerContent}
+    >
       {children}
     </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
-  chip: { flexDirection: 'row', alignItems: 'center', gap: 6, paddingHorizontal: 14, borderRadius: RADII.full, borderWidth: 1, maxWidth: '100%' },
+  chip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    paddingHorizontal: 14,
+    borderRadius: RADII.full,
+    borderWidth: 1,
+    maxWidth: '100%',
+  },
   scroller: { marginHorizontal: -GUTTER, flexGrow: 0 },
   scrollerContent: { paddingHorizontal: GUTTER, gap: 8 },
 });

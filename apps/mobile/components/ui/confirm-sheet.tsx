@@ -14,15 +14,33 @@ interface ConfirmSheetProps extends Omit<SheetProps, 'footer'> {
   isLoading?: boolean;
 }
 
-export function ConfirmSheet({ message, confirmLabel, cancelLabel, onConfirm, isDestructive, isLoading, children, ...sheetProps }: ConfirmSheetProps): ReactElement {
+export function ConfirmSheet({
+  message,
+  confirmLabel,
+  cancelLabel,
+  onConfirm,
+  isDestructive,
+  isLoading,
+  children,
+  ...sheetProps
+}: ConfirmSheetProps): ReactElement {
   const { t } = useTranslation();
   return (
     <Sheet
       {...sheetProps}
       footer={
         <>
-          <Button variant={isDestructive ? 'danger' : 'gradient'} label={confirmLabel} onPress={onConfirm} isLoading={isLoading} />
-          <Button variant="secondary" label={cancelLabel ?? t('cancel')} onPress={sheetProps.onClose} />
+          <Button
+            variant={isDestructive ? 'danger' : 'gradient'}
+            label={confirmLabel}
+            onPress={onConfirm}
+            isLoading={isLoading}
+          />
+          <Button
+            variant="secondary"
+            label={cancelLabel ?? t('cancel')}
+            onPress={sheetProps.onClose}
+          />
         </>
       }
     >

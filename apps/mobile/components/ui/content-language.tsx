@@ -12,7 +12,10 @@ interface ContentLanguageProps extends PropsWithChildren {
 export function ContentLanguage({ language, style, children }: ContentLanguageProps): ReactElement {
   return (
     <ContentLanguageContext value={language}>
-      <View accessibilityLanguage={language} style={[{ direction: LANGUAGES[language].direction }, style]}>
+      <View
+        accessibilityLanguage={language}
+        style={[{ direction: LANGUAGES[language].direction }, style]}
+      >
         {children}
       </View>
     </ContentLanguageContext>

@@ -17,7 +17,12 @@ interface DateTimeFieldProps extends FieldProps {
   onChange: (value: string) => void;
 }
 
-export function DateTimeField({ mode, value, onChange, ...fieldProps }: DateTimeFieldProps): ReactElement {
+export function DateTimeField({
+  mode,
+  value,
+  onChange,
+  ...fieldProps
+}: DateTimeFieldProps): ReactElement {
   const { t } = useTranslation();
   const { formatDate } = useFormatter();
   const { DateTimePicker } = useDependencies().device;
@@ -32,7 +37,13 @@ export function DateTimeField({ mode, value, onChange, ...fieldProps }: DateTime
 
   return (
     <Column gap={8}>
-      <SelectField {...fieldProps} icon={isDate ? 'calendar-outline' : 'time-outline'} valueText={valueText ?? t('notSet')} isExpanded={isExpanded} onPress={togglePicker} />
+      <SelectField
+        {...fieldProps}
+        icon={isDate ? 'calendar-outline' : 'time-outline'}
+        valueText={valueText ?? t('notSet')}
+        isExpanded={isExpanded}
+        onPress={togglePicker}
+      />
       {isExpanded && (
         <DateTimePicker
           mode={mode}

@@ -16,18 +16,38 @@ interface EmptyStateProps extends PropsWithChildren {
 }
 
 /** A centred message. `children` are the explanation card and the actions below it. */
-export function EmptyState({ title, text, icon, tone = 'primary', artwork, children }: EmptyStateProps): ReactElement {
+export function EmptyState({
+  title,
+  text,
+  icon,
+  tone = 'primary',
+  artwork,
+  children,
+}: EmptyStateProps): ReactElement {
   const backgroundColor = usePalette().tones[tone].background;
   return (
     <Column gap={14} style={{ paddingTop: 12 }}>
       <Column align="center" gap={8}>
         {artwork ?? (
-          <Column align="center" justify="center" style={{ width: 88, height: 88, borderRadius: RADII.full, backgroundColor }}>
+          <Column
+            align="center"
+            justify="center"
+            style={{ width: 88, height: 88, borderRadius: RADII.full, backgroundColor }}
+          >
             {icon && <Icon name={icon} size={42} color={tone} />}
           </Column>
         )}
-        <Text role="heading" variant="headline" isCentered style={{ marginTop: 8, maxWidth: '100%' }}>{title}</Text>
-        <Text color="secondary" isCentered style={{ paddingHorizontal: 16, maxWidth: '100%' }}>{text}</Text>
+        <Text
+          role="heading"
+          variant="headline"
+          isCentered
+          style={{ marginTop: 8, maxWidth: '100%' }}
+        >
+          {title}
+        </Text>
+        <Text color="secondary" isCentered style={{ paddingHorizontal: 16, maxWidth: '100%' }}>
+          {text}
+        </Text>
       </Column>
       {children}
     </Column>

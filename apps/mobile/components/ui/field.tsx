@@ -15,18 +15,34 @@ export interface FieldProps {
 }
 
 /** The label above an input, and its error or hint below. */
-export function Field({ label, hint, error, isLabelHidden, children }: PropsWithChildren<FieldProps>): ReactElement {
+export function Field({
+  label,
+  hint,
+  error,
+  isLabelHidden,
+  children,
+}: PropsWithChildren<FieldProps>): ReactElement {
   return (
     <Column gap={6}>
-      {!isLabelHidden && <Text variant="label" color="secondary">{label}</Text>}
+      {!isLabelHidden && (
+        <Text variant="label" color="secondary">
+          {label}
+        </Text>
+      )}
       {children}
       {error ? (
         <Row role="alert" gap={6} align="flex-start">
           <Icon name="alert-circle" size={17} color="danger" />
-          <Text variant="caption" color="danger">{error}</Text>
+          <Text variant="caption" color="danger">
+            {error}
+          </Text>
         </Row>
       ) : (
-        hint && <Text variant="caption" color="secondary">{hint}</Text>
+        hint && (
+          <Text variant="caption" color="secondary">
+            {hint}
+          </Text>
+        )
       )}
     </Column>
   );

@@ -6,10 +6,20 @@ import { GRADIENT_COLORS, GUTTER, RADII } from '@/lib/theme';
 
 /** Fills its parent, which must clip its overflow, with the brand gradient. */
 export function GradientFill(): ReactElement {
-  return <LinearGradient colors={GRADIENT_COLORS} start={{ x: 0, y: 0 }} end={{ x: 1, y: 1 }} style={StyleSheet.absoluteFill} />;
+  return (
+    <LinearGradient
+      colors={GRADIENT_COLORS}
+      start={{ x: 0, y: 0 }}
+      end={{ x: 1, y: 1 }}
+      style={StyleSheet.absoluteFill}
+    />
+  );
 }
 
-export function Hero({ children, style }: PropsWithChildren<{ style?: StyleProp<ViewStyle> }>): ReactElement {
+export function Hero({
+  children,
+  style,
+}: PropsWithChildren<{ style?: StyleProp<ViewStyle> }>): ReactElement {
   return (
     <View style={[styles.hero, style]}>
       <GradientFill />
@@ -19,5 +29,11 @@ export function Hero({ children, style }: PropsWithChildren<{ style?: StyleProp<
 }
 
 const styles = StyleSheet.create({
-  hero: { borderRadius: RADII.hero, padding: GUTTER, overflow: 'hidden', justifyContent: 'center', backgroundColor: GRADIENT_COLORS[1] },
+  hero: {
+    borderRadius: RADII.hero,
+    padding: GUTTER,
+    overflow: 'hidden',
+    justifyContent: 'center',
+    backgroundColor: GRADIENT_COLORS[1],
+  },
 });

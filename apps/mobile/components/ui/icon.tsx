@@ -24,7 +24,13 @@ export function Icon({ name, size = 20, color = 'text', tint }: IconProps): Reac
   const palette = usePalette();
   const isMirrored = useDirection() === 'rtl' && /-(back|forward)/.test(name);
   return (
-    <Ionicons aria-hidden name={name} size={size} color={tint ?? getContentColor(palette, color)} style={isMirrored && { transform: [{ scaleX: -1 }] }} />
+    <Ionicons
+      aria-hidden
+      name={name}
+      size={size}
+      color={tint ?? getContentColor(palette, color)}
+      style={isMirrored && { transform: [{ scaleX: -1 }] }}
+    />
   );
 }
 
@@ -37,7 +43,16 @@ interface IconTileProps {
 export function IconTile({ name, tone = 'primary', size = 44 }: IconTileProps): ReactElement {
   const backgroundColor = usePalette().tones[tone].background;
   return (
-    <View style={{ width: size, height: size, borderRadius: RADII.tile, alignItems: 'center', justifyContent: 'center', backgroundColor }}>
+    <View
+      style={{
+        width: size,
+        height: size,
+        borderRadius: RADII.tile,
+        alignItems: 'center',
+        justifyContent: 'center',
+        backgroundColor,
+      }}
+    >
       <Icon name={name} size={size / 2} color={tone} />
     </View>
   );

@@ -10,7 +10,10 @@ import { SelectionMark, SwitchMark } from './selection-marks';
 import { Text } from './text';
 import { Touchable, type TouchableProps } from './touchable';
 
-export interface ListRowProps extends Pick<TouchableProps, 'role' | 'aria-checked' | 'aria-label' | 'disabled'> {
+export interface ListRowProps extends Pick<
+  TouchableProps,
+  'role' | 'aria-checked' | 'aria-label' | 'disabled'
+> {
   title: string;
   subtitle?: string | null;
   titleLanguage?: LanguageCode;
@@ -23,15 +26,35 @@ export interface ListRowProps extends Pick<TouchableProps, 'role' | 'aria-checke
   onPress?: () => void;
 }
 
-export function ListRow({ title, subtitle, titleLanguage, icon, tone, leading, trailing, onPress, ...props }: ListRowProps): ReactElement {
+export function ListRow({
+  title,
+  subtitle,
+  titleLanguage,
+  icon,
+  tone,
+  leading,
+  trailing,
+  onPress,
+  ...props
+}: ListRowProps): ReactElement {
   const content = (
     <>
       {leading ?? (icon && <IconTile name={icon} tone={tone} />)}
       <Column isFlexible gap={2} align="flex-start">
-        <Text variant="rowTitle" language={titleLanguage} style={styles.text}>{title}</Text>
-        {subtitle ? <Text variant="caption" color="secondary" style={styles.text}>{subtitle}</Text> : null}
+        <Text variant="rowTitle" language={titleLanguage} style={styles.text}>
+          {title}
+        </Text>
+        {subtitle ? (
+          <Text variant="caption" color="secondary" style={styles.text}>
+            {subtitle}
+          </Text>
+        ) : null}
       </Column>
-      {trailing === undefined && onPress ? <Icon name="chevron-forward" size={18} color="secondary" /> : trailing}
+      {trailing === undefined && onPress ? (
+        <Icon name="chevron-forward" size={18} color="secondary" />
+      ) : (
+        trailing
+      )}
     </>
   );
   if (!onPress) return <View style={styles.row}>{content}</View>;
@@ -48,15 +71,47 @@ interface ToggleRowProps extends Omit<ListRowProps, 'onPress' | 'role'> {
 }
 
 export function SwitchRow({ value, onChange, ...props }: ToggleRowProps): ReactElement {
-  return <ListRow {...props} role="switch" aria-checked={value} onPress={() => onChange(!value)} trailing={<SwitchMark isOn={value} />} />;
+  return (
+    <ListRow
+      {...props}
+      role="switch"
+      aria-checked={value}
+      onPress={() => onChange(!value)}
+      trailing={<SwitchMark isOn={value} />}
+    />
+  );
 }
 
-export function CheckboxRow({ value, onChange, trailing = null, ...props }: ToggleRowProps): ReactElement {
-  return <ListRow {...props} role="checkbox" aria-checked={value} onPress={() => onChange(!value)} leading={<SelectionMark isSelected={value} shape="square" />} trailing={trailing} />;
+export function CheckboxRow({
+  value,
+  onChange,
+  trailing = null,
+  ...props
+}: ToggleRowProps): ReactElement {
+  return (
+    <ListRow
+      {...props}
+      role="checkbox"
+      aria-checked={value}
+      onPress={() => onChange(!value)}
+      leading={<SelectionMark isSelected={value} shape="square" />}
+      trailing={trailing}
+    />
+  );
 }
 
-export function RadioRow({ isSelected, ...props }: ListRowProps & { isSelected: boolean }): ReactElement {
-  return <ListRow {...props} role="radio" aria-checked={isSelected} trailing={<SelectionMark isSelected={isSelected} />} />;
+export function RadioRow({
+  isSelected,
+  ...props
+}: ListRowProps & { isSelected: boolean }): ReactElement {
+  return (
+    <ListRow
+      {...props}
+      role="radio"
+      aria-checked={isSelected}
+      trailing={<SelectionMark isSelected={isSelected} />}
+    />
+  );
 }
 
 const styles = StyleSheet.create({

@@ -17,7 +17,13 @@ interface OptionSheetProps<Value> extends SheetProps {
 }
 
 /** Selects one of `options` and closes. */
-export function OptionSheet<Value extends string | number | null>({ options, value, onSelect, children, ...sheetProps }: OptionSheetProps<Value>): ReactElement {
+export function OptionSheet<Value extends string | number | null>({
+  options,
+  value,
+  onSelect,
+  children,
+  ...sheetProps
+}: OptionSheetProps<Value>): ReactElement {
   return (
     <Sheet {...sheetProps}>
       <CardList role="radiogroup" aria-label={sheetProps.title}>
@@ -38,14 +44,21 @@ export function OptionSheet<Value extends string | number | null>({ options, val
   );
 }
 
-export const LANGUAGE_OPTIONS: Option<LanguageCode>[] = LANGUAGE_CODES.map((code) => ({ value: code, title: LANGUAGES[code].nativeName, titleLanguage: code }));
+export const LANGUAGE_OPTIONS: Option<LanguageCode>[] = LANGUAGE_CODES.map((code) => ({
+  value: code,
+  title: LANGUAGES[code].nativeName,
+  titleLanguage: code,
+}));
 
 export interface MenuAction extends ListRowProps {
   onPress: () => void;
 }
 
 /** Closes, then runs the chosen action. */
-export function MenuSheet({ actions, ...sheetProps }: SheetProps & { actions: MenuAction[] }): ReactElement {
+export function MenuSheet({
+  actions,
+  ...sheetProps
+}: SheetProps & { actions: MenuAction[] }): ReactElement {
   return (
     <Sheet {...sheetProps}>
       <CardList>

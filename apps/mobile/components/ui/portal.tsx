@@ -1,4 +1,11 @@
-import { Fragment, useId, useLayoutEffect, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
+import {
+  Fragment,
+  useId,
+  useLayoutEffect,
+  type PropsWithChildren,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { View } from 'react-native';
 import { create } from 'zustand';
 
@@ -12,7 +19,9 @@ export function Portal({ children }: PropsWithChildren): null {
   const portalId = useId();
 
   useLayoutEffect(() => {
-    usePortalStore.setState(({ nodesById }) => ({ nodesById: { ...nodesById, [portalId]: children } }));
+    usePortalStore.setState(({ nodesById }) => ({
+      nodesById: { ...nodesById, [portalId]: children },
+    }));
   }, [portalId, children]);
 
   useLayoutEffect(
@@ -31,7 +40,9 @@ export function PortalHost({ children }: PropsWithChildren): ReactElement {
   const entries = Object.entries(usePortalStore((state) => state.nodesById));
   return (
     <>
-      <View aria-hidden={entries.length > 0} style={{ flex: 1 }}>{children}</View>
+      <View aria-hidden={entries.length > 0} style={{ flex: 1 }}>
+        {children}
+      </View>
       {entries.map(([portalId, node]) => (
         <Fragment key={portalId}>{node}</Fragment>
       ))}

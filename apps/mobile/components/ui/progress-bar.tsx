@@ -15,7 +15,15 @@ export function ProgressBar({ percent, label }: { percent: number; label: string
       aria-valuenow={Math.round(percent)}
       style={{ height: 6, borderRadius: RADII.full, backgroundColor: palette.hairline }}
     >
-      <View style={{ height: 6, minWidth: 6, width: `${percent}%`, borderRadius: RADII.full, backgroundColor: palette.primaryText }} />
+      <View
+        style={{
+          height: 6,
+          minWidth: 6,
+          width: `${percent}%`,
+          borderRadius: RADII.full,
+          backgroundColor: palette.primaryText,
+        }}
+      />
     </View>
   );
 }

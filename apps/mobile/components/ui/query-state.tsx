@@ -13,12 +13,29 @@ import { SkeletonList } from './skeleton';
 export function QueryFallback({ query }: { query: UseQueryResult }): ReactElement {
   const { t } = useTranslation();
   if (query.isPaused) {
-    return <EmptyState icon="cloud-offline" tone="warning" title={t('needsConnection')} text={getErrorCodeText('network_unavailable')} />;
+    return (
+      <EmptyState
+        icon="cloud-offline"
+        tone="warning"
+        title={t('needsConnection')}
+        text={getErrorCodeText('network_unavailable')}
+      />
+    );
   }
   if (!query.isError) return <SkeletonList />;
   return (
-    <EmptyState icon="alert-circle" tone="danger" title={t('loadFailed')} text={getErrorText(query.error)}>
-      <Button variant="secondary" icon="refresh" label={t('retry')} onPress={() => void query.refetch()} />
+    <EmptyState
+      icon="alert-circle"
+      tone="danger"
+      title={t('loadFailed')}
+      text={getErrorText(query.error)}
+    >
+      <Button
+        variant="secondary"
+        icon="refresh"
+        label={t('retry')}
+        onPress={() => void query.refetch()}
+      />
     </EmptyState>
   );
 }
@@ -28,7 +45,11 @@ export function MissingRecordScreen({ query }: { query?: UseQueryResult }): Reac
   const { t } = useTranslation();
   return (
     <Screen header={<ScreenHeader />}>
-      {query && !query.isSuccess ? <QueryFallback query={query} /> : <EmptyState icon="search" title={t('notFound.title')} text={t('notFound.text')} />}
+      {query && !query.isSuccess ? (
+        <QueryFallback query={query} />
+      ) : (
+        <EmptyState icon="search" title={t('notFound.title')} text={t('notFound.text')} />
+      )}
     </Screen>
   );
 }

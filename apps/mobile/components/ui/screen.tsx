@@ -24,13 +24,32 @@ interface ScreenHeaderProps {
   trailing?: ReactNode;
 }
 
-export function ScreenHeader({ title, backIcon = 'chevron-back', onBack = navigateBack, trailing }: ScreenHeaderProps): ReactElement {
+export function ScreenHeader({
+  title,
+  backIcon = 'chevron-back',
+  onBack = navigateBack,
+  trailing,
+}: ScreenHeaderProps): ReactElement {
   const { t } = useTranslation();
   return (
     <Row style={styles.header}>
-      <IconButton icon={backIcon} label={t(backIcon === 'close' ? 'close' : 'back')} onPress={onBack} />
+      <IconButton
+        icon={backIcon}
+        label={t(backIcon === 'close' ? 'close' : 'back')}
+        onPress={onBack}
+      />
       <View style={styles.fill}>
-        {title && <Text role="heading" variant="header" isCentered numberOfLines={2} maxFontSizeMultiplier={1.4}>{title}</Text>}
+        {title && (
+          <Text
+            role="heading"
+            variant="header"
+            isCentered
+            numberOfLines={2}
+            maxFontSizeMultiplier={1.4}
+          >
+            {title}
+          </Text>
+        )}
       </View>
       <View style={styles.headerEnd}>{trailing}</View>
     </Row>
@@ -40,14 +59,22 @@ export function ScreenHeader({ title, backIcon = 'chevron-back', onBack = naviga
 /** The scrolling content of a screen or tab. */
 export function ScrollContent({ children }: PropsWithChildren): ReactElement {
   return (
-    <ScrollView style={styles.fill} contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
+    <ScrollView
+      style={styles.fill}
+      contentContainerStyle={styles.content}
+      keyboardShouldPersistTaps="handled"
+    >
       {children}
     </ScrollView>
   );
 }
 
 /** The padding of `ScrollContent`, for a FlashList's `contentContainerStyle`. */
-export const LIST_CONTENT_STYLE = { paddingHorizontal: GUTTER, paddingTop: 8, paddingBottom: 24 } as const;
+export const LIST_CONTENT_STYLE = {
+  paddingHorizontal: GUTTER,
+  paddingTop: 8,
+  paddingBottom: 24,
+} as const;
 
 interface ScreenProps extends PropsWithChildren {
   header?: ReactNode;
@@ -58,14 +85,27 @@ interface ScreenProps extends PropsWithChildren {
 }
 
 /** The frame of a stack screen. A tab has the home frame, and renders only its content. */
-export function Screen({ header, footer, isScrollable = true, children }: ScreenProps): ReactElement {
+export function Screen({
+  header,
+  footer,
+  isScrollable = true,
+  children,
+}: ScreenProps): ReactElement {
   const palette = usePalette();
   const insets = useSafeAreaInsets();
   return (
-    <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-insets.bottom} style={[styles.fill, { backgroundColor: palette.page }]}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-insets.bottom}
+      style={[styles.fill, { backgroundColor: palette.page }]}
+    >
       <View style={[styles.fill, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
         {header}
-        {isScrollable ? <ScrollContent>{children}</ScrollContent> : <View style={styles.fill}>{children}</View>}
+        {isScrollable ? (
+          <ScrollContent>{children}</ScrollContent>
+        ) : (
+          <View style={styles.fill}>{children}</View>
+        )}
         {footer && <View style={[styles.footer, { borderColor: palette.hairline }]}>{footer}</View>}
       </View>
     </KeyboardAvoidingView>

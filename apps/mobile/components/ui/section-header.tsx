@@ -9,10 +9,16 @@ interface SectionHeaderProps {
   trailing?: ReactNode;
 }
 
-export function SectionHeader({ title, variant = 'section', trailing }: SectionHeaderProps): ReactElement {
+export function SectionHeader({
+  title,
+  variant = 'section',
+  trailing,
+}: SectionHeaderProps): ReactElement {
   return (
     <Row isWrapping justify="space-between" gap={8}>
-      <Text role="heading" variant={variant}>{title}</Text>
+      <Text role="heading" variant={variant}>
+        {title}
+      </Text>
       {trailing}
     </Row>
   );

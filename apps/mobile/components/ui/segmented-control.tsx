@@ -13,7 +13,11 @@ interface SegmentedControlProps<Value extends string> {
 }
 
 /** Segments wrap onto a second line where their labels do not fit on one. */
-export function SegmentedControl<Value extends string>({ segments, value, onChange }: SegmentedControlProps<Value>): ReactElement {
+export function SegmentedControl<Value extends string>({
+  segments,
+  value,
+  onChange,
+}: SegmentedControlProps<Value>): ReactElement {
   const palette = usePalette();
   return (
     <View role="tablist" style={[styles.control, { backgroundColor: palette.field }]}>
@@ -25,9 +29,17 @@ export function SegmentedControl<Value extends string>({ segments, value, onChan
             role="tab"
             aria-selected={isSelected}
             onPress={() => onChange(segment.value)}
-            style={[styles.segment, isSelected && { backgroundColor: palette.raised, boxShadow: CARD_SHADOW }]}
+            style={[
+              styles.segment,
+              isSelected && { backgroundColor: palette.raised, boxShadow: CARD_SHADOW },
+            ]}
           >
-            <Text variant="caption" weight={isSelected ? 700 : 600} color={isSelected ? 'text' : 'secondary'} isCentered>
+            <Text
+              variant="caption"
+              weight={isSelected ? 700 : 600}
+              color={isSelected ? 'text' : 'secondary'}
+              isCentered
+            >
               {segment.label}
             </Text>
           </Touchable>

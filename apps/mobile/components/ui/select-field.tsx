@@ -13,13 +13,26 @@ interface SelectFieldProps extends FieldProps {
 }
 
 /** Looks like an input, and opens a picker or a sheet. */
-export function SelectField({ valueText, onPress, icon, isExpanded = false, ...fieldProps }: SelectFieldProps): ReactElement {
+export function SelectField({
+  valueText,
+  onPress,
+  icon,
+  isExpanded = false,
+  ...fieldProps
+}: SelectFieldProps): ReactElement {
   const boxStyle = useInputBoxStyle(isExpanded, Boolean(fieldProps.error));
   return (
     <Field {...fieldProps}>
-      <Touchable aria-label={`${fieldProps.label}: ${valueText}`} aria-expanded={isExpanded} onPress={() => onPress()} style={boxStyle}>
+      <Touchable
+        aria-label={`${fieldProps.label}: ${valueText}`}
+        aria-expanded={isExpanded}
+        onPress={() => onPress()}
+        style={boxStyle}
+      >
         {icon && <Icon name={icon} size={18} color="secondary" />}
-        <Text variant="rowTitle" weight={500} style={{ flex: 1 }}>{valueText}</Text>
+        <Text variant="rowTitle" weight={500} style={{ flex: 1 }}>
+          {valueText}
+        </Text>
         <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size={16} color="secondary" />
       </Touchable>
     </Field>

@@ -18,7 +18,9 @@ export function SelectionMark({ isSelected, shape = 'circle' }: SelectionMarkPro
       style={[
         styles.mark,
         { borderRadius: shape === 'circle' ? RADII.full : 7 },
-        isSelected ? { borderColor: palette.primaryFill, backgroundColor: palette.primaryFill } : { borderColor: palette.controlBorder },
+        isSelected
+          ? { borderColor: palette.primaryFill, backgroundColor: palette.primaryFill }
+          : { borderColor: palette.controlBorder },
       ]}
     >
       {isSelected && <Icon name="checkmark" size={17} color="onPrimary" />}
@@ -30,8 +32,18 @@ export function SelectionMark({ isSelected, shape = 'circle' }: SelectionMarkPro
 export function SwitchMark({ isOn }: { isOn: boolean }): ReactElement {
   const palette = usePalette();
   return (
-    <View style={[styles.track, { backgroundColor: isOn ? palette.primaryFill : palette.controlBorder, alignItems: isOn ? 'flex-end' : 'flex-start' }]}>
-      <View style={[styles.thumb, { backgroundColor: palette.onPrimary }]}>{isOn && <Icon name="checkmark" size={15} tint={palette.primaryFill} />}</View>
+    <View
+      style={[
+        styles.track,
+        {
+          backgroundColor: isOn ? palette.primaryFill : palette.controlBorder,
+          alignItems: isOn ? 'flex-end' : 'flex-start',
+        },
+      ]}
+    >
+      <View style={[styles.thumb, { backgroundColor: palette.onPrimary }]}>
+        {isOn && <Icon name="checkmark" size={15} tint={palette.primaryFill} />}
+      </View>
     </View>
   );
 }
@@ -39,5 +51,11 @@ export function SwitchMark({ isOn }: { isOn: boolean }): ReactElement {
 const styles = StyleSheet.create({
   mark: { width: 24, height: 24, borderWidth: 2, alignItems: 'center', justifyContent: 'center' },
   track: { width: 50, padding: 3, borderRadius: RADII.full },
-  thumb: { width: 24, height: 24, borderRadius: RADII.full, alignItems: 'center', justifyContent: 'center' },
+  thumb: {
+    width: 24,
+    height: 24,
+    borderRadius: RADII.full,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
 });

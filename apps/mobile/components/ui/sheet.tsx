@@ -1,6 +1,13 @@
 import { useEffect, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import {
+  AccessibilityInfo,
+  KeyboardAvoidingView,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -24,38 +31,75 @@ export interface SheetProps extends PropsWithChildren {
   footer?: ReactNode;
 }
 
-function SheetPanel({ title, onClose, overline, titleLanguage, footer, children }: SheetProps): ReactElement {
+function SheetPanel({
+  title,
+  onClose,
+  overline,
+  titleLanguage,
+  footer,
+  children,
+}: SheetProps): ReactElement {
   const { t } = useTranslation();
   const palette = usePalette();
   const insets = useSafeAreaInsets();
   const progress = useSharedValue(0);
   const backdropStyle = useAnimatedStyle(() => ({ opacity: progress.get() }));
-  const panelStyle = useAnimatedStyle(() => ({ transform: [{ translateY: (1 - progress.get()) * SLIDE_DISTANCE }] }));
+  const panelStyle = useAnimatedStyle(() => ({
+    transform: [{ translateY: (1 - progress.get()) * SLIDE_DISTANCE }],
+  }));
 
   useBackButton(onClose);
   useEffect(() => progress.set(withSpring(1, SPRING_CONFIG)), [progress]);
   useEffect(() => AccessibilityInfo.announceForAccessibility(title), [title]);
 
   return (
-    <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-insets.bottom} style={styles.overlay} accessibilityViewIsModal onAccessibilityEscape={onClose}>
-      <Animated.View aria-hidden style={[StyleSheet.absoluteFill, { backgroundColor: palette.backdrop }, backdropStyle]}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-insets.bottom}
+      style={styles.overlay}
+      accessibilityViewIsModal
+      onAccessibilityEscape={onClose}
+    >
+      <Animated.View
+        aria-hidden
+        style={[StyleSheet.absoluteFill, { backgroundColor: palette.backdrop }, backdropStyle]}
+      >
         <Pressable tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
       </Animated.View>
       <Animated.View
         role="dialog"
         aria-modal
         aria-label={title}
-        style={[styles.panel, { backgroundColor: palette.card, marginTop: insets.top + 32, paddingBottom: insets.bottom }, panelStyle]}
+        style={[
+          styles.panel,
+          {
+            backgroundColor: palette.card,
+            marginTop: insets.top + 32,
+            paddingBottom: insets.bottom,
+          },
+          panelStyle,
+        ]}
       >
         <View style={[styles.handle, { backgroundColor: palette.hairline }]} />
         <Row style={styles.header}>
           <Column isFlexible gap={2}>
             {overline && <Overline>{overline}</Overline>}
-            <Text role="heading" variant="headline" language={titleLanguage} maxFontSizeMultiplier={1.3}>{title}</Text>
+            <Text
+              role="heading"
+              variant="headline"
+              language={titleLanguage}
+              maxFontSizeMultiplier={1.3}
+            >
+              {title}
+            </Text>
           </Column>
           <IconButton icon="close" label={t('close')} onPress={onClose} />
         </Row>
-        <ScrollView style={styles.scroller} contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
+        <ScrollView
+          style={styles.scroller}
+          contentContainerStyle={styles.content}
+          keyboardShouldPersistTaps="handled"
+        >
           {children}
         </ScrollView>
         {footer && <View style={styles.footer}>{footer}</View>}

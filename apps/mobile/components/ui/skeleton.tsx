@@ -1,7 +1,12 @@
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type DimensionValue } from 'react-native';
-import Animated, { useAnimatedStyle, useSharedValue, withRepeat, withTiming } from 'react-native-reanimated';
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withRepeat,
+  withTiming,
+} from 'react-native-reanimated';
 
 import { usePalette } from '@/lib/theme';
 
@@ -11,14 +16,19 @@ import { Column, Row } from './layout';
 const PULSE_DURATION_MS = 900;
 
 function SkeletonBlock({ width, height }: { width: DimensionValue; height: number }): ReactElement {
-  return <View style={{ width, height, borderRadius: 8, backgroundColor: usePalette().hairline }} />;
+  return (
+    <View style={{ width, height, borderRadius: 8, backgroundColor: usePalette().hairline }} />
+  );
 }
 
 export function SkeletonList({ rowCount = 3 }: { rowCount?: number }): ReactElement {
   const { t } = useTranslation();
   const opacity = useSharedValue(1);
   const pulseStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
-  useEffect(() => opacity.set(withRepeat(withTiming(0.4, { duration: PULSE_DURATION_MS }), -1, true)), [opacity]);
+  useEffect(
+    () => opacity.set(withRepeat(withTiming(0.4, { duration: PULSE_DURATION_MS }), -1, true)),
+    [opacity],
+  );
 
   return (
     <Animated.View accessible role="progressbar" aria-label={t('loading')} style={pulseStyle}>

@@ -1,5 +1,10 @@
 import { useState, type ReactElement, type Ref } from 'react';
-import { useController, type Control, type FieldPathByValue, type FieldValues } from 'react-hook-form';
+import {
+  useController,
+  type Control,
+  type FieldPathByValue,
+  type FieldValues,
+} from 'react-hook-form';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
 import { useContentLanguage, useDirection } from '@/lib/i18n';
@@ -14,7 +19,15 @@ export interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'style'
   ref?: Ref<TextInput>;
 }
 
-export function TextField({ label, hint, error, isLabelHidden, icon, onBlur, ...props }: TextFieldProps): ReactElement {
+export function TextField({
+  label,
+  hint,
+  error,
+  isLabelHidden,
+  icon,
+  onBlur,
+  ...props
+}: TextFieldProps): ReactElement {
   const palette = usePalette();
   const { fontFamily, fontSize } = getTypeStyle('rowTitle', useContentLanguage(), 500);
   const textAlign = useDirection() === 'rtl' ? 'right' : 'left';
@@ -36,7 +49,11 @@ export function TextField({ label, hint, error, isLabelHidden, icon, onBlur, ...
             setIsFocused(false);
             onBlur?.(event);
           }}
-          style={[styles.input, props.multiline && styles.multiline, { fontFamily, fontSize, textAlign, color: palette.text }]}
+          style={[
+            styles.input,
+            props.multiline && styles.multiline,
+            { fontFamily, fontSize, textAlign, color: palette.text },
+          ]}
         />
       </View>
     </Field>
@@ -49,13 +66,39 @@ interface FormTextFieldProps<Values extends FieldValues, Output> extends TextFie
 }
 
 /** A `TextField` bound to react-hook-form. The schema's messages are the user's text. */
-export function FormTextField<Values extends FieldValues, Output>({ control, name, ...props }: FormTextFieldProps<Values, Output>): ReactElement {
-  const { field: { ref, value, onChange, onBlur }, fieldState } = useController({ control, name });
-  return <TextField {...props} ref={ref} value={value} onChangeText={onChange} onBlur={onBlur} error={fieldState.error?.message} />;
+export function FormTextField<Values extends FieldValues, Output>({
+  control,
+  name,
+  ...props
+}: FormTextFieldProps<Values, Output>): ReactElement {
+  const {
+    field: { ref, value, onChange, onBlur },
+    fieldState,
+  } = useController({ control, name });
+  return (
+    <TextField
+      {...props}
+      ref={ref}
+      value={value}
+      onChangeText={onChange}
+      onBlur={onBlur}
+      error={fieldState.error?.message}
+    />
+  );
 }
 
 export function SearchField(props: Omit<TextFieldProps, 'icon'>): ReactElement {
-  return <TextField icon="search" isLabelHidden placeholder={props.label} returnKeyType="search" clearButtonMode="while-editing" autoCapitalize="none" {...props} />;
+  return (
+    <TextField
+      icon="search"
+      isLabelHidden
+      placeholder={props.label}
+      returnKeyType="search"
+      clearButtonMode="while-editing"
+      autoCapitalize="none"
+      {...props}
+    />
+  );
 }
 
 const styles = StyleSheet.create({

@@ -1,8 +1,20 @@
 import type { ReactElement } from 'react';
-import { Text as NativeText, type TextProps as NativeTextProps, type TextStyle } from 'react-native';
+import {
+  Text as NativeText,
+  type TextProps as NativeTextProps,
+  type TextStyle,
+} from 'react-native';
 
 import { LANGUAGES, useContentLanguage, type LanguageCode } from '@/lib/i18n';
-import { getFontFamily, TYPE_STYLES, usePalette, type FontWeight, type Palette, type TextVariant, type Tone } from '@/lib/theme';
+import {
+  getFontFamily,
+  TYPE_STYLES,
+  usePalette,
+  type FontWeight,
+  type Palette,
+  type TextVariant,
+  type Tone,
+} from '@/lib/theme';
 
 const ARABIC_LINE_HEIGHT_FACTOR = 1.18;
 const MAX_FONT_SCALE = 2;
@@ -23,7 +35,11 @@ export function getContentColor(palette: Palette, color: ContentColor): string {
   return color === 'secondary' ? palette.secondaryText : palette.tones[color].foreground;
 }
 
-export function getTypeStyle(variant: TextVariant, language: LanguageCode, weight?: FontWeight): TextStyle {
+export function getTypeStyle(
+  variant: TextVariant,
+  language: LanguageCode,
+  weight?: FontWeight,
+): TextStyle {
   const typeStyle = TYPE_STYLES[variant];
   const { direction } = LANGUAGES[language];
   const isArabicScript = direction === 'rtl';
@@ -36,7 +52,15 @@ export function getTypeStyle(variant: TextVariant, language: LanguageCode, weigh
   };
 }
 
-export function Text({ variant = 'body', color = 'text', weight, isCentered, language, style, ...props }: TextProps): ReactElement {
+export function Text({
+  variant = 'body',
+  color = 'text',
+  weight,
+  isCentered,
+  language,
+  style,
+  ...props
+}: TextProps): ReactElement {
   const palette = usePalette();
   const contentLanguage = useContentLanguage();
   return (

@@ -39,7 +39,10 @@ export function ToastHost(): ReactElement | null {
   useEffect(() => {
     if (!toast) return;
     AccessibilityInfo.announceForAccessibility(toast.text);
-    const timer = setTimeout(hideToast, toast.action || toast.isError ? LONG_DURATION_MS : SHORT_DURATION_MS);
+    const timer = setTimeout(
+      hideToast,
+      toast.action || toast.isError ? LONG_DURATION_MS : SHORT_DURATION_MS,
+    );
     return () => clearTimeout(timer);
   }, [toast]);
 
@@ -57,7 +60,9 @@ export function ToastHost(): ReactElement | null {
               action.onPress();
             }}
           >
-            <Text weight={800} style={{ color: palette.page, textDecorationLine: 'underline' }}>{action.label}</Text>
+            <Text weight={800} style={{ color: palette.page, textDecorationLine: 'underline' }}>
+              {action.label}
+            </Text>
           </Touchable>
         )}
       </Row>
@@ -67,6 +72,11 @@ export function ToastHost(): ReactElement | null {
 
 const styles = StyleSheet.create({
   host: { position: 'absolute', left: GUTTER, right: GUTTER, pointerEvents: 'box-none' },
-  toast: { borderRadius: RADII.control, paddingHorizontal: 16, minHeight: 52, pointerEvents: 'box-none' },
+  toast: {
+    borderRadius: RADII.control,
+    paddingHorizontal: 16,
+    minHeight: 52,
+    pointerEvents: 'box-none',
+  },
   text: { flex: 1, paddingVertical: 12, pointerEvents: 'none' },
 });

@@ -18,7 +18,13 @@ export const browserFiles: Files = {
     const response = await axios.postForm<string>(
       url,
       { ...fields, file: createBlob(file) },
-      { headers, signal, responseType: 'text', validateStatus: null, onUploadProgress: ({ progress }) => onProgress(progress ?? 0) },
+      {
+        headers,
+        signal,
+        responseType: 'text',
+        validateStatus: null,
+        onUploadProgress: ({ progress }) => onProgress(progress ?? 0),
+      },
     );
     return { status: response.status, body: response.data };
   },

@@ -15,7 +15,10 @@ export function useAccountRefresh(): UseQueryResult<Schemas['Account']> {
   return useQuery({
     queryKey: ['account'],
     queryFn: async () => {
-      const [account] = await Promise.all([refreshAccount(dependencies), refreshCapabilities(dependencies)]);
+      const [account] = await Promise.all([
+        refreshAccount(dependencies),
+        refreshCapabilities(dependencies),
+      ]);
       return account;
     },
     retry: false,

@@ -7,4 +7,5 @@ export const storedAccount = defineStoredValue<Schemas['Account']>('account');
 export const storedCapabilities = defineStoredValue<Schemas['Capabilities']>('capabilities');
 
 /** The version of the consent text that the user accepted on this phone. */
-export const storedConsentVersion = defineStoredValue<Schemas['ConsentRequest']['version']>('consent-version');
+export const storedConsentVersion =
+  defineStoredValue<Schemas['ConsentRequest']['version']>('consent-version');

@@ -24,9 +24,21 @@ export function ConsentSheet({ onConsent, onClose }: ConsentSheetProps): ReactEl
       onClose={onClose}
     >
       <CardList>
-        <ListRow icon="sparkles" title={t('consent.purposeTitle')} subtitle={t('consent.purposeText')} />
-        <ListRow icon="lock-closed" title={t('consent.storageTitle')} subtitle={t('consent.storageText')} />
-        <ListRow icon="hand-left" title={t('consent.withdrawalTitle')} subtitle={t('consent.withdrawalText')} />
+        <ListRow
+          icon="sparkles"
+          title={t('consent.purposeTitle')}
+          subtitle={t('consent.purposeText')}
+        />
+        <ListRow
+          icon="lock-closed"
+          title={t('consent.storageTitle')}
+          subtitle={t('consent.storageText')}
+        />
+        <ListRow
+          icon="hand-left"
+          title={t('consent.withdrawalTitle')}
+          subtitle={t('consent.withdrawalText')}
+        />
       </CardList>
     </ConfirmSheet>
   );

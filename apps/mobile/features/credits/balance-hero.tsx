@@ -13,10 +13,23 @@ export function BalanceHero(): ReactElement {
       <Row>
         <Column isFlexible>
           <Overline color="onPrimary">{t('balance')}</Overline>
-          <Text testID="credit-balance" variant="display" color="onPrimary">{creditCount}</Text>
-          <Text variant="caption" color="onPrimary">{t('creditValue')}</Text>
+          <Text testID="credit-balance" variant="display" color="onPrimary">
+            {creditCount}
+          </Text>
+          <Text variant="caption" color="onPrimary">
+            {t('creditValue')}
+          </Text>
         </Column>
-        <Column align="center" justify="center" style={{ width: 84, height: 84, borderRadius: RADII.full, backgroundColor: ARTWORK_COLORS.veil }}>
+        <Column
+          align="center"
+          justify="center"
+          style={{
+            width: 84,
+            height: 84,
+            borderRadius: RADII.full,
+            backgroundColor: ARTWORK_COLORS.veil,
+          }}
+        >
           <Icon name="ticket" size={38} color="onPrimary" />
         </Column>
       </Row>

@@ -18,7 +18,10 @@ export function CreditChip(): ReactElement {
   const label = t('creditCount', { count: creditCount });
   return (
     <Touchable aria-label={label} onPress={() => router.push('/credits')}>
-      <Row gap={5} style={{ backgroundColor, borderRadius: RADII.full, paddingHorizontal: 12, minHeight: 36 }}>
+      <Row
+        gap={5}
+        style={{ backgroundColor, borderRadius: RADII.full, paddingHorizontal: 12, minHeight: 36 }}
+      >
         <Icon name="ticket" size={16} color="primary" />
         <Text variant="label" weight={700} color="primary" maxFontSizeMultiplier={1.3}>
           {width / fontScale < MIN_WIDTH_FOR_FULL_LABEL ? creditCount : label}

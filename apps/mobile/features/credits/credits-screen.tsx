@@ -1,7 +1,20 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Banner, Button, Column, EmptyState, Icon, QueryFallback, Row, Screen, ScreenHeader, SectionHeader, showToast, Text } from '@/components/ui';
+import {
+  Banner,
+  Button,
+  Column,
+  EmptyState,
+  Icon,
+  QueryFallback,
+  Row,
+  Screen,
+  ScreenHeader,
+  SectionHeader,
+  showToast,
+  Text,
+} from '@/components/ui';
 import { useAccountRefresh } from '@/features/account';
 import type { ProductId } from '@/lib/device';
 import { getErrorText } from '@/lib/i18n';
@@ -29,7 +42,9 @@ export function CreditsScreen(): ReactElement {
 
   function buyProduct(productId: ProductId): void {
     purchase.mutate(productId, {
-      onSuccess: (status) => status === 'purchased' && showToast({ text: t('added', { count: CREDITS_BY_PRODUCT[productId] }) }),
+      onSuccess: (status) =>
+        status === 'purchased' &&
+        showToast({ text: t('added', { count: CREDITS_BY_PRODUCT[productId] }) }),
     });
   }
 
@@ -40,12 +55,23 @@ export function CreditsScreen(): ReactElement {
         selectedProduct && (
           <>
             <Button
-              label={t('buy', { quantity: CREDITS_BY_PRODUCT[selectedProduct.id], price: selectedProduct.displayPrice })}
+              label={t('buy', {
+                quantity: CREDITS_BY_PRODUCT[selectedProduct.id],
+                price: selectedProduct.displayPrice,
+              })}
               onPress={() => buyProduct(selectedProduct.id)}
               isLoading={purchase.isPending}
               isDisabled={!isOnline}
             />
-            <Button variant="text" label={t('restore')} onPress={() => restore.mutate(undefined, { onSuccess: () => showToast({ text: t('restored') }) })} isLoading={restore.isPending} isDisabled={!isOnline} />
+            <Button
+              variant="text"
+              label={t('restore')}
+              onPress={() =>
+                restore.mutate(undefined, { onSuccess: () => showToast({ text: t('restored') }) })
+              }
+              isLoading={restore.isPending}
+              isDisabled={!isOnline}
+            />
           </>
         )
       }
@@ -55,13 +81,20 @@ export function CreditsScreen(): ReactElement {
       {isOnline && error && <Banner tone="danger" text={getErrorText(error)} />}
       {purchase.data === 'pending' && <Banner icon="time" text={t('pending')} />}
       {!products && <QueryFallback query={productsQuery} />}
-      {products?.length === 0 && <EmptyState icon="bag-handle" title={t('unavailable.title')} text={t('unavailable.text')} />}
+      {products?.length === 0 && (
+        <EmptyState icon="bag-handle" title={t('unavailable.title')} text={t('unavailable.text')} />
+      )}
       {selectedProduct && (
         <>
           <SectionHeader title={t('choosePackage')} />
           <Column role="radiogroup" aria-label={t('choosePackage')} gap={12}>
             {products?.map((product) => (
-              <PackageOption key={product.id} product={product} isSelected={product === selectedProduct} onSelect={() => setSelectedProductId(product.id)} />
+              <PackageOption
+                key={product.id}
+                product={product}
+                isSelected={product === selectedProduct}
+                onSelect={() => setSelectedProductId(product.id)}
+              />
             ))}
           </Column>
           <Column gap={8}>

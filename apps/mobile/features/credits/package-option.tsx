@@ -21,13 +21,26 @@ export function PackageOption({ product, isSelected, onSelect }: PackageOptionPr
   const creditCount = CREDITS_BY_PRODUCT[product.id];
   return (
     <Touchable role="radio" aria-checked={isSelected} onPress={onSelect}>
-      <Card style={isSelected && { borderColor: foreground, borderWidth: 2, padding: 15, backgroundColor: background }}>
+      <Card
+        style={
+          isSelected && {
+            borderColor: foreground,
+            borderWidth: 2,
+            padding: 15,
+            backgroundColor: background,
+          }
+        }
+      >
         <Row>
           <SelectionMark isSelected={isSelected} />
           <Column isFlexible gap={2}>
             <Text variant="rowTitle">{t('translationCount', { count: creditCount })}</Text>
             {creditCount > 1 && (
-              <Text variant="caption" color="secondary">{t('unitPrice', { price: formatCurrency(product.price / creditCount, product.currencyCode) })}</Text>
+              <Text variant="caption" color="secondary">
+                {t('unitPrice', {
+                  price: formatCurrency(product.price / creditCount, product.currencyCode),
+                })}
+              </Text>
             )}
           </Column>
           <Text variant="header">{product.displayPrice}</Text>

@@ -11,9 +11,28 @@ export function FirstProfileScreen(): ReactElement {
   const createProfile = useCreateProfile();
   const submitForm = handleSubmit((values) => createProfile.mutate(values));
   return (
-    <Screen header={<ScreenHeader />} footer={<Button label={t('firstProfile.start')} onPress={submitForm} isLoading={createProfile.isPending} />}>
+    <Screen
+      header={<ScreenHeader />}
+      footer={
+        <Button
+          label={t('firstProfile.start')}
+          onPress={submitForm}
+          isLoading={createProfile.isPending}
+        />
+      }
+    >
       <EmptyState icon="person" title={t('firstProfile.title')} text={t('firstProfile.text')} />
-      <FormTextField control={control} name="displayName" label={t('profiles:form.name')} hint={t('firstProfile.hint')} icon="person-outline" autoCapitalize="words" returnKeyType="done" autoFocus onSubmitEditing={submitForm} />
+      <FormTextField
+        control={control}
+        name="displayName"
+        label={t('profiles:form.name')}
+        hint={t('firstProfile.hint')}
+        icon="person-outline"
+        autoCapitalize="words"
+        returnKeyType="done"
+        autoFocus
+        onSubmitEditing={submitForm}
+      />
     </Screen>
   );
 }

@@ -2,7 +2,23 @@ import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Card, Chip, Column, DocumentArtwork, Hero, LANGUAGE_OPTIONS, ListRow, OptionSheet, Row, Screen, SelectionMark, SwitchRow, Text, Touchable } from '@/components/ui';
+import {
+  Button,
+  Card,
+  Chip,
+  Column,
+  DocumentArtwork,
+  Hero,
+  LANGUAGE_OPTIONS,
+  ListRow,
+  OptionSheet,
+  Row,
+  Screen,
+  SelectionMark,
+  SwitchRow,
+  Text,
+  Touchable,
+} from '@/components/ui';
 import { LANGUAGES, useLanguage } from '@/lib/i18n';
 import { updatePreferences, usePreferences } from '@/store/preferences';
 
@@ -14,21 +30,56 @@ export function WelcomeScreen(): ReactElement {
   const [isAcknowledged, setIsAcknowledged] = useState(false);
 
   return (
-    <Screen footer={<Button label={t('common:continue')} isDisabled={!isAcknowledged} onPress={() => router.push('/first-profile')} />}>
+    <Screen
+      footer={
+        <Button
+          label={t('common:continue')}
+          isDisabled={!isAcknowledged}
+          onPress={() => router.push('/first-profile')}
+        />
+      }
+    >
       <Row justify="space-between" isWrapping>
-        <Text variant="section" color="primary" language="de">Klarblatt</Text>
-        <Chip icon="globe-outline" label={LANGUAGES[language].nativeName} accessibilityLabel={`${t('common:language')}: ${LANGUAGES[language].nativeName}`} onPress={() => setIsChoosingLanguage(true)} />
+        <Text variant="section" color="primary" language="de">
+          Klarblatt
+        </Text>
+        <Chip
+          icon="globe-outline"
+          label={LANGUAGES[language].nativeName}
+          accessibilityLabel={`${t('common:language')}: ${LANGUAGES[language].nativeName}`}
+          onPress={() => setIsChoosingLanguage(true)}
+        />
       </Row>
       <Hero style={{ alignItems: 'center', paddingVertical: 12 }}>
         <DocumentArtwork size={150} />
       </Hero>
       <Column>
-        <Text role="heading" variant="title">{t('welcome.title')}</Text>
-        <ListRow icon="language" title={t('welcome.languagesTitle')} subtitle={t('welcome.languagesText')} />
-        <ListRow icon="lock-closed" title={t('welcome.privacyTitle')} subtitle={t('welcome.privacyText')} />
-        <SwitchRow icon="eye" title={t('common:colorVision.title')} subtitle={t('common:colorVision.text')} value={isColorVisionMode} onChange={(value) => updatePreferences({ isColorVisionMode: value })} />
+        <Text role="heading" variant="title">
+          {t('welcome.title')}
+        </Text>
+        <ListRow
+          icon="language"
+          title={t('welcome.languagesTitle')}
+          subtitle={t('welcome.languagesText')}
+        />
+        <ListRow
+          icon="lock-closed"
+          title={t('welcome.privacyTitle')}
+          subtitle={t('welcome.privacyText')}
+        />
+        <SwitchRow
+          icon="eye"
+          title={t('common:colorVision.title')}
+          subtitle={t('common:colorVision.text')}
+          value={isColorVisionMode}
+          onChange={(value) => updatePreferences({ isColorVisionMode: value })}
+        />
       </Column>
-      <Touchable role="checkbox" aria-checked={isAcknowledged} onPress={() => setIsAcknowledged(!isAcknowledged)}>
+      <Touchable
+        role="checkbox"
+        aria-checked={isAcknowledged}
+        onPress={() => setIsAcknowledged(!isAcknowledged)}
+      >
         <Card>
           <Row align="flex-start">
             <SelectionMark shape="square" isSelected={isAcknowledged} />
@@ -37,7 +88,13 @@ export function WelcomeScreen(): ReactElement {
         </Card>
       </Touchable>
       {isChoosingLanguage && (
-        <OptionSheet title={t('common:language')} options={LANGUAGE_OPTIONS} value={language} onSelect={(value) => updatePreferences({ language: value })} onClose={() => setIsChoosingLanguage(false)} />
+        <OptionSheet
+          title={t('common:language')}
+          options={LANGUAGE_OPTIONS}
+          value={language}
+          onSelect={(value) => updatePreferences({ language: value })}
+          onClose={() => setIsChoosingLanguage(false)}
+        />
       )}
     </Screen>
   );

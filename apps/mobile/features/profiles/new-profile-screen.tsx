@@ -12,8 +12,20 @@ export function NewProfileScreen(): ReactElement {
   const createProfile = useCreateProfile();
   const submitForm = handleSubmit((values) => createProfile.mutate(values));
   return (
-    <Screen header={<ScreenHeader title={t('add')} backIcon="close" />} footer={<Button label={t('common:save')} onPress={submitForm} isLoading={createProfile.isPending} />}>
-      <FormTextField control={control} name="displayName" label={t('form.name')} icon="person-outline" autoFocus onSubmitEditing={submitForm} />
+    <Screen
+      header={<ScreenHeader title={t('add')} backIcon="close" />}
+      footer={
+        <Button label={t('common:save')} onPress={submitForm} isLoading={createProfile.isPending} />
+      }
+    >
+      <FormTextField
+        control={control}
+        name="displayName"
+        label={t('form.name')}
+        icon="person-outline"
+        autoFocus
+        onSubmitEditing={submitForm}
+      />
       <DiscardGuard hasChanges={formState.isDirty} isSaved={createProfile.isSuccess} />
     </Screen>
   );

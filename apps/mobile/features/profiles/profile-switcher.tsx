@@ -2,7 +2,17 @@ import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Avatar, Button, Column, Icon, OptionSheet, Overline, Row, Text, Touchable } from '@/components/ui';
+import {
+  Avatar,
+  Button,
+  Column,
+  Icon,
+  OptionSheet,
+  Overline,
+  Row,
+  Text,
+  Touchable,
+} from '@/components/ui';
 import { selectProfile } from '@/store/active-profile';
 
 import { useActiveProfile, useProfiles } from './profiles.queries';
@@ -20,13 +30,21 @@ export function ProfileSwitcher(): ReactElement {
 
   return (
     <>
-      <Touchable aria-label={t('switcher.label', { name: activeProfile.displayName })} onPress={() => setIsOpen(true)} style={{ flex: 1 }}>
+      <Touchable
+        aria-label={t('switcher.label', { name: activeProfile.displayName })}
+        onPress={() => setIsOpen(true)}
+        style={{ flex: 1 }}
+      >
         <Row>
           <Avatar name={activeProfile.displayName} colorIndex={activeProfile.colorIndex} />
           <Column isFlexible>
-            <Overline numberOfLines={1} maxFontSizeMultiplier={1.2}>{t('switcher.overline')}</Overline>
+            <Overline numberOfLines={1} maxFontSizeMultiplier={1.2}>
+              {t('switcher.overline')}
+            </Overline>
             <Row gap={4}>
-              <Text variant="rowTitle" numberOfLines={1} maxFontSizeMultiplier={1.3}>{activeProfile.displayName}</Text>
+              <Text variant="rowTitle" numberOfLines={1} maxFontSizeMultiplier={1.3}>
+                {activeProfile.displayName}
+              </Text>
               <Icon name="chevron-down" size={16} />
             </Row>
           </Column>
@@ -36,10 +54,16 @@ export function ProfileSwitcher(): ReactElement {
         <OptionSheet
           title={t('switcher.title')}
           value={activeProfile.id}
-          options={profiles.map(({ id, displayName, colorIndex }) => ({ value: id, title: displayName, leading: <Avatar name={displayName} colorIndex={colorIndex} /> }))}
+          options={profiles.map(({ id, displayName, colorIndex }) => ({
+            value: id,
+            title: displayName,
+            leading: <Avatar name={displayName} colorIndex={colorIndex} />,
+          }))}
           onSelect={selectProfile}
           onClose={() => setIsOpen(false)}
-          footer={<Button variant="secondary" icon="add" label={t('add')} onPress={openNewProfile} />}
+          footer={
+            <Button variant="secondary" icon="add" label={t('add')} onPress={openNewProfile} />
+          }
         />
       )}
     </>

@@ -20,5 +20,7 @@ export function useActiveProfile(): Profile {
 
 /** Creates a profile and makes it the active one. */
 export function useCreateProfile(): Mutation<void, Pick<Profile, 'displayName'>> {
-  return useAppMutation(async ({ database }, input) => selectProfile(await insertProfile(database, input)));
+  return useAppMutation(async ({ database }, input) =>
+    selectProfile(await insertProfile(database, input)),
+  );
 }

@@ -21,7 +21,10 @@ export function listProfiles(executor: SqlExecutor): Promise<Profile[]> {
 }
 
 /** Returns the new profile's id. */
-export async function insertProfile(executor: SqlExecutor, { displayName }: Pick<Profile, 'displayName'>): Promise<string> {
+export async function insertProfile(
+  executor: SqlExecutor,
+  { displayName }: Pick<Profile, 'displayName'>,
+): Promise<string> {
   const profileId = randomUUID();
   await executor.run(
     `INSERT INTO profiles (id, display_name, color_index, created_at)

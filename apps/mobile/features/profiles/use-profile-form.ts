@@ -12,7 +12,11 @@ interface ProfileFormValues {
 export function useProfileForm(): UseFormReturn<ProfileFormValues> {
   const { t } = useTranslation(['profiles', 'common']);
   const schema = z.object({
-    displayName: z.string().trim().min(1, t('form.nameRequired')).max(MAX_NAME_LENGTH, t('common:tooLong', { limit: MAX_NAME_LENGTH })),
+    displayName: z
+      .string()
+      .trim()
+      .min(1, t('form.nameRequired'))
+      .max(MAX_NAME_LENGTH, t('common:tooLong', { limit: MAX_NAME_LENGTH })),
   });
   return useForm({ resolver: zodResolver(schema), defaultValues: { displayName: '' } });
 }

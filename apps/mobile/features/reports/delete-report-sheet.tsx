@@ -12,7 +12,11 @@ interface DeleteReportSheetProps {
   onDelete?: () => void;
 }
 
-export function DeleteReportSheet({ reportId, onClose, onDelete }: DeleteReportSheetProps): ReactElement {
+export function DeleteReportSheet({
+  reportId,
+  onClose,
+  onDelete,
+}: DeleteReportSheetProps): ReactElement {
   const { t } = useTranslation(['reports', 'common']);
   const deleteReport = useDeleteReport();
 
@@ -22,5 +26,14 @@ export function DeleteReportSheet({ reportId, onClose, onDelete }: DeleteReportS
     onDelete?.();
   }
 
-  return <ConfirmSheet title={t('delete.title')} message={t('delete.message')} confirmLabel={t('common:delete')} isDestructive onConfirm={confirmDeletion} onClose={onClose} />;
+  return (
+    <ConfirmSheet
+      title={t('delete.title')}
+      message={t('delete.message')}
+      confirmLabel={t('common:delete')}
+      isDestructive
+      onConfirm={confirmDeletion}
+      onClose={onClose}
+    />
+  );
 }

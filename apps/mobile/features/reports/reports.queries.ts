@@ -17,7 +17,10 @@ export function useReports(profileId: string): UseQueryResult<Report[]> {
 /** `data` is `null` when the report does not exist or has no result. */
 export function useReportDetail(reportId: string): UseQueryResult<ReportDetail | null> {
   return useLocalQuery(['report', reportId], async (database) => {
-    const [report, result] = await Promise.all([findReport(database, reportId), findResult(database, reportId)]);
+    const [report, result] = await Promise.all([
+      findReport(database, reportId),
+      findResult(database, reportId),
+    ]);
     return report && result && { report, result };
   });
 }

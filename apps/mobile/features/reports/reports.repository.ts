@@ -15,7 +15,9 @@ export const SELECT_REPORTS = `
 export type NewReport = Pick<Report, 'id' | 'profileId' | 'sourceLang' | 'targetLang'>;
 
 export function listReports(executor: SqlExecutor, profileId: string): Promise<Report[]> {
-  return executor.getAll(`${SELECT_REPORTS} WHERE profile_id = ? ORDER BY created_at DESC`, [profileId]);
+  return executor.getAll(`${SELECT_REPORTS} WHERE profile_id = ? ORDER BY created_at DESC`, [
+    profileId,
+  ]);
 }
 
 export async function findReport(executor: SqlExecutor, reportId: string): Promise<Report | null> {
@@ -23,14 +25,21 @@ export async function findReport(executor: SqlExecutor, reportId: string): Promi
   return report ?? null;
 }
 
-export async function insertReport(executor: SqlExecutor, report: NewReport, files: BinaryFile[]): Promise<void> {
+export async function insertReport(
+  executor: SqlExecutor,
+  report: NewReport,
+  files: BinaryFile[],
+): Promise<void> {
   await executor.run(
     `INSERT INTO reports (id, profile_id, source_lang, target_lang, status, created_at)
      VALUES (?, ?, ?, ?, 'uploading', ?)`,
     [report.id, report.profileId, report.sourceLang, report.targetLang, new Date().toISOString()],
   );
   for (const [fileIndex, { mediaType, bytes }] of files.entries()) {
-    await executor.run('INSERT INTO report_files (report_id, file_index, media_type, bytes) VALUES (?, ?, ?, ?)', [report.id, fileIndex, mediaType, bytes]);
+    await executor.run(
+      'INSERT INTO report_files (report_id, file_index, media_type, bytes) VALUES (?, ?, ?, ?)',
+      [report.id, fileIndex, mediaType, bytes],
+    );
   }
 }
 
@@ -39,19 +48,36 @@ export async function deleteReport(executor: SqlExecutor, reportId: string): Pro
   await executor.run('DELETE FROM reports WHERE id = ?', [reportId]);
 }
 
-export async function getReportFile(executor: SqlExecutor, reportId: string, fileIndex: number): Promise<BinaryFile> {
-  const [file] = await executor.getAll<BinaryFile>('SELECT media_type AS mediaType, bytes FROM report_files WHERE report_id = ? AND file_index = ?', [reportId, fileIndex]);
+export async function getReportFile(
+  executor: SqlExecutor,
+  reportId: string,
+  fileIndex: number,
+): Promise<BinaryFile> {
+  const [file] = await executor.getAll<BinaryFile>(
+    'SELECT media_type AS mediaType, bytes FROM report_files WHERE report_id = ? AND file_index = ?',
+    [reportId, fileIndex],
+  );
   if (!file) throw new Error(`Report ${reportId} has no file with index ${fileIndex}`);
   return file;
 }
 
-export async function findResult(executor: SqlExecutor, reportId: string): Promise<TranslationResult | null> {
-  const [row] = await executor.getAll<{ json: string }>('SELECT json FROM report_results WHERE report_id = ?', [reportId]);
+export async function findResult(
+  executor: SqlExecutor,
+  reportId: string,
+): Promise<TranslationResult | null> {
+  const [row] = await executor.getAll<{ json: string }>(
+    'SELECT json FROM report_results WHERE report_id = ?',
+    [reportId],
+  );
   return row ? (JSON.parse(row.json) as TranslationResult) : null;
 }
 
 /** Stores `result` and marks the report as done. Does nothing for a report that was deleted. */
-export async function saveResult(executor: SqlExecutor, reportId: string, result: TranslationResult): Promise<void> {
+export async function saveResult(
+  executor: SqlExecutor,
+  reportId: string,
+  result: TranslationResult,
+): Promise<void> {
   await executor.run(
     `UPDATE reports
      SET status = 'done', error_code = NULL, title = coalesce(title, ?), source_lang = ?,
@@ -59,5 +85,8 @@ export async function saveResult(executor: SqlExecutor, reportId: string, result
      WHERE id = ?`,
     [result.title, result.sourceLang, result.documentKind, result.documentDate, reportId],
   );
-  await executor.run('INSERT OR REPLACE INTO report_results (report_id, json) SELECT id, ? FROM reports WHERE id = ?', [JSON.stringify(result), reportId]);
+  await executor.run(
+    'INSERT OR REPLACE INTO report_results (report_id, json) SELECT id, ? FROM reports WHERE id = ?',
+    [JSON.stringify(result), reportId],
+  );
 }

@@ -33,5 +33,9 @@ export class ApiError extends AppError {
 
 /** Whether the server refused the request itself, so that sending it again cannot succeed. */
 export function isPermanentRejection(error: unknown): error is ApiError {
-  return error instanceof ApiError && error.status < 500 && !hasErrorCode(error, 'unauthorized', 'rate_limited', 'internal_error');
+  return (
+    error instanceof ApiError &&
+    error.status < 500 &&
+    !hasErrorCode(error, 'unauthorized', 'rate_limited', 'internal_error')
+  );
 }

@@ -11,8 +11,12 @@ type Operation<Method extends HttpMethod, Path extends keyof paths> = paths[Path
 
 export type RequestOptions<Method extends HttpMethod, Path extends keyof paths> = {
   signal?: AbortSignal;
-} & (Operation<Method, Path> extends { parameters: { path: infer Parameters } } ? { path: Parameters } : unknown) &
-  (Operation<Method, Path> extends { requestBody: { content: { 'application/json': infer Body } } } ? { body: Body } : unknown);
+} & (Operation<Method, Path> extends { parameters: { path: infer Parameters } }
+  ? { path: Parameters }
+  : unknown) &
+  (Operation<Method, Path> extends { requestBody: { content: { 'application/json': infer Body } } }
+    ? { body: Body }
+    : unknown);
 
 type SuccessResponse<Responses> = Responses[keyof Responses & (200 | 201 | 202 | 204)];
 

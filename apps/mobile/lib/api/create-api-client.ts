@@ -14,8 +14,16 @@ type AuthorizationHeaders = { Authorization: string };
 
 export interface ApiClient {
   session: Session;
-  request<Method extends HttpMethod, Path extends ApiPath<Method>>(method: Method, path: Path, options: RequestOptions<Method, Path>): Promise<ResponseBody<Method, Path>>;
-  uploadFile(translationId: string, fileIndex: number, upload: Pick<UploadRequest, 'file' | 'signal' | 'onProgress'>): Promise<void>;
+  request<Method extends HttpMethod, Path extends ApiPath<Method>>(
+    method: Method,
+    path: Path,
+    options: RequestOptions<Method, Path>,
+  ): Promise<ResponseBody<Method, Path>>;
+  uploadFile(
+    translationId: string,
+    fileIndex: number,
+    upload: Pick<UploadRequest, 'file' | 'signal' | 'onProgress'>,
+  ): Promise<void>;
   downloadFile(translationId: string, fileIndex: number): Promise<Uint8Array>;
 }
 
@@ -35,20 +43,30 @@ async function receiveBody(pendingResponse: Promise<HttpResponse>): Promise<unkn
 }
 
 function expandPath(template: string, parameters: Record<string, string | number> = {}): string {
-  return template.replace(/\{(\w+)\}/g, (_, name: string) => encodeURIComponent(String(parameters[name])));
+  return template.replace(/\{(\w+)\}/g, (_, name: string) =>
+    encodeURIComponent(String(parameters[name])),
+  );
 }
 
-export function createApiClient({ apiUrl, secureStorage, files }: Pick<DeviceServices, 'apiUrl' | 'secureStorage' | 'files'>): ApiClient {
+export function createApiClient({
+  apiUrl,
+  secureStorage,
+  files,
+}: Pick<DeviceServices, 'apiUrl' | 'secureStorage' | 'files'>): ApiClient {
   const http = createAxios({ baseURL: apiUrl, timeout: REQUEST_TIMEOUT_MS, validateStatus: null });
   const session = createSession({
     secureStorage,
     createAccount: async () => (await receiveBody(http.post('/auth/anonymous'))) as Credentials,
-    refreshCredentials: async (refreshToken) => (await receiveBody(http.post('/auth/refresh', { refreshToken }))) as Credentials,
+    refreshCredentials: async (refreshToken) =>
+      (await receiveBody(http.post('/auth/refresh', { refreshToken }))) as Credentials,
   });
 
   /** A refused token gets one silent re-login; a second refusal reaches the caller. */
-  async function sendAuthorized(send: (headers: AuthorizationHeaders) => Promise<HttpResponse>): Promise<unknown> {
-    const sendWithToken = ({ token }: Credentials): Promise<unknown> => receiveBody(send({ Authorization: `Bearer ${token}` }));
+  async function sendAuthorized(
+    send: (headers: AuthorizationHeaders) => Promise<HttpResponse>,
+  ): Promise<unknown> {
+    const sendWithToken = ({ token }: Credentials): Promise<unknown> =>
+      receiveBody(send({ Authorization: `Bearer ${token}` }));
     const credentials = await session.getCredentials();
     try {
       return await sendWithToken(credentials);
@@ -66,20 +84,36 @@ export function createApiClient({ apiUrl, secureStorage, files }: Pick<DeviceSer
     session,
     async request(method, path, options) {
       const { path: pathParameters, body, signal } = options as UntypedRequestOptions;
-      const responseBody = await sendRequest({ method, url: expandPath(path, pathParameters), data: body, signal });
+      const responseBody = await sendRequest({
+        method,
+        url: expandPath(path, pathParameters),
+        data: body,
+        signal,
+      });
       return responseBody as ResponseBody<typeof method, typeof path>;
     },
     async uploadFile(translationId, fileIndex, upload) {
       const url = `${apiUrl}/translations/${translationId}/files`;
       await sendAuthorized(async (headers) => {
-        const { status, body } = await files.uploadFile({ ...upload, url, headers, fields: { fileIndex: String(fileIndex) } });
+        const { status, body } = await files.uploadFile({
+          ...upload,
+          url,
+          headers,
+          fields: { fileIndex: String(fileIndex) },
+        });
         // A proxy's error page is HTML.
         return { status, data: body.startsWith('{') ? (JSON.parse(body) as unknown) : body };
       });
     },
     async downloadFile(translationId, fileIndex) {
       const url = `/translations/${translationId}/files/${fileIndex}`;
-      return new Uint8Array((await sendRequest({ url, responseType: 'arraybuffer', timeout: DOWNLOAD_TIMEOUT_MS })) as ArrayBuffer);
+      return new Uint8Array(
+        (await sendRequest({
+          url,
+          responseType: 'arraybuffer',
+          timeout: DOWNLOAD_TIMEOUT_MS,
+        })) as ArrayBuffer,
+      );
     },
   };
 }

@@ -28,7 +28,11 @@ export interface Session {
   replaceCredentials(credentials: Credentials | null): Promise<void>;
 }
 
-export function createSession({ secureStorage, createAccount, refreshCredentials }: SessionOptions): Session {
+export function createSession({
+  secureStorage,
+  createAccount,
+  refreshCredentials,
+}: SessionOptions): Session {
   const state = createStore(() => ({ isRevoked: false }));
   const serialize = createSerializer();
 
@@ -54,7 +58,9 @@ export function createSession({ secureStorage, createAccount, refreshCredentials
     } catch (error) {
       if (!hasErrorCode(error, 'unauthorized')) throw error;
       state.setState({ isRevoked: true });
-      throw new AppError('session_revoked', 'The server refused the refresh token', { cause: error });
+      throw new AppError('session_revoked', 'The server refused the refresh token', {
+        cause: error,
+      });
     }
   }
 

@@ -2,7 +2,10 @@ import { createSerializer } from '@/lib/serializer';
 
 import type { Database, Migration, SqlConnection, SqlExecutor } from './database.types';
 
-async function runInTransaction<Result>(connection: SqlConnection, task: () => Promise<Result>): Promise<Result> {
+async function runInTransaction<Result>(
+  connection: SqlConnection,
+  task: () => Promise<Result>,
+): Promise<Result> {
   await connection.executeScript('BEGIN');
   try {
     const result = await task();
@@ -27,14 +30,19 @@ async function applyMigrations(connection: SqlConnection, migrations: Migration[
 }
 
 /** Migrates `connection` and serializes all access, since one connection has one transaction. */
-export async function createDatabase(connection: SqlConnection, migrations: Migration[]): Promise<Database> {
+export async function createDatabase(
+  connection: SqlConnection,
+  migrations: Migration[],
+): Promise<Database> {
   await connection.executeScript('PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON');
   await applyMigrations(connection, migrations);
 
   const listeners = new Set<() => void>();
   const serialize = createSerializer();
 
-  async function runTransaction<Result>(task: (transaction: SqlExecutor) => Promise<Result>): Promise<Result> {
+  async function runTransaction<Result>(
+    task: (transaction: SqlExecutor) => Promise<Result>,
+  ): Promise<Result> {
     let changedRowCount = 0;
     const transaction: SqlExecutor = {
       getAll: (sql, parameters) => connection.getAll(sql, parameters),

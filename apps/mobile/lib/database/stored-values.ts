@@ -9,7 +9,10 @@ export interface StoredValue<Value> {
 export function defineStoredValue<Value>(key: string): StoredValue<Value> {
   return {
     async get(executor) {
-      const [row] = await executor.getAll<{ json: string }>('SELECT json FROM stored_values WHERE key = ?', [key]);
+      const [row] = await executor.getAll<{ json: string }>(
+        'SELECT json FROM stored_values WHERE key = ?',
+        [key],
+      );
       return row ? (JSON.parse(row.json) as Value) : null;
     },
     async set(executor, value) {

@@ -15,7 +15,10 @@ export interface StoreTransaction extends Readonly<Schemas['PurchaseRequest']> {
   finish(): Promise<void>;
 }
 
-export type PurchaseOutcome = { status: 'purchased'; transaction: StoreTransaction } | { status: 'pending' } | { status: 'cancelled' };
+export type PurchaseOutcome =
+  | { status: 'purchased'; transaction: StoreTransaction }
+  | { status: 'pending' }
+  | { status: 'cancelled' };
 
 export interface Billing {
   /** Empty where this platform offers no purchases. */

@@ -8,7 +8,9 @@ const MAX_LONG_EDGE_PX = 3000;
 const JPEG_QUALITY = 0.7;
 
 /** Re-encodes the image at `uri`. `outputUri` is the encoder's copy, which the caller deletes. */
-export async function compressImage(uri: string): Promise<{ photo: BinaryFile; outputUri: string }> {
+export async function compressImage(
+  uri: string,
+): Promise<{ photo: BinaryFile; outputUri: string }> {
   const context = ImageManipulator.manipulate(uri);
   const { width, height } = await context.renderAsync();
   if (Math.max(width, height) > MAX_LONG_EDGE_PX) {
@@ -16,7 +18,11 @@ export async function compressImage(uri: string): Promise<{ photo: BinaryFile; o
   }
   const image = await context.renderAsync();
   try {
-    const { uri: outputUri, base64 = '' } = await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY, base64: true });
+    const { uri: outputUri, base64 = '' } = await image.saveAsync({
+      format: SaveFormat.JPEG,
+      compress: JPEG_QUALITY,
+      base64: true,
+    });
     return { photo: { mediaType: 'image/jpeg', bytes: toByteArray(base64) }, outputUri };
   } finally {
     image.release();

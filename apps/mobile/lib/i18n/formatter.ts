@@ -28,8 +28,14 @@ export interface Formatter {
 export function createFormatter(language: LanguageCode): Formatter {
   const locale = `${LANGUAGES[language].localeTag}-u-ca-gregory-nu-latn`;
   return {
-    formatDate: (date, style = 'medium') => (typeof date === 'string' ? parseISO(date) : date).toLocaleDateString(locale, DATE_STYLES[style]),
-    formatNumber: (value, maximumFractionDigits = 3) => value.toLocaleString(locale, { maximumFractionDigits }),
-    formatCurrency: (amount, currency) => amount.toLocaleString(locale, { style: 'currency', currency }),
+    formatDate: (date, style = 'medium') =>
+      (typeof date === 'string' ? parseISO(date) : date).toLocaleDateString(
+        locale,
+        DATE_STYLES[style],
+      ),
+    formatNumber: (value, maximumFractionDigits = 3) =>
+      value.toLocaleString(locale, { maximumFractionDigits }),
+    formatCurrency: (amount, currency) =>
+      amount.toLocaleString(locale, { style: 'currency', currency }),
   };
 }

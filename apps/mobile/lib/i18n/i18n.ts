@@ -17,7 +17,8 @@ declare module 'i18next' {
 const bundledLocaleBackend: BackendModule = {
   type: 'backend',
   init: () => undefined,
-  read: (language, namespace, callback) => callback(null, LOCALE_LOADERS[language]?.[namespace]?.() ?? {}),
+  read: (language, namespace, callback) =>
+    callback(null, LOCALE_LOADERS[language]?.[namespace]?.() ?? {}),
 };
 
 export const i18n = createInstance();

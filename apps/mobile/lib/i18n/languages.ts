@@ -32,7 +32,9 @@ export const LANGUAGE_CODES = Object.keys(LANGUAGES) as LanguageCode[];
 
 /** Returns the first supported code of `preferredCodes`, or English. */
 export function selectSupportedLanguage(preferredCodes: (string | null)[]): LanguageCode {
-  return preferredCodes.find((code): code is LanguageCode => code !== null && code in LANGUAGES) ?? 'en';
+  return (
+    preferredCodes.find((code): code is LanguageCode => code !== null && code in LANGUAGES) ?? 'en'
+  );
 }
 
 /** Keeps doses, ranges, codes and times in left-to-right order inside right-to-left text. */

@@ -4,7 +4,12 @@ import { createContext, useContext } from 'react';
 import { usePreferences } from '@/store/preferences';
 
 import { i18n } from './i18n';
-import { LANGUAGES, selectSupportedLanguage, type LanguageCode, type TextDirection } from './languages';
+import {
+  LANGUAGES,
+  selectSupportedLanguage,
+  type LanguageCode,
+  type TextDirection,
+} from './languages';
 
 const deviceLanguage = selectSupportedLanguage(getLocales().map((locale) => locale.languageCode));
 

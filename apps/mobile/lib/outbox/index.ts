@@ -1,2 +1,8 @@
-export { cancelMessage, enqueueMessage, listEntries, type OutboxEntry, type OutboxMessage } from './outbox.repository';
+export {
+  cancelMessage,
+  enqueueMessage,
+  listEntries,
+  type OutboxEntry,
+  type OutboxMessage,
+} from './outbox.repository';
 export { startOutbox, type Outbox } from './start-outbox';

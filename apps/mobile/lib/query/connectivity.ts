@@ -11,9 +11,13 @@ export function observeConnectivity(apiUrl: string): void {
     reachabilityMethod: 'GET',
     reachabilityTest: (response) => Promise.resolve(response.ok),
   });
-  onlineManager.setEventListener((setOnline) => NetInfo.addEventListener((state) => setOnline(state.isConnected !== false)));
+  onlineManager.setEventListener((setOnline) =>
+    NetInfo.addEventListener((state) => setOnline(state.isConnected !== false)),
+  );
   focusManager.setEventListener((setFocused) => {
-    const subscription = AppState.addEventListener('change', (state) => setFocused(state === 'active'));
+    const subscription = AppState.addEventListener('change', (state) =>
+      setFocused(state === 'active'),
+    );
     return () => subscription.remove();
   });
 }

@@ -13,7 +13,10 @@ export function createQueryClient(onMutationError: (error: unknown) => void): Qu
       },
     }),
     defaultOptions: {
-      queries: { retry: (failureCount, error) => failureCount < MAX_RETRY_COUNT && !isPermanentRejection(error) },
+      queries: {
+        retry: (failureCount, error) =>
+          failureCount < MAX_RETRY_COUNT && !isPermanentRejection(error),
+      },
       // A mutation either writes locally or must fail visibly; it never waits for a connection.
       mutations: { networkMode: 'always' },
     },

@@ -1,4 +1,11 @@
-import { useQuery, type QueryClient, type QueryFilters, type QueryKey, type UseQueryOptions, type UseQueryResult } from '@tanstack/react-query';
+import {
+  useQuery,
+  type QueryClient,
+  type QueryFilters,
+  type QueryKey,
+  type UseQueryOptions,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 
 import type { Database } from '@/lib/database';
 import { useDependencies } from '@/lib/dependencies';
@@ -12,7 +19,10 @@ const LOCAL_QUERY_PREFIX = 'local';
 export function useLocalQuery<Data>(
   key: QueryKey,
   readData: (database: Database) => Promise<Data>,
-  options?: Pick<UseQueryOptions<Data>, 'enabled' | 'placeholderData' | 'gcTime' | 'staleTime' | 'subscribed'>,
+  options?: Pick<
+    UseQueryOptions<Data>,
+    'enabled' | 'placeholderData' | 'gcTime' | 'staleTime' | 'subscribed'
+  >,
 ): UseQueryResult<Data> {
   const { database } = useDependencies();
   return useQuery({
@@ -26,7 +36,10 @@ export function useLocalQuery<Data>(
 }
 
 export function invalidateLocalQueries(queryClient: QueryClient): void {
-  const filters: QueryFilters = { queryKey: [LOCAL_QUERY_PREFIX], predicate: (query) => !query.isStatic() };
+  const filters: QueryFilters = {
+    queryKey: [LOCAL_QUERY_PREFIX],
+    predicate: (query) => !query.isStatic(),
+  };
   // Invalidation alone keeps a query's first read, which may predate the change.
   void queryClient.cancelQueries(filters);
   void queryClient.invalidateQueries(filters);
@@ -34,5 +47,8 @@ export function invalidateLocalQueries(queryClient: QueryClient): void {
 
 /** Resolves when the reads that the last change started have finished. */
 export function waitForLocalQueries(queryClient: QueryClient): Promise<void> {
-  return queryClient.refetchQueries({ queryKey: [LOCAL_QUERY_PREFIX], fetchStatus: 'fetching' }, { cancelRefetch: false });
+  return queryClient.refetchQueries(
+    { queryKey: [LOCAL_QUERY_PREFIX], fetchStatus: 'fetching' },
+    { cancelRefetch: false },
+  );
 }

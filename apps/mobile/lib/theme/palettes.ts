@@ -6,7 +6,8 @@ export interface ToneColors {
   background: string;
 }
 
-export type Tone = 'primary' | 'neutral' | 'success' | 'warning' | 'danger' | 'low' | 'teal' | 'rose';
+export type Tone =
+  'primary' | 'neutral' | 'success' | 'warning' | 'danger' | 'low' | 'teal' | 'rose';
 
 export interface Palette {
   page: string;
@@ -29,7 +30,17 @@ export interface Palette {
 export const GRADIENT_COLORS = ['#0A2FB8', '#1E40AF', '#2563EB'] as const;
 
 /** Fills for avatars and medication icons. Each carries white text at WCAG AA. */
-export const ACCENT_COLORS = ['#0A2FB8', '#0F766E', '#9D174D', '#6D28D9', '#B45309', '#0369A1', '#BE123C', '#047857', '#52525B'] as const;
+export const ACCENT_COLORS = [
+  '#0A2FB8',
+  '#0F766E',
+  '#9D174D',
+  '#6D28D9',
+  '#B45309',
+  '#0369A1',
+  '#BE123C',
+  '#047857',
+  '#52525B',
+] as const;
 
 /** Colours of artwork on the gradient; identical in every palette. */
 export const ARTWORK_COLORS = {
@@ -99,11 +110,19 @@ function createColorVisionPalette(base: Palette, low: ToneColors, danger: ToneCo
 export const PALETTES: Record<ColorScheme, { standard: Palette; colorVision: Palette }> = {
   light: {
     standard: LIGHT_PALETTE,
-    colorVision: createColorVisionPalette(LIGHT_PALETTE, { foreground: '#1E40AF', background: '#DBEAFE' }, { foreground: '#9A3412', background: '#FFEDD5' }),
+    colorVision: createColorVisionPalette(
+      LIGHT_PALETTE,
+      { foreground: '#1E40AF', background: '#DBEAFE' },
+      { foreground: '#9A3412', background: '#FFEDD5' },
+    ),
   },
   dark: {
     standard: DARK_PALETTE,
-    colorVision: createColorVisionPalette(DARK_PALETTE, { foreground: '#93C5FD', background: '#171D3D' }, { foreground: '#FDBA74', background: '#3A1F0B' }),
+    colorVision: createColorVisionPalette(
+      DARK_PALETTE,
+      { foreground: '#93C5FD', background: '#171D3D' },
+      { foreground: '#FDBA74', background: '#3A1F0B' },
+    ),
   },
 };
 

@@ -1,7 +1,15 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Badge, Card, ContentLanguage, EmptyState, Row, Text, type IconName } from '@/components/ui';
+import {
+  Badge,
+  Card,
+  ContentLanguage,
+  EmptyState,
+  Row,
+  Text,
+  type IconName,
+} from '@/components/ui';
 import type { Schemas } from '@/lib/api';
 import { isolateLeftToRight } from '@/lib/i18n';
 
@@ -21,18 +29,30 @@ const CERTAINTY_ICONS: Record<NonNullable<MedicalCode['certainty']>, IconName> =
   history: 'time',
 };
 
-export function CodeSummary({ code: { system, code, title, certainty, laterality } }: { code: MedicalCode }): ReactElement {
+export function CodeSummary({
+  code: { system, code, title, certainty, laterality },
+}: {
+  code: MedicalCode;
+}): ReactElement {
   const { t } = useTranslation('reports');
   return (
     <>
       <Row gap={6} isWrapping>
         <Badge label={isolateLeftToRight(`${system} ${code}`)} />
-        {certainty && <Badge tone="neutral" icon={CERTAINTY_ICONS[certainty]} label={t(`codes.certainty.${certainty}`)} />}
+        {certainty && (
+          <Badge
+            tone="neutral"
+            icon={CERTAINTY_ICONS[certainty]}
+            label={t(`codes.certainty.${certainty}`)}
+          />
+        )}
         {laterality && <Badge tone="neutral" label={t(`codes.laterality.${laterality}`)} />}
       </Row>
       {title ? (
         <ContentLanguage language="de">
-          <Text variant="rowTitle" weight={600}>{title}</Text>
+          <Text variant="rowTitle" weight={600}>
+            {title}
+          </Text>
         </ContentLanguage>
       ) : (
         <Text color="secondary">{t('codes.noTitle')}</Text>
@@ -43,7 +63,8 @@ export function CodeSummary({ code: { system, code, title, certainty, laterality
 
 export function CodesTab({ result }: { result: TranslationResult }): ReactElement {
   const { t } = useTranslation('reports');
-  if (result.codes.length === 0) return <EmptyState icon="pricetag" title={t('codes.emptyTitle')} text={t('codes.emptyText')} />;
+  if (result.codes.length === 0)
+    return <EmptyState icon="pricetag" title={t('codes.emptyTitle')} text={t('codes.emptyText')} />;
   return (
     <>
       <Text color="secondary">{t('codes.introduction')}</Text>
@@ -53,7 +74,9 @@ export function CodesTab({ result }: { result: TranslationResult }): ReactElemen
           <SourceQuote result={result} lineIds={[code.sourceLineId]} highlightedText={code.code} />
         </Card>
       ))}
-      <Text variant="caption" color="secondary" language="de">{CATALOG_ATTRIBUTION}</Text>
+      <Text variant="caption" color="secondary" language="de">
+        {CATALOG_ATTRIBUTION}
+      </Text>
     </>
   );
 }

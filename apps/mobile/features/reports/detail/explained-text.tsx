@@ -15,7 +15,10 @@ interface ExplainedTextProps {
   onOpenTerm: (glossaryIndex: number) => void;
 }
 
-function ParagraphText({ paragraph: { isQuote, runs }, onOpenTerm }: { paragraph: Paragraph } & Pick<ExplainedTextProps, 'onOpenTerm'>): ReactElement {
+function ParagraphText({
+  paragraph: { isQuote, runs },
+  onOpenTerm,
+}: { paragraph: Paragraph } & Pick<ExplainedTextProps, 'onOpenTerm'>): ReactElement {
   const variant = isQuote ? 'body' : 'reading';
   return (
     <Text variant={variant} color={isQuote ? 'secondary' : 'text'}>
@@ -23,7 +26,15 @@ function ParagraphText({ paragraph: { isQuote, runs }, onOpenTerm }: { paragraph
         glossaryIndex === null ? (
           text
         ) : (
-          <Text key={runIndex} role="link" variant={variant} weight={600} color="primary" onPress={() => onOpenTerm(glossaryIndex)} style={{ textDecorationLine: 'underline', textDecorationStyle: 'dotted' }}>
+          <Text
+            key={runIndex}
+            role="link"
+            variant={variant}
+            weight={600}
+            color="primary"
+            onPress={() => onOpenTerm(glossaryIndex)}
+            style={{ textDecorationLine: 'underline', textDecorationStyle: 'dotted' }}
+          >
             {text}
           </Text>
         ),
@@ -33,12 +44,20 @@ function ParagraphText({ paragraph: { isQuote, runs }, onOpenTerm }: { paragraph
 }
 
 /** Result text with tappable terms. Each paragraph has the direction of its own language. */
-export function ExplainedText({ result, text, termSpans, onOpenTerm }: ExplainedTextProps): ReactElement {
+export function ExplainedText({
+  result,
+  text,
+  termSpans,
+  onOpenTerm,
+}: ExplainedTextProps): ReactElement {
   const palette = usePalette();
   return (
     <Column gap={8}>
       {splitParagraphs(text, termSpans).map((paragraph, paragraphIndex) => (
-        <ContentLanguage key={paragraphIndex} language={paragraph.isQuote ? result.sourceLang : result.targetLang}>
+        <ContentLanguage
+          key={paragraphIndex}
+          language={paragraph.isQuote ? result.sourceLang : result.targetLang}
+        >
           {paragraph.isQuote ? (
             <Row gap={10} align="stretch" style={paragraphIndex > 0 && { marginTop: 10 }}>
               <View style={{ width: 3, borderRadius: 2, backgroundColor: palette.controlBorder }} />

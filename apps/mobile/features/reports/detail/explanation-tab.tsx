@@ -1,7 +1,16 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Banner, Card, Column, ContentLanguage, Overline, Row, SectionHeader, Text } from '@/components/ui';
+import {
+  Banner,
+  Card,
+  Column,
+  ContentLanguage,
+  Overline,
+  Row,
+  SectionHeader,
+  Text,
+} from '@/components/ui';
 
 import type { TranslationResult } from '../report.types';
 import { ExplainedText } from './explained-text';
@@ -24,23 +33,37 @@ export function ExplanationTab({ result, onOpenTerm }: ExplanationTabProps): Rea
           <ListenButton result={result} />
         </Row>
         <Column testID="report-summary">
-          <ExplainedText result={result} text={result.summary} termSpans={result.summaryTermSpans} onOpenTerm={onOpenTerm} />
+          <ExplainedText
+            result={result}
+            text={result.summary}
+            termSpans={result.summaryTermSpans}
+            onOpenTerm={onOpenTerm}
+          />
         </Column>
       </Card>
-      {result.sourceLines.some(({ isLowConfidence }) => isLowConfidence) && <Banner tone="warning" icon="eye" text={t('detail.lowConfidenceNotice')} />}
+      {result.sourceLines.some(({ isLowConfidence }) => isLowConfidence) && (
+        <Banner tone="warning" icon="eye" text={t('detail.lowConfidenceNotice')} />
+      )}
       {result.sections.map((section, sectionIndex) => (
         <Column key={sectionIndex} gap={8}>
           <ContentLanguage language={result.targetLang}>
             <SectionHeader title={section.heading} />
           </ContentLanguage>
-          <ExplainedText result={result} text={section.body} termSpans={section.termSpans} onOpenTerm={onOpenTerm} />
+          <ExplainedText
+            result={result}
+            text={section.body}
+            termSpans={section.termSpans}
+            onOpenTerm={onOpenTerm}
+          />
           <SourceToggle result={result} lineIds={section.sourceLineIds} />
         </Column>
       ))}
       {result.unexplainedLineIds.length > 0 && (
         <Column gap={8}>
           <SectionHeader title={t('detail.unexplainedTitle')} />
-          <Text color="secondary">{t('detail.unexplainedText', { count: result.unexplainedLineIds.length })}</Text>
+          <Text color="secondary">
+            {t('detail.unexplainedText', { count: result.unexplainedLineIds.length })}
+          </Text>
           <SourceToggle result={result} lineIds={result.unexplainedLineIds} />
         </Column>
       )}

@@ -20,7 +20,9 @@ function listSpokenParagraphs({ summary, sections }: TranslationResult): string[
 export function ListenButton({ result }: { result: TranslationResult }): ReactElement {
   const { t } = useTranslation('reports');
   const { speech } = useDependencies().device;
-  const playback = useAppMutation(() => speech.speak(listSpokenParagraphs(result), LANGUAGES[result.targetLang].localeTag));
+  const playback = useAppMutation(() =>
+    speech.speak(listSpokenParagraphs(result), LANGUAGES[result.targetLang].localeTag),
+  );
   useEffect(() => () => void speech.stop(), [speech]);
 
   return (

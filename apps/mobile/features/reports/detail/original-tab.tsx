@@ -18,10 +18,17 @@ export function OriginalTab({ result, report }: OriginalTabProps): ReactElement 
   const pages = [...new Set(result.sourceLines.map(({ page }) => page))];
   return (
     <>
-      {report && Array.from({ length: report.fileCount }, (_, fileIndex) => <OriginalFile key={fileIndex} reportId={report.id} fileIndex={fileIndex} />)}
+      {report &&
+        Array.from({ length: report.fileCount }, (_, fileIndex) => (
+          <OriginalFile key={fileIndex} reportId={report.id} fileIndex={fileIndex} />
+        ))}
       <SectionHeader title={t('original.recognizedText')} />
       {pages.map((page) => (
-        <SourceQuote key={page} result={result} lineIds={result.sourceLines.filter((line) => line.page === page).map(({ id }) => id)} />
+        <SourceQuote
+          key={page}
+          result={result}
+          lineIds={result.sourceLines.filter((line) => line.page === page).map(({ id }) => id)}
+        />
       ))}
     </>
   );

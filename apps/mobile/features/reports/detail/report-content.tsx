@@ -1,7 +1,13 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Column, ContentLanguage, Overline, SectionHeader, SegmentedControl } from '@/components/ui';
+import {
+  Column,
+  ContentLanguage,
+  Overline,
+  SectionHeader,
+  SegmentedControl,
+} from '@/components/ui';
 import { useFormatter } from '@/lib/i18n';
 
 import { useLanguagePairLabel } from '../use-language-pair-label';
@@ -13,7 +19,11 @@ import { TermsTab } from './terms-tab';
 
 type Tab = 'explanation' | 'terms' | 'codes' | 'original';
 
-export function ReportContent({ title, result, report }: OriginalTabProps & { title: string }): ReactElement {
+export function ReportContent({
+  title,
+  result,
+  report,
+}: OriginalTabProps & { title: string }): ReactElement {
   const { t } = useTranslation('reports');
   const { formatDate } = useFormatter();
   const languagePairLabel = useLanguagePairLabel(result);
@@ -24,7 +34,11 @@ export function ReportContent({ title, result, report }: OriginalTabProps & { ti
   return (
     <>
       <Column gap={4}>
-        <Overline>{result.documentDate ? `${formatDate(result.documentDate, 'long')} · ${languagePairLabel}` : languagePairLabel}</Overline>
+        <Overline>
+          {result.documentDate
+            ? `${formatDate(result.documentDate, 'long')} · ${languagePairLabel}`
+            : languagePairLabel}
+        </Overline>
         <ContentLanguage language={result.targetLang}>
           <SectionHeader variant="title" title={title} />
         </ContentLanguage>
@@ -39,11 +53,15 @@ export function ReportContent({ title, result, report }: OriginalTabProps & { ti
           { value: 'original', label: t('tabs.original') },
         ]}
       />
-      {tab === 'explanation' && <ExplanationTab result={result} onOpenTerm={setOpenGlossaryIndex} />}
+      {tab === 'explanation' && (
+        <ExplanationTab result={result} onOpenTerm={setOpenGlossaryIndex} />
+      )}
       {tab === 'terms' && <TermsTab result={result} onOpenTerm={setOpenGlossaryIndex} />}
       {tab === 'codes' && <CodesTab result={result} />}
       {tab === 'original' && <OriginalTab result={result} report={report} />}
-      {openItem && <TermSheet result={result} item={openItem} onClose={() => setOpenGlossaryIndex(null)} />}
+      {openItem && (
+        <TermSheet result={result} item={openItem} onClose={() => setOpenGlossaryIndex(null)} />
+      )}
     </>
   );
 }

@@ -2,7 +2,14 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { IconButton, MenuSheet, MissingRecordScreen, navigateBack, Screen, ScreenHeader } from '@/components/ui';
+import {
+  IconButton,
+  MenuSheet,
+  MissingRecordScreen,
+  navigateBack,
+  Screen,
+  ScreenHeader,
+} from '@/components/ui';
 
 import { DeleteReportSheet } from '../delete-report-sheet';
 import { useReportDetail } from '../reports.queries';
@@ -19,12 +26,38 @@ export function ReportScreen(): ReactElement {
   const { report, result } = detailQuery.data;
   const title = report.title ?? result.title;
   return (
-    <Screen header={<ScreenHeader trailing={<IconButton icon="ellipsis-horizontal" label={t('moreActions')} onPress={() => setOpenSheet('menu')} />} />}>
+    <Screen
+      header={
+        <ScreenHeader
+          trailing={
+            <IconButton
+              icon="ellipsis-horizontal"
+              label={t('moreActions')}
+              onPress={() => setOpenSheet('menu')}
+            />
+          }
+        />
+      }
+    >
       <ReportContent title={title} result={result} report={report} />
       {openSheet === 'menu' && (
-        <MenuSheet title={title} titleLanguage={result.targetLang} onClose={closeSheet} actions={[{ title: t('delete'), icon: 'trash', tone: 'danger', onPress: () => setOpenSheet('delete') }]} />
+        <MenuSheet
+          title={title}
+          titleLanguage={result.targetLang}
+          onClose={closeSheet}
+          actions={[
+            {
+              title: t('delete'),
+              icon: 'trash',
+              tone: 'danger',
+              onPress: () => setOpenSheet('delete'),
+            },
+          ]}
+        />
       )}
-      {openSheet === 'delete' && <DeleteReportSheet reportId={reportId} onClose={closeSheet} onDelete={navigateBack} />}
+      {openSheet === 'delete' && (
+        <DeleteReportSheet reportId={reportId} onClose={closeSheet} onDelete={navigateBack} />
+      )}
     </Screen>
   );
 }

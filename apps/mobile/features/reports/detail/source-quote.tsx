@@ -13,7 +13,13 @@ interface SourceQuoteProps {
   highlightedText?: string;
 }
 
-function LineText({ line, highlightedText }: { line: SourceLine; highlightedText?: string }): ReactElement {
+function LineText({
+  line,
+  highlightedText,
+}: {
+  line: SourceLine;
+  highlightedText?: string;
+}): ReactElement {
   const text = line.text.replaceAll('\t', '   ');
   const start = highlightedText ? text.indexOf(highlightedText) : -1;
   if (!highlightedText || start < 0) return <Text selectable>{text}</Text>;
@@ -27,7 +33,11 @@ function LineText({ line, highlightedText }: { line: SourceLine; highlightedText
 }
 
 /** Lines of the report as they were read, with a warning on each doubtful one. */
-export function SourceQuote({ result, lineIds, highlightedText }: SourceQuoteProps): ReactElement | null {
+export function SourceQuote({
+  result,
+  lineIds,
+  highlightedText,
+}: SourceQuoteProps): ReactElement | null {
   const { t } = useTranslation('reports');
   const backgroundColor = usePalette().field;
   const lines = result.sourceLines.filter(({ id }) => lineIds.includes(id));

@@ -14,12 +14,20 @@ export interface Paragraph {
   runs: TextRun[];
 }
 
-function splitRuns(text: string, start: number, end: number, spans: Schemas['TermSpan'][]): TextRun[] {
+function splitRuns(
+  text: string,
+  start: number,
+  end: number,
+  spans: Schemas['TermSpan'][],
+): TextRun[] {
   const runs: TextRun[] = [];
   let offset = start;
   for (const span of spans) {
     if (span.start < offset || span.end > end) continue;
-    runs.push({ text: text.slice(offset, span.start), glossaryIndex: null }, { text: text.slice(span.start, span.end), glossaryIndex: span.glossaryIndex });
+    runs.push(
+      { text: text.slice(offset, span.start), glossaryIndex: null },
+      { text: text.slice(span.start, span.end), glossaryIndex: span.glossaryIndex },
+    );
     offset = span.end;
   }
   runs.push({ text: text.slice(offset, end), glossaryIndex: null });
@@ -31,6 +39,14 @@ export function splitParagraphs(text: string, termSpans: Schemas['TermSpan'][]):
   const sortedSpans = [...termSpans].sort((first, second) => first.start - second.start);
   return Array.from(text.matchAll(/[^\n]+/g), ({ 0: line, index }) => {
     const isQuote = line.startsWith(QUOTE_PREFIX);
-    return { isQuote, runs: splitRuns(text, index + (isQuote ? QUOTE_PREFIX.length : 0), index + line.length, sortedSpans) };
+    return {
+      isQuote,
+      runs: splitRuns(
+        text,
+        index + (isQuote ? QUOTE_PREFIX.length : 0),
+        index + line.length,
+        sortedSpans,
+      ),
+    };
   });
 }

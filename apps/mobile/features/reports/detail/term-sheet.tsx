@@ -23,7 +23,9 @@ export function TermSheet({ result, item, onClose }: TermSheetProps): ReactEleme
         <Text variant="reading">{item.explanation}</Text>
       </ContentLanguage>
       {item.origin !== 'entry' && <Banner tone="neutral" text={t(`terms.origin.${item.origin}`)} />}
-      {item.sourceLineId !== null && <SourceQuote result={result} lineIds={[item.sourceLineId]} highlightedText={item.term} />}
+      {item.sourceLineId !== null && (
+        <SourceQuote result={result} lineIds={[item.sourceLineId]} highlightedText={item.term} />
+      )}
       {lineCodes.map((code) => (
         <Column key={code.code} gap={6}>
           <CodeSummary code={code} />

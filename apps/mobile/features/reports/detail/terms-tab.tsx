@@ -12,13 +12,22 @@ interface TermsTabProps {
 
 export function TermsTab({ result, onOpenTerm }: TermsTabProps): ReactElement {
   const { t } = useTranslation('reports');
-  if (result.glossary.length === 0) return <EmptyState icon="book" title={t('terms.emptyTitle')} text={t('terms.emptyText')} />;
+  if (result.glossary.length === 0)
+    return <EmptyState icon="book" title={t('terms.emptyTitle')} text={t('terms.emptyText')} />;
   return (
     <ContentLanguage language={result.targetLang}>
       <CardList>
         {result.glossary.map(({ term, translatedTerm, explanation }, glossaryIndex) => (
-          <Touchable key={glossaryIndex} onPress={() => onOpenTerm(glossaryIndex)} style={{ paddingVertical: 14, gap: 2, alignItems: 'flex-start' }}>
-            {term !== translatedTerm && <Text variant="caption" color="secondary" language={result.sourceLang}>{term}</Text>}
+          <Touchable
+            key={glossaryIndex}
+            onPress={() => onOpenTerm(glossaryIndex)}
+            style={{ paddingVertical: 14, gap: 2, alignItems: 'flex-start' }}
+          >
+            {term !== translatedTerm && (
+              <Text variant="caption" color="secondary" language={result.sourceLang}>
+                {term}
+              </Text>
+            )}
             <Text variant="rowTitle">{translatedTerm}</Text>
             <Text weight={400}>{explanation}</Text>
           </Touchable>

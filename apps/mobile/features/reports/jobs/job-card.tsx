@@ -3,7 +3,17 @@ import type { TFunction } from 'i18next';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Badge, Button, Card, Column, IconTile, ProgressBar, Row, Text, type IconName } from '@/components/ui';
+import {
+  Badge,
+  Button,
+  Card,
+  Column,
+  IconTile,
+  ProgressBar,
+  Row,
+  Text,
+  type IconName,
+} from '@/components/ui';
 import { getErrorCodeText, getErrorText } from '@/lib/i18n';
 import { useAppMutation, useIsOnline } from '@/lib/query';
 import type { Tone } from '@/lib/theme';
@@ -23,13 +33,22 @@ const STATUS_APPEARANCES: Record<Report['status'], { icon: IconName; tone: Tone 
   refunded: { icon: 'return-up-back', tone: 'warning' },
 };
 
-function getJobText(t: TFunction<'reports'>, report: Report, isOnline: boolean, uploadError: unknown): string {
+function getJobText(
+  t: TFunction<'reports'>,
+  report: Report,
+  isOnline: boolean,
+  uploadError: unknown,
+): string {
   const { status, errorCode, errorPage, uploadedFileCount, fileCount } = report;
-  if (errorCode) return `${getErrorCodeText(errorCode, errorPage)} ${t(status === 'refunded' ? 'job.creditReturned' : 'job.pagesKept')}`;
+  if (errorCode)
+    return `${getErrorCodeText(errorCode, errorPage)} ${t(status === 'refunded' ? 'job.creditReturned' : 'job.pagesKept')}`;
   if (!isOnline) return t('job.waitingForConnection');
   if (status !== 'uploading') return t(status === 'queued' ? 'job.queued' : 'job.processing');
   if (uploadError) return `${getErrorText(uploadError)} ${t('job.retrying')}`;
-  return t('job.uploading', { current: Math.min(uploadedFileCount + 1, fileCount), total: fileCount });
+  return t('job.uploading', {
+    current: Math.min(uploadedFileCount + 1, fileCount),
+    total: fileCount,
+  });
 }
 
 /** A report that has no result yet: its progress, or why it stopped and what to do. */
@@ -45,7 +64,8 @@ export function JobCard({ report }: { report: Report }): ReactElement {
   const { status, errorCode } = report;
   const { icon, tone } = STATUS_APPEARANCES[status];
   const text = getJobText(t, report, isOnline, uploadProgress?.error);
-  const uploadPercent = (100 * (report.uploadedFileCount + (uploadProgress?.fraction ?? 0))) / report.fileCount;
+  const uploadPercent =
+    (100 * (report.uploadedFileCount + (uploadProgress?.fraction ?? 0))) / report.fileCount;
 
   return (
     <Card testID="job-card">
@@ -53,26 +73,68 @@ export function JobCard({ report }: { report: Report }): ReactElement {
         <IconTile name={icon} tone={tone} />
         <Column isFlexible gap={2}>
           <Text variant="rowTitle">{report.title ?? t('job.title')}</Text>
-          <Text variant="caption" color="secondary">{languagePairLabel}</Text>
+          <Text variant="caption" color="secondary">
+            {languagePairLabel}
+          </Text>
         </Column>
         <Badge label={t(`status.${status}`)} tone={tone} />
       </Row>
-      {!errorCode && <ProgressBar label={text} percent={status === 'uploading' ? Math.min(uploadPercent, 100) : report.progressPercent} />}
+      {!errorCode && (
+        <ProgressBar
+          label={text}
+          percent={status === 'uploading' ? Math.min(uploadPercent, 100) : report.progressPercent}
+        />
+      )}
       <Row justify="space-between">
-        <Text aria-live="polite" variant="label" weight={500} color={errorCode ? 'text' : 'secondary'}>{text}</Text>
-        {!errorCode && <Button variant="text" label={tCommon('cancel')} onPress={() => setIsDeleting(true)} style={{ marginVertical: -12 }} />}
+        <Text
+          aria-live="polite"
+          variant="label"
+          weight={500}
+          color={errorCode ? 'text' : 'secondary'}
+        >
+          {text}
+        </Text>
+        {!errorCode && (
+          <Button
+            variant="text"
+            label={tCommon('cancel')}
+            onPress={() => setIsDeleting(true)}
+            style={{ marginVertical: -12 }}
+          />
+        )}
       </Row>
       {errorCode && (
         <Row gap={8} isWrapping>
-          <Button variant="secondary" size="compact" label={tCommon('delete')} onPress={() => setIsDeleting(true)} style={{ flexGrow: 1 }} />
+          <Button
+            variant="secondary"
+            size="compact"
+            label={tCommon('delete')}
+            onPress={() => setIsDeleting(true)}
+            style={{ flexGrow: 1 }}
+          />
           {errorCode === 'insufficient_credits' ? (
-            <Button variant="primary" size="compact" label={t('getCredits')} onPress={() => router.push('/credits')} style={{ flexGrow: 1 }} />
+            <Button
+              variant="primary"
+              size="compact"
+              label={t('getCredits')}
+              onPress={() => router.push('/credits')}
+              style={{ flexGrow: 1 }}
+            />
           ) : (
-            <Button variant="primary" size="compact" label={t('job.retry')} onPress={() => restart.mutate()} isLoading={restart.isPending} style={{ flexGrow: 1 }} />
+            <Button
+              variant="primary"
+              size="compact"
+              label={t('job.retry')}
+              onPress={() => restart.mutate()}
+              isLoading={restart.isPending}
+              style={{ flexGrow: 1 }}
+            />
           )}
         </Row>
       )}
-      {isDeleting && <DeleteReportSheet reportId={report.id} onClose={() => setIsDeleting(false)} />}
+      {isDeleting && (
+        <DeleteReportSheet reportId={report.id} onClose={() => setIsDeleting(false)} />
+      )}
     </Card>
   );
 }

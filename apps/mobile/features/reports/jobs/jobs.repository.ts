@@ -4,10 +4,13 @@ import type { Report } from '../report.types';
 import { SELECT_REPORTS } from '../reports.repository';
 
 export type Job = Report & { translationId: string };
-export type JobState = Pick<Report, 'status'> & Partial<Pick<Report, 'progressPercent' | 'errorCode' | 'errorPage'>>;
+export type JobState = Pick<Report, 'status'> &
+  Partial<Pick<Report, 'progressPercent' | 'errorCode' | 'errorPage'>>;
 
 export async function findJob(executor: SqlExecutor, translationId: string): Promise<Job | null> {
-  const [job] = await executor.getAll<Job>(`${SELECT_REPORTS} WHERE translation_id = ?`, [translationId]);
+  const [job] = await executor.getAll<Job>(`${SELECT_REPORTS} WHERE translation_id = ?`, [
+    translationId,
+  ]);
   return job ?? null;
 }
 
@@ -16,11 +19,17 @@ export function listRunningJobs(executor: SqlExecutor): Promise<Job[]> {
 }
 
 export function listJobsWaitingForCredit(executor: SqlExecutor): Promise<Job[]> {
-  return executor.getAll(`${SELECT_REPORTS} WHERE status = 'uploading' AND error_code = 'insufficient_credits'`);
+  return executor.getAll(
+    `${SELECT_REPORTS} WHERE status = 'uploading' AND error_code = 'insufficient_credits'`,
+  );
 }
 
 /** Gives the report a job that the server has not seen. A trigger deletes the previous one. */
-export async function assignTranslationId(executor: SqlExecutor, reportId: string, translationId: string): Promise<void> {
+export async function assignTranslationId(
+  executor: SqlExecutor,
+  reportId: string,
+  translationId: string,
+): Promise<void> {
   await executor.run(
     `UPDATE reports
      SET translation_id = ?, status = 'uploading', uploaded_file_count = 0, progress_percent = 0,
@@ -30,12 +39,23 @@ export async function assignTranslationId(executor: SqlExecutor, reportId: strin
   );
 }
 
-export async function saveUploadedFileCount(executor: SqlExecutor, translationId: string, fileCount: number): Promise<void> {
-  await executor.run('UPDATE reports SET uploaded_file_count = ? WHERE translation_id = ?', [fileCount, translationId]);
+export async function saveUploadedFileCount(
+  executor: SqlExecutor,
+  translationId: string,
+  fileCount: number,
+): Promise<void> {
+  await executor.run('UPDATE reports SET uploaded_file_count = ? WHERE translation_id = ?', [
+    fileCount,
+    translationId,
+  ]);
 }
 
 /** Writes only a state that differs, so that polling does not reload every local query. */
-export async function saveJobState(executor: SqlExecutor, translationId: string, { status, progressPercent = 0, errorCode = null, errorPage = null }: JobState): Promise<void> {
+export async function saveJobState(
+  executor: SqlExecutor,
+  translationId: string,
+  { status, progressPercent = 0, errorCode = null, errorPage = null }: JobState,
+): Promise<void> {
   await executor.run(
     `UPDATE reports SET status = ?1, progress_percent = ?2, error_code = ?3, error_page = ?4
      WHERE translation_id = ?5 AND (status, progress_percent, error_code) IS NOT (?1, ?2, ?3)`,

@@ -9,7 +9,13 @@ import type { BinaryFile } from '@/lib/device';
 import { enqueueMessage } from '@/lib/outbox';
 
 import { insertReport, saveResult, type NewReport } from '../reports.repository';
-import { assignTranslationId, listJobsWaitingForCredit, listRunningJobs, saveJobState, type Job } from './jobs.repository';
+import {
+  assignTranslationId,
+  listJobsWaitingForCredit,
+  listRunningJobs,
+  saveJobState,
+  type Job,
+} from './jobs.repository';
 
 export interface TranslationRequest extends Omit<NewReport, 'id'> {
   files: BinaryFile[];
@@ -26,7 +32,10 @@ async function startJob(transaction: SqlExecutor, reportId: string): Promise<voi
 }
 
 /** Stores the pages and queues their upload. Needs no connection. Returns the report's id. */
-export async function requestTranslation(database: Database, { files, ...report }: TranslationRequest): Promise<string> {
+export async function requestTranslation(
+  database: Database,
+  { files, ...report }: TranslationRequest,
+): Promise<string> {
   const reportId = randomUUID();
   await database.runTransaction(async (transaction) => {
     await insertReport(transaction, { ...report, id: reportId }, files);
@@ -49,21 +58,36 @@ export function resumeJobsWaitingForCredit(database: Database): Promise<void> {
   });
 }
 
-export async function saveServerState(database: Database, job: Job, translation: Schemas['Translation']): Promise<void> {
+export async function saveServerState(
+  database: Database,
+  job: Job,
+  translation: Schemas['Translation'],
+): Promise<void> {
   const { status, progressPercent, errorCode, errorDetails, result } = translation;
-  if (result) return database.runTransaction((transaction) => saveResult(transaction, job.id, result));
-  await saveJobState(database, job.translationId, { status, progressPercent, errorCode, errorPage: errorDetails?.page });
+  if (result)
+    return database.runTransaction((transaction) => saveResult(transaction, job.id, result));
+  await saveJobState(database, job.translationId, {
+    status,
+    progressPercent,
+    errorCode,
+    errorPage: errorDetails?.page,
+  });
 }
 
 async function pollJob(dependencies: Dependencies, job: Job): Promise<void> {
   const { api, database } = dependencies;
   try {
-    const translation = await api.request('get', '/translations/{id}', { path: { id: job.translationId } });
+    const translation = await api.request('get', '/translations/{id}', {
+      path: { id: job.translationId },
+    });
     if (translation.status === 'refunded') await refreshAccount(dependencies);
     await saveServerState(database, job, translation);
   } catch (error) {
     if (!hasErrorCode(error, 'not_found', 'translation_deleted')) throw error;
-    await saveJobState(database, job.translationId, { status: 'failed', errorCode: 'translation_deleted' });
+    await saveJobState(database, job.translationId, {
+      status: 'failed',
+      errorCode: 'translation_deleted',
+    });
   }
 }
 

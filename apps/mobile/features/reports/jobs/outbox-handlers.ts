@@ -9,7 +9,11 @@ import { findJob, saveJobState, saveUploadedFileCount, type Job } from './jobs.r
 import { restartJob, saveServerState } from './jobs.service';
 import { setUploadProgress } from './upload-progress';
 
-async function uploadRemainingFiles({ api, database }: Dependencies, job: Job, signal: AbortSignal): Promise<void> {
+async function uploadRemainingFiles(
+  { api, database }: Dependencies,
+  job: Job,
+  signal: AbortSignal,
+): Promise<void> {
   for (let fileIndex = job.uploadedFileCount; fileIndex < job.fileCount; fileIndex += 1) {
     await api.uploadFile(job.translationId, fileIndex, {
       file: await getReportFile(database, job.id, fileIndex),
@@ -23,20 +27,33 @@ async function uploadRemainingFiles({ api, database }: Dependencies, job: Job, s
 
 async function submitJob(dependencies: Dependencies, job: Job, signal: AbortSignal): Promise<void> {
   const { translationId: id, sourceLang, targetLang, fileCount, profileId } = job;
-  const translation = await dependencies.api.request('post', '/translations', { body: { id, sourceLang, targetLang, fileCount, profileId }, signal });
+  const translation = await dependencies.api.request('post', '/translations', {
+    body: { id, sourceLang, targetLang, fileCount, profileId },
+    signal,
+  });
   await refreshAccount(dependencies);
   await saveServerState(dependencies.database, job, translation);
 }
 
 /** Settles a failure that another attempt cannot fix, and rethrows every other one. */
-async function handleUploadError(dependencies: Dependencies, job: Job, error: unknown): Promise<void> {
+async function handleUploadError(
+  dependencies: Dependencies,
+  job: Job,
+  error: unknown,
+): Promise<void> {
   const { database } = dependencies;
   if (hasErrorCode(error, 'insufficient_credits')) {
     await refreshAccount(dependencies);
-    return saveJobState(database, job.translationId, { status: 'uploading', errorCode: error.code });
+    return saveJobState(database, job.translationId, {
+      status: 'uploading',
+      errorCode: error.code,
+    });
   }
   // The server purges a draft after 24 hours.
-  if (job.uploadedFileCount > 0 && hasErrorCode(error, 'missing_files', 'not_found', 'translation_deleted')) {
+  if (
+    job.uploadedFileCount > 0 &&
+    hasErrorCode(error, 'missing_files', 'not_found', 'translation_deleted')
+  ) {
     return restartJob(database, job.id);
   }
   if (isPermanentRejection(error) || hasErrorCode(error, 'consent_required')) {
@@ -47,7 +64,11 @@ async function handleUploadError(dependencies: Dependencies, job: Job, error: un
 }
 
 /** Every step can be repeated, so an attempt may be interrupted at any point. */
-async function uploadTranslation(dependencies: Dependencies, { subjectId }: OutboxEntry, signal: AbortSignal): Promise<void> {
+async function uploadTranslation(
+  dependencies: Dependencies,
+  { subjectId }: OutboxEntry,
+  signal: AbortSignal,
+): Promise<void> {
   const job = await findJob(dependencies.database, subjectId);
   if (job?.status !== 'uploading') return;
   try {
@@ -59,7 +80,10 @@ async function uploadTranslation(dependencies: Dependencies, { subjectId }: Outb
   }
 }
 
-async function deleteTranslation(dependencies: Dependencies, { subjectId }: OutboxEntry): Promise<void> {
+async function deleteTranslation(
+  dependencies: Dependencies,
+  { subjectId }: OutboxEntry,
+): Promise<void> {
   try {
     await dependencies.api.request('delete', '/translations/{id}', { path: { id: subjectId } });
   } catch (error) {

@@ -19,9 +19,18 @@ export function EmptyReports(): ReactElement {
     >
       <CardList>
         <ListRow icon="camera" title={t('empty.pagesTitle')} subtitle={t('empty.pagesText')} />
-        <ListRow icon="language" title={t('empty.languageTitle')} subtitle={t('empty.languageText')} />
+        <ListRow
+          icon="language"
+          title={t('empty.languageTitle')}
+          subtitle={t('empty.languageText')}
+        />
       </CardList>
-      <Button variant="primary" icon="add" label={t('new.title')} onPress={() => router.push('/reports/new')} />
+      <Button
+        variant="primary"
+        icon="add"
+        label={t('new.title')}
+        onPress={() => router.push('/reports/new')}
+      />
     </EmptyState>
   );
 }

@@ -14,9 +14,20 @@ export function ReportsHero(): ReactElement {
     <Hero>
       <Row gap={4}>
         <Column isFlexible gap={6}>
-          <Text variant="headline" color="onPrimary">{t('hero.title')}</Text>
-          <Text variant="caption" color="onPrimary">{t('hero.text')}</Text>
-          <Button variant="onHero" size="compact" icon="camera" label={t('new.title')} onPress={() => router.push('/reports/new')} style={{ marginTop: 8, maxWidth: '100%' }} />
+          <Text variant="headline" color="onPrimary">
+            {t('hero.title')}
+          </Text>
+          <Text variant="caption" color="onPrimary">
+            {t('hero.text')}
+          </Text>
+          <Button
+            variant="onHero"
+            size="compact"
+            icon="camera"
+            label={t('new.title')}
+            onPress={() => router.push('/reports/new')}
+            style={{ marginTop: 8, maxWidth: '100%' }}
+          />
         </Column>
         {width / fontScale >= MIN_WIDTH_FOR_ARTWORK && <DocumentArtwork size={112} />}
       </Row>

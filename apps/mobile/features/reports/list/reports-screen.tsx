@@ -2,7 +2,15 @@ import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { CardListItem, Column, LIST_CONTENT_STYLE, OfflineBanner, QueryFallback, ScrollContent, SectionHeader } from '@/components/ui';
+import {
+  CardListItem,
+  Column,
+  LIST_CONTENT_STYLE,
+  OfflineBanner,
+  QueryFallback,
+  ScrollContent,
+  SectionHeader,
+} from '@/components/ui';
 import { useActiveProfile } from '@/features/profiles';
 
 import { JobCard } from '../jobs/job-card';

@@ -2,8 +2,22 @@ import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Banner, Button, DiscardGuard, OfflineBanner, Row, Screen, ScreenHeader, Text } from '@/components/ui';
-import { ConsentSheet, useCreditBalance, useHasConsent, useTranslatorType } from '@/features/account';
+import {
+  Banner,
+  Button,
+  DiscardGuard,
+  OfflineBanner,
+  Row,
+  Screen,
+  ScreenHeader,
+  Text,
+} from '@/components/ui';
+import {
+  ConsentSheet,
+  useCreditBalance,
+  useHasConsent,
+  useTranslatorType,
+} from '@/features/account';
 import { useActiveProfile } from '@/features/profiles';
 import type { Schemas } from '@/lib/api';
 import { useLanguage } from '@/lib/i18n';
@@ -27,7 +41,14 @@ export function NewTranslationScreen(): ReactElement {
   const targetLang = usePreferences((state) => state.targetLanguage) ?? interfaceLanguage;
   const [sourceLang, setSourceLang] = useState<Schemas['SourceLanguage']>('auto');
   const [isAskingConsent, setIsAskingConsent] = useState(false);
-  const submission = useAppMutation(({ database }) => requestTranslation(database, { profileId: profile.id, sourceLang, targetLang, files: pageList.pages }));
+  const submission = useAppMutation(({ database }) =>
+    requestTranslation(database, {
+      profileId: profile.id,
+      sourceLang,
+      targetLang,
+      files: pageList.pages,
+    }),
+  );
 
   const hasPages = pageList.pages.length > 0;
   // Offline, no credit can be bought, so the pages are queued and wait for one.
@@ -44,8 +65,12 @@ export function NewTranslationScreen(): ReactElement {
       footer={
         <>
           <Row justify="space-between" isWrapping gap={4}>
-            <Text variant="caption" color="secondary">{t('new.refundPromise')}</Text>
-            <Text variant="label" weight={700}>{t('new.balance', { quantity: creditCount })}</Text>
+            <Text variant="caption" color="secondary">
+              {t('new.refundPromise')}
+            </Text>
+            <Text variant="label" weight={700}>
+              {t('new.balance', { quantity: creditCount })}
+            </Text>
           </Row>
           {canSubmit ? (
             <Button
@@ -63,10 +88,23 @@ export function NewTranslationScreen(): ReactElement {
     >
       <OfflineBanner text={t('offline')} />
       <PagePicker pageList={pageList} />
-      <LanguagePicker sourceLang={sourceLang} targetLang={targetLang} onSourceChange={setSourceLang} onTargetChange={(targetLanguage) => updatePreferences({ targetLanguage })} />
-      {translatorType && <Banner icon="book" title={t('new.resultKindTitle')} text={t(`new.resultKind.${translatorType}`)} />}
+      <LanguagePicker
+        sourceLang={sourceLang}
+        targetLang={targetLang}
+        onSourceChange={setSourceLang}
+        onTargetChange={(targetLanguage) => updatePreferences({ targetLanguage })}
+      />
+      {translatorType && (
+        <Banner
+          icon="book"
+          title={t('new.resultKindTitle')}
+          text={t(`new.resultKind.${translatorType}`)}
+        />
+      )}
       <Banner icon="shield-checkmark" text={t('new.privacy')} />
-      {isAskingConsent && <ConsentSheet onConsent={submitPages} onClose={() => setIsAskingConsent(false)} />}
+      {isAskingConsent && (
+        <ConsentSheet onConsent={submitPages} onClose={() => setIsAskingConsent(false)} />
+      )}
       <DiscardGuard hasChanges={hasPages} isSaved={submission.isSuccess} />
     </Screen>
   );

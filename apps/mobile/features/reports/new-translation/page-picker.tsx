@@ -36,41 +36,88 @@ export function PagePicker({ pageList }: { pageList: PageList }): ReactElement {
     <Column gap={12}>
       <SectionHeader
         title={t('new.pages')}
-        trailing={pages.length > 0 && <Text variant="caption" color="secondary">{t('new.usage', { current: pages.length, total: MAX_PAGE_COUNT, megabytes })}</Text>}
+        trailing={
+          pages.length > 0 && (
+            <Text variant="caption" color="secondary">
+              {t('new.usage', { current: pages.length, total: MAX_PAGE_COUNT, megabytes })}
+            </Text>
+          )
+        }
       />
       <Row gap={4} isWrapping align="flex-end">
         {pages.map((page, pageIndex) => (
-          <PageThumbnail key={page.id} page={page} pageNumber={pageIndex + 1} onOpen={() => setOpenPageId(page.id)} onRemove={() => removePage(pageIndex)} />
+          <PageThumbnail
+            key={page.id}
+            page={page}
+            pageNumber={pageIndex + 1}
+            onOpen={() => setOpenPageId(page.id)}
+            onRemove={() => removePage(pageIndex)}
+          />
         ))}
         {!isFull && (
           <Touchable
             aria-label={t('new.photographPage')}
             onPress={() => addPages.mutate('camera')}
-            style={[THUMBNAIL_STYLE, styles.addTile, pages.length === 0 && styles.firstAddTile, { borderColor: foreground, backgroundColor: background }]}
+            style={[
+              THUMBNAIL_STYLE,
+              styles.addTile,
+              pages.length === 0 && styles.firstAddTile,
+              { borderColor: foreground, backgroundColor: background },
+            ]}
           >
-            {addPages.isPending ? <ActivityIndicator aria-label={t('common:loading')} color={foreground} /> : <Icon name={pages.length === 0 ? 'camera' : 'add'} size={28} color="primary" />}
-            {pages.length === 0 && <Text variant="label" color="primary" isCentered>{t('new.photoTip')}</Text>}
+            {addPages.isPending ? (
+              <ActivityIndicator aria-label={t('common:loading')} color={foreground} />
+            ) : (
+              <Icon name={pages.length === 0 ? 'camera' : 'add'} size={28} color="primary" />
+            )}
+            {pages.length === 0 && (
+              <Text variant="label" color="primary" isCentered>
+                {t('new.photoTip')}
+              </Text>
+            )}
           </Touchable>
         )}
       </Row>
       <Row gap={8} isWrapping>
         {SOURCES.map(({ source, icon }) => (
-          <Button key={source} variant="secondary" size="compact" icon={icon} label={t(`new.sources.${source}`)} isDisabled={isFull} onPress={() => addPages.mutate(source)} style={{ flexGrow: 1 }} />
+          <Button
+            key={source}
+            variant="secondary"
+            size="compact"
+            icon={icon}
+            label={t(`new.sources.${source}`)}
+            isDisabled={isFull}
+            onPress={() => addPages.mutate(source)}
+            style={{ flexGrow: 1 }}
+          />
         ))}
       </Row>
       {addPages.error && (
         <Banner
           tone="danger"
           text={getErrorText(addPages.error)}
-          action={hasErrorCode(addPages.error, 'camera_denied') ? { label: t('common:openSettings'), onPress: () => void device.openSystemSettings() } : undefined}
+          action={
+            hasErrorCode(addPages.error, 'camera_denied')
+              ? { label: t('common:openSettings'), onPress: () => void device.openSystemSettings() }
+              : undefined
+          }
         />
       )}
-      {openPageId && <PageSheet pageList={pageList} pageId={openPageId} onClose={() => setOpenPageId(null)} />}
+      {openPageId && (
+        <PageSheet pageList={pageList} pageId={openPageId} onClose={() => setOpenPageId(null)} />
+      )}
     </Column>
   );
 }
 
 const styles = StyleSheet.create({
   addTile: { borderStyle: 'dashed', marginTop: 8 },
-  firstAddTile: { width: '100%', height: 'auto', minHeight: 112, marginTop: 0, padding: 16, gap: 6 },
+  firstAddTile: {
+    width: '100%',
+    height: 'auto',
+    minHeight: 112,
+    marginTop: 0,
+    padding: 16,
+    gap: 6,
+  },
 });

@@ -27,6 +27,8 @@ export function getTotalBytes(files: BinaryFile[]): number {
 
 /** A PDF counts as one page here; the server counts its pages before it charges. */
 export function assertWithinLimits(fileCount: number, totalBytes: number): void {
-  if (fileCount > MAX_PAGE_COUNT) throw new AppError('too_many_pages', `fileCount ${fileCount} exceeds ${MAX_PAGE_COUNT}`);
-  if (totalBytes > MAX_TOTAL_BYTES) throw new AppError('payload_too_large', `totalBytes ${totalBytes} exceeds ${MAX_TOTAL_BYTES}`);
+  if (fileCount > MAX_PAGE_COUNT)
+    throw new AppError('too_many_pages', `fileCount ${fileCount} exceeds ${MAX_PAGE_COUNT}`);
+  if (totalBytes > MAX_TOTAL_BYTES)
+    throw new AppError('payload_too_large', `totalBytes ${totalBytes} exceeds ${MAX_TOTAL_BYTES}`);
 }

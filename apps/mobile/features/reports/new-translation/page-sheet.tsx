@@ -13,7 +13,11 @@ interface PageSheetProps {
 }
 
 /** Shows one page larger, so that the user can check it and change its position. */
-export function PageSheet({ pageList: { pages, movePage }, pageId, onClose }: PageSheetProps): ReactElement {
+export function PageSheet({
+  pageList: { pages, movePage },
+  pageId,
+  onClose,
+}: PageSheetProps): ReactElement {
   const { t } = useTranslation('reports');
   const pageIndex = pages.findIndex(({ id }) => id === pageId);
   const previewUri = pages[pageIndex]?.previewUri;
@@ -23,12 +27,34 @@ export function PageSheet({ pageList: { pages, movePage }, pageId, onClose }: Pa
       onClose={onClose}
       footer={
         <Row gap={8} isWrapping>
-          <Button variant="secondary" icon="arrow-back" label={t('new.moveEarlier')} isDisabled={pageIndex === 0} onPress={() => movePage(pageIndex, pageIndex - 1)} style={{ flexGrow: 1 }} />
-          <Button variant="secondary" icon="arrow-forward" label={t('new.moveLater')} isDisabled={pageIndex === pages.length - 1} onPress={() => movePage(pageIndex, pageIndex + 1)} style={{ flexGrow: 1 }} />
+          <Button
+            variant="secondary"
+            icon="arrow-back"
+            label={t('new.moveEarlier')}
+            isDisabled={pageIndex === 0}
+            onPress={() => movePage(pageIndex, pageIndex - 1)}
+            style={{ flexGrow: 1 }}
+          />
+          <Button
+            variant="secondary"
+            icon="arrow-forward"
+            label={t('new.moveLater')}
+            isDisabled={pageIndex === pages.length - 1}
+            onPress={() => movePage(pageIndex, pageIndex + 1)}
+            style={{ flexGrow: 1 }}
+          />
         </Row>
       }
     >
-      {previewUri && <Image source={previewUri} alt={t('page', { page: pageIndex + 1 })} contentFit="contain" cachePolicy="none" style={{ aspectRatio: 3 / 4 }} />}
+      {previewUri && (
+        <Image
+          source={previewUri}
+          alt={t('page', { page: pageIndex + 1 })}
+          contentFit="contain"
+          cachePolicy="none"
+          style={{ aspectRatio: 3 / 4 }}
+        />
+      )}
     </Sheet>
   );
 }

@@ -1,6 +1,10 @@
 import { randomUUID } from 'expo-crypto';
 import { getDocumentAsync } from 'expo-document-picker';
-import { launchCameraAsync, launchImageLibraryAsync, requestCameraPermissionsAsync } from 'expo-image-picker';
+import {
+  launchCameraAsync,
+  launchImageLibraryAsync,
+  requestCameraPermissionsAsync,
+} from 'expo-image-picker';
 
 import { AppError } from '@/lib/app-error';
 import type { BinaryFile, Files } from '@/lib/device';
@@ -25,23 +29,38 @@ export interface PickedFile {
 /** Resolves with no files when the user cancels. */
 export async function pickFiles(source: PageSource, selectionLimit: number): Promise<PickedFile[]> {
   if (source === 'file') {
-    return (await getDocumentAsync({ type: [PDF_MEDIA_TYPE, 'image/*'], multiple: true })).assets ?? [];
+    return (
+      (await getDocumentAsync({ type: [PDF_MEDIA_TYPE, 'image/*'], multiple: true })).assets ?? []
+    );
   }
   if (source === 'photos') {
-    return (await launchImageLibraryAsync({ allowsMultipleSelection: true, orderedSelection: true, selectionLimit })).assets ?? [];
+    return (
+      (
+        await launchImageLibraryAsync({
+          allowsMultipleSelection: true,
+          orderedSelection: true,
+          selectionLimit,
+        })
+      ).assets ?? []
+    );
   }
   const permission = await requestCameraPermissionsAsync();
-  if (!permission.granted) throw new AppError('camera_denied', `Camera permission is ${permission.status}`);
+  if (!permission.granted)
+    throw new AppError('camera_denied', `Camera permission is ${permission.status}`);
   return (await launchCameraAsync()).assets ?? [];
 }
 
-export async function readPage(files: Files, { uri, size = 0, mimeType }: PickedFile): Promise<Page> {
+export async function readPage(
+  files: Files,
+  { uri, size = 0, mimeType }: PickedFile,
+): Promise<Page> {
   // A photo shrinks below; any other file is refused before it is read into memory.
   if (!mimeType?.startsWith('image/')) assertWithinLimits(1, size);
 
   const bytes = await files.takeFile(uri);
   const mediaType = detectMediaType(bytes);
-  if (!mediaType) throw new AppError('unsupported_file_type', 'The file is not a JPEG, PNG, HEIC or PDF');
+  if (!mediaType)
+    throw new AppError('unsupported_file_type', 'The file is not a JPEG, PNG, HEIC or PDF');
   if (mediaType === PDF_MEDIA_TYPE) return { id: randomUUID(), mediaType, bytes, previewUri: null };
 
   const photo = await files.compressPhoto({ mediaType, bytes }).catch((error: unknown) => {

@@ -17,9 +17,12 @@ function hasDatabaseFile(): boolean {
 async function getOrCreateKey(secureStorage: SecureStorage): Promise<string> {
   const storedKey = await secureStorage.getItem(KEY_NAME);
   if (storedKey !== null) return storedKey;
-  if (hasDatabaseFile()) throw new Error(`${DATABASE_NAME} exists, but the secure store has no ${KEY_NAME}`);
+  if (hasDatabaseFile())
+    throw new Error(`${DATABASE_NAME} exists, but the secure store has no ${KEY_NAME}`);
 
-  const key = Array.from(getRandomBytes(KEY_BYTE_COUNT), (byte) => byte.toString(16).padStart(2, '0')).join('');
+  const key = Array.from(getRandomBytes(KEY_BYTE_COUNT), (byte) =>
+    byte.toString(16).padStart(2, '0'),
+  ).join('');
   await secureStorage.setItem(KEY_NAME, key);
   return key;
 }

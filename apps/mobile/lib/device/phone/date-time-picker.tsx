@@ -13,12 +13,20 @@ import type { DateTimePickerProps } from '../device.types';
 const CLOCK_REFERENCE_DATE = '2001-01-15';
 
 /** Android shows a dialog; iOS shows a calendar or a wheel below the field. */
-export function PhoneDateTimePicker({ mode, value, onChange, onClose }: DateTimePickerProps): ReactElement {
+export function PhoneDateTimePicker({
+  mode,
+  value,
+  onChange,
+  onClose,
+}: DateTimePickerProps): ReactElement {
   const themeVariant = useResolvedColorScheme();
   const palette = usePalette();
   const { localeTag } = LANGUAGES[useLanguage()];
   const isDate = mode === 'date';
-  const date = useMemo(() => parseISO(isDate ? value : `${CLOCK_REFERENCE_DATE}T${value}`), [isDate, value]);
+  const date = useMemo(
+    () => parseISO(isDate ? value : `${CLOCK_REFERENCE_DATE}T${value}`),
+    [isDate, value],
+  );
 
   function handleValueChange(_event: unknown, selectedDate: Date): void {
     if (Platform.OS === 'android' || isDate) onClose();
@@ -26,7 +34,15 @@ export function PhoneDateTimePicker({ mode, value, onChange, onClose }: DateTime
   }
 
   if (Platform.OS === 'android') {
-    return <NativeDateTimePicker mode={mode} value={date} is24Hour onValueChange={handleValueChange} onDismiss={onClose} />;
+    return (
+      <NativeDateTimePicker
+        mode={mode}
+        value={date}
+        is24Hour
+        onValueChange={handleValueChange}
+        onDismiss={onClose}
+      />
+    );
   }
   return (
     <NativeDateTimePicker

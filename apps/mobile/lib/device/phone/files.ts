@@ -14,7 +14,10 @@ function writeTemporaryFile(bytes: Uint8Array, fileName: string): File {
   return file;
 }
 
-async function runWithTemporaryFile<Result>(bytes: Uint8Array, task: (file: File) => Promise<Result>): Promise<Result> {
+async function runWithTemporaryFile<Result>(
+  bytes: Uint8Array,
+  task: (file: File) => Promise<Result>,
+): Promise<Result> {
   const file = writeTemporaryFile(bytes, 'page');
   try {
     return await task(file);
@@ -52,7 +55,8 @@ export const phoneFiles: Files = {
     ),
   // On Android the receiving app may read the file after `shareAsync` resolves, so the copy stays
   // until `deleteTemporaryFiles` runs at the next start.
-  shareFile: ({ bytes, mediaType }, fileName) => shareAsync(writeTemporaryFile(bytes, fileName).uri, { mimeType: mediaType }),
+  shareFile: ({ bytes, mediaType }, fileName) =>
+    shareAsync(writeTemporaryFile(bytes, fileName).uri, { mimeType: mediaType }),
   deleteTemporaryFiles() {
     const directory = new Directory(Paths.cache, TEMPORARY_DIRECTORY_NAME);
     if (directory.exists) directory.delete();

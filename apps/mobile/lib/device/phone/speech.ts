@@ -11,7 +11,10 @@ function speakParagraph(text: string, localeTag: string): Promise<boolean> {
       language: localeTag,
       onDone: () => resolve(true),
       onStopped: () => resolve(false),
-      onError: (error) => reject(new AppError('speech_unavailable', `Speech failed for ${localeTag}`, { cause: error })),
+      onError: (error) =>
+        reject(
+          new AppError('speech_unavailable', `Speech failed for ${localeTag}`, { cause: error }),
+        ),
     });
   });
 }
