@@ -12,3 +12,16 @@ export function getSum(values: readonly number[]): number {
 export function getShare<Item>(items: readonly Item[], predicate: (item: Item) => boolean): number {
   return items.length === 0 ? 0 : items.filter(predicate).length / items.length;
 }
+
+/** The value at which half of the total weight of `items` is reached; 0 when there are none. */
+export function getWeightedMedian<Item>(
+  items: readonly Item[],
+  getValue: (item: Item) => number,
+  getWeight: (item: Item) => number,
+): number {
+  let remainingWeight = getSum(items.map(getWeight)) / 2;
+  const median = items
+    .toSorted((first, second) => getValue(first) - getValue(second))
+    .find((item) => (remainingWeight -= getWeight(item)) <= 0);
+  return median === undefined ? 0 : getValue(median);
+}

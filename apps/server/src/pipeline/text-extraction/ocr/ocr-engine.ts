@@ -29,23 +29,58 @@ const MODEL_NAMES: Record<LanguageCode, string[]> = {
   pt: ['por'],
 };
 
+const SEGMENTATION_MODES = { segmented: Tesseract.PSM.SINGLE_LINE, raw: Tesseract.PSM.RAW_LINE };
+
+/**
+ * `segmented` is more accurate, but discards letters that blur has merged as noise. `raw` reads the
+ * image as it is, and its word boxes are unreliable.
+ */
+export type LineMode = keyof typeof SEGMENTATION_MODES;
+
 export interface RecognizedWord {
   text: string;
   left: number;
   right: number;
   /** 0 to 100. */
   confidence: number;
+  /** The lowest confidence among the word's characters. It ignores doubt about spaces. */
+  characterConfidence: number;
 }
 
 export interface OcrEngine {
   /** Reads an image of one line of text. The words are in logical order. */
-  recognizeLine(image: GrayImage, language: LanguageCode): Promise<RecognizedWord[]>;
+  recognizeLine(
+    image: GrayImage,
+    language: LanguageCode,
+    mode?: LineMode,
+  ): Promise<RecognizedWord[]>;
 }
 
 function resolveModelPath(modelName: string): string {
   return createRequire(import.meta.url).resolve(
     `@tesseract.js-data/${modelName}/4.0.0_best_int/${modelName}.traineddata.gz`,
   );
+}
+
+async function recognizeWords(
+  worker: Tesseract.Worker,
+  image: GrayImage,
+  segmentationMode: Tesseract.PSM,
+): Promise<RecognizedWord[]> {
+  await worker.setParameters({ tessedit_pageseg_mode: segmentationMode });
+  const { data } = await worker.recognize(encodePgm(image), {}, { text: false, blocks: true });
+  return (data.blocks ?? [])
+    .flatMap((block) => block.paragraphs)
+    .flatMap((paragraph) => paragraph.lines)
+    .flatMap((line) => line.words)
+    .map(({ text, bbox, confidence, symbols }) => ({
+      text: text.replace(/\p{Cf}/gu, '').trim(),
+      left: bbox.x0,
+      right: bbox.x1,
+      confidence,
+      characterConfidence: Math.min(...symbols.map((symbol) => symbol.confidence)),
+    }))
+    .filter((word) => word.text !== '');
 }
 
 /** Creates an engine for one caller at a time. Its Tesseract thread ends with the calling thread. */
@@ -64,7 +99,7 @@ export function createOcrEngine(): OcrEngine {
         await copyFile(resolveModelPath(name), join(modelDirectory, `${name}.traineddata.gz`));
       }
       await worker?.reinitialize(modelNames.join('+'));
-      worker ??= await Tesseract.createWorker(modelNames, Tesseract.OEM.LSTM_ONLY, {
+      worker ??= await Tesseract.createWorker(modelNames.join('+'), Tesseract.OEM.LSTM_ONLY, {
         langPath: modelDirectory,
         cacheMethod: 'none',
       });
@@ -72,7 +107,6 @@ export function createOcrEngine(): OcrEngine {
       await rm(modelDirectory, { recursive: true });
     }
     await worker.setParameters({
-      tessedit_pageseg_mode: Tesseract.PSM.SINGLE_BLOCK,
       tessedit_do_invert: '0',
       user_defined_dpi: '300',
       debug_file: '/dev/null',
@@ -82,24 +116,8 @@ export function createOcrEngine(): OcrEngine {
   }
 
   return {
-    async recognizeLine(image, language): Promise<RecognizedWord[]> {
-      const tesseract = await loadLanguage(language);
-      const { data } = await tesseract.recognize(
-        encodePgm(image),
-        {},
-        { text: false, blocks: true },
-      );
-      return (data.blocks ?? [])
-        .flatMap((block) => block.paragraphs)
-        .flatMap((paragraph) => paragraph.lines)
-        .flatMap((line) => line.words)
-        .map(({ text, bbox, confidence }) => ({
-          text: text.replace(/\p{Cf}/gu, '').trim(),
-          left: bbox.x0,
-          right: bbox.x1,
-          confidence,
-        }))
-        .filter((word) => word.text !== '');
+    async recognizeLine(image, language, mode = 'segmented'): Promise<RecognizedWord[]> {
+      return recognizeWords(await loadLanguage(language), image, SEGMENTATION_MODES[mode]);
     },
   };
 }
