@@ -103,6 +103,20 @@ describe('findTerms', () => {
     expect(glossary.findTerms(text, language)).toHaveLength(1);
   });
 
+  test.each([
+    ['en', 'lateral', 'later'],
+    ['en', 'medication', 'medical'],
+    ['en', 'testis', 'tests'],
+    ['fr', 'zona', 'zone'],
+    ['fr', 'côlon', 'colonne'],
+    ['es', 'medicación', 'médico'],
+    ['uk', 'судинний', 'судини'],
+    ['ar', 'فالبروات', 'بروتين'],
+  ])('in %s does not find "%s" in "%s"', (language, term, text) => {
+    const glossary = createGlossary(() => [createEntry('concept', 'diagnosis', term)]);
+    expect(glossary.findTerms(text, language)).toEqual([]);
+  });
+
   test('returns ordered, non-overlapping matches inside any text', () => {
     const glossary = createGlossary(() => GERMAN_ENTRIES);
     const fragment = fc.oneof(

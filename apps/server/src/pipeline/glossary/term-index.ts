@@ -1,7 +1,8 @@
 import type { LanguageCode } from '../languages.js';
 import type { GlossaryEntry } from './glossary.types.js';
+import { isInflectionOf } from './inflection.js';
 import { foldText } from './spelling.js';
-import { analyzeWord, isInflectionOf, tokenizeText, type Token } from './words.js';
+import { analyzeWord, tokenizeText, type Token } from './words.js';
 
 interface TermPattern {
   entry: GlossaryEntry;

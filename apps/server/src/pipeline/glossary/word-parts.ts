@@ -2,7 +2,7 @@ import type { LanguageCode } from '../languages.js';
 import type { GlossaryEntry } from './glossary.types.js';
 import { foldText } from './spelling.js';
 import type { TermIndex } from './term-index.js';
-import { removeFinalVowel, type Word } from './words.js';
+import type { Word } from './words.js';
 
 /** Returns the concept ids of the parts that cover the whole word, or null. */
 export type WordPartSplitter = (word: Word) => string[] | null;
@@ -12,6 +12,7 @@ const MIN_PREFIX_LENGTH = 3;
 const MIN_FINAL_TERM_LENGTH = 5;
 const MAX_PREFIX_COUNT = 3;
 const MAX_ENDING_LENGTH = 3;
+const FINAL_VOWEL = /(?:[aeiouyаеиоуыяіьه]|[αεηιουω]σ?)$/;
 const INFLECTIONAL_ENDING = /^(?:[aeiouyаеиоуыяіюь]{0,2}[nsmrйм]?|[αεηιουω]{0,2}[σν]?)$/;
 
 export function createWordPartSplitter(
@@ -26,7 +27,8 @@ export function createWordPartSplitter(
       const letters = foldText(form.replaceAll('-', ''), language);
       if (form.startsWith('-')) {
         suffixIds.set(letters, conceptId);
-        if (letters.length > MIN_PREFIX_LENGTH) suffixIds.set(removeFinalVowel(letters), conceptId);
+        if (letters.length > MIN_PREFIX_LENGTH)
+          suffixIds.set(letters.replace(FINAL_VOWEL, ''), conceptId);
       } else {
         prefixIds.set(letters, conceptId);
         // The linking vowel is dropped before a vowel: hepato- and -itis give "hepatitis".

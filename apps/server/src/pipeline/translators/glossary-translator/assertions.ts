@@ -8,9 +8,12 @@ export type AssertionKind = 'negation' | 'uncertainty' | 'exclusion' | 'history'
 /** A clause that negates, doubts or dates a term, so that the term is no current finding. */
 export interface Assertion extends TextRange {
   kind: AssertionKind;
+  /** The words of the range, with an ellipsis where a long clause was cut. */
+  excerpt: string;
 }
 
-interface Cue extends Assertion {
+interface Cue extends TextRange {
+  kind: AssertionKind;
   /** The words that the cue refers to. */
   target: 'following' | 'preceding' | 'self';
 }
@@ -26,7 +29,10 @@ export const ASSERTION_KINDS_BY_CONCEPT_ID: Partial<Record<string, AssertionKind
 
 const CLAUSE_BOUNDARY = /[,;:،؛](?!\d)|[()\t]|(?<=\p{L}{2}|\d{2})[.!?](?= [\p{Lu}\p{Lo}])|\.$/gu;
 const CONTENT = /[\p{L}\p{N}]/u;
-const ABBREVIATED_ADJECTIVE = /^ \p{Ll}+\. $/u;
+const ABBREVIATED_ADJECTIVE = /^ (?!(?:ab|an|auf|aus|dar|ein|mehr|vor|zu)\.)\p{Ll}+\. $/u;
+
+/** The further a word is from its cue, the less likely the cue refers to it. */
+const MAX_SCOPE_WORD_COUNT = 6;
 const LIST_ITEM = String.raw`[\p{L}-]+(?: [\p{L}-]+)?`;
 
 /** The dots of "keine chron. Bronchitis" and "keine wesentl. Stenose" end no clause. */
@@ -67,13 +73,30 @@ function findListEnd(passage: Passage, clause: TextRange, language: LanguageCode
 /** A cue covers the rest of its clause, or the whole clause if it follows what it refers to. */
 function findScope(passage: Passage, cue: Cue, language: LanguageCode): Assertion {
   const { kind, start, end, target } = cue;
-  if (target === 'self') return { kind, start, end };
+  const { text } = passage;
+  const createAssertion = (range: TextRange, prefix = '', suffix = ''): Assertion => ({
+    ...range,
+    kind,
+    excerpt: prefix + text.slice(range.start, range.end).trim() + suffix,
+  });
+  if (target === 'self') return createAssertion({ start, end });
+
   const clause = findClause(passage, cue);
-  const followsTarget =
-    target === 'preceding' || !CONTENT.test(passage.text.slice(end, clause.end));
-  return followsTarget
-    ? { kind, start: findListStart(passage.text, clause, language), end: clause.end }
-    : { kind, start, end: findListEnd(passage, clause, language) };
+  if (target === 'preceding' || !CONTENT.test(text.slice(end, clause.end))) {
+    const cutWord = [...text.slice(clause.start, start).matchAll(/\S+/g)].at(
+      -MAX_SCOPE_WORD_COUNT - 1,
+    );
+    return cutWord
+      ? createAssertion(
+          { start: clause.start + cutWord.index + cutWord[0].length, end: clause.end },
+          '… ',
+        )
+      : createAssertion({ start: findListStart(text, clause, language), end: clause.end });
+  }
+  const cutWord = [...text.slice(end, clause.end).matchAll(/\S+/g)].at(MAX_SCOPE_WORD_COUNT);
+  return cutWord
+    ? createAssertion({ start, end: end + cutWord.index }, '', ' …')
+    : createAssertion({ start, end: findListEnd(passage, clause, language) });
 }
 
 /** Of two overlapping cues the earlier in this list wins: "nicht ausgeschlossen" is no negation. */

@@ -1,3 +1,4 @@
+import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 
 import { createTextTranslator } from '../../../../test/translate-text.js';
@@ -20,6 +21,14 @@ describe('sections', () => {
       'Diagnoses (Diagnosen)',
       'Illnesses in the family (Familienanamnese)',
     ]);
+  });
+
+  test.each([
+    ['Verdachtsdiagnose', 'Possible diagnoses, not confirmed'],
+    ['Bisherige Medikation', 'Medicines taken so far'],
+  ])('keep the qualification of the heading "%s"', async (heading, expected) => {
+    const { sections } = await translate([`${heading}:`, 'Ramipril bei Hypertonie']);
+    expect(sections[0].heading).toBe(`${expected} (${heading})`);
   });
 
   test('define a term below its quoted line', async () => {
@@ -117,6 +126,11 @@ describe('negation, doubt and history', () => {
     ['Es stellt sich ein Hämatom dar. Fraktur ausgeschlossen.', 'Fraktur ausgeschlossen', negation],
     ['Keine wes. Stenose.', 'Keine wes. Stenose', negation],
     ['Karzinom mit tumorfreien Lymphknoten.', 'tumorfreien', negation],
+    [
+      'Kein Ödem am linken Bein bei seit Jahren bekannter Hypertonie.',
+      'Kein Ödem am linken Bein bei seit …',
+      negation,
+    ],
     ['Kein Verdacht auf Pneumonie.', 'Kein Verdacht auf Pneumonie', negation],
     [
       'Eine Pneumonie ist nicht ausgeschlossen.',
@@ -176,4 +190,36 @@ test('marks a term that is explained from its word parts', async () => {
       /^Explained from the parts of the word: nephro?- \(.+\) \+ -megalie \(/,
     ),
   });
+});
+
+test('links only printed or translated terms in any report', async () => {
+  const fragment = fc.oneof(
+    fc.constantFrom(
+      'Ödem',
+      'kein',
+      'V.a.',
+      'Befund:',
+      'Ramipril 5 mg 1-0-0',
+      'Frau Brandner',
+      ' ',
+      '. ',
+      '-\n',
+      '\n',
+      '\t',
+    ),
+    fc.string({ unit: 'grapheme', maxLength: 3 }),
+  );
+  await fc.assert(
+    fc.asyncProperty(fc.array(fragment, { size: 'medium' }), async (fragments) => {
+      const { sections, glossary } = await translate(['Diagnose: Hypertonie', fragments.join('')]);
+      for (const { body, termSpans } of sections) {
+        for (const { start, end, glossaryIndex } of termSpans) {
+          const { term, translatedTerm } = glossary[glossaryIndex];
+          const expected = [term, translatedTerm].map((text) => text.slice(0, 2).toLowerCase());
+          expect(expected).toContain(body.slice(start, end).slice(0, 2).toLowerCase());
+        }
+      }
+    }),
+    { seed: 1 },
+  );
 });

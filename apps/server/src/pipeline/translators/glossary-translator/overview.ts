@@ -9,6 +9,7 @@ import { findAssertions } from './assertions.js';
 
 const MAX_KEY_TERM_COUNT = 3;
 const KEY_HEADING_KINDS: (HeadingKind | null)[] = ['diagnoses', 'assessment'];
+const INDIRECT_HEADING_KINDS: (HeadingKind | null)[] = ['familyHistory', 'possibleDiagnoses'];
 
 /** In order of preference. */
 const KEY_CATEGORIES: ConceptCategory[] = ['diagnosis', 'finding', 'procedure'];
@@ -18,10 +19,10 @@ function isKeySegment({ heading }: Segment): boolean {
   return KEY_HEADING_KINDS.includes(heading?.kind ?? null);
 }
 
-/** Leaves out the family's illnesses and every passage with a negation, doubt or history cue. */
+/** Leaves out the family's illnesses and whatever is negated, uncertain or past. */
 function selectKeyPassages({ segments, sourceLang }: TranslatorRequest): Passage[] {
   return (segments.some(isKeySegment) ? segments.filter(isKeySegment) : segments)
-    .filter(({ heading }) => heading?.kind !== 'familyHistory')
+    .filter(({ heading }) => !INDIRECT_HEADING_KINDS.includes(heading?.kind ?? null))
     .flatMap((segment) => segment.passages)
     .filter(
       (passage) => !passage.isLowConfidence && findAssertions(passage, sourceLang).length === 0,

@@ -44,7 +44,8 @@ function writeHeading(heading: Heading | null, request: TranslatorRequest): stri
   const [printedKey = '', plainKey = ''] = [heading.text, plainHeading].map((text) =>
     foldText(text, targetLang),
   );
-  if (printedKey.includes(plainKey) || plainKey.includes(printedKey)) return printedHeading;
+  const isRedundant = request.sourceLang === targetLang && plainKey.includes(printedKey);
+  if (isRedundant || printedKey.includes(plainKey)) return printedHeading;
   return `${capitalize(plainHeading, targetLang)} (${printedHeading})`;
 }
 
@@ -103,8 +104,8 @@ function writeDefinition(
 function writeAssertionNotes(passage: Passage, request: TranslatorRequest): string[] {
   const { sourceLang, targetLang } = request;
   if (sourceLang === targetLang) return [];
-  return findAssertions(passage, sourceLang).map(({ kind, start, end }) => {
-    const clause = quoteText(formatSourceText(passage.text.slice(start, end), request), targetLang);
+  return findAssertions(passage, sourceLang).map(({ kind, excerpt }) => {
+    const clause = quoteText(formatSourceText(excerpt, request), targetLang);
     return `${clause}: ${getPhrases(targetLang).notes[kind]}`;
   });
 }

@@ -4,6 +4,7 @@ import type { Passage, ReportFacts, SegmentationInput } from '../translator.type
 import type { TextRange } from '../wording/cues.js';
 
 const MIN_WRAPPED_LINE_LENGTH = 55;
+const MAX_PASSAGE_LENGTH = 600;
 const FULL_LINE_PERCENTILE = 0.9;
 const MIN_WRAPPED_LINE_FILL = 0.7;
 const LIST_MARKER = /^\s*(?:[•·▪●*–-]|\d{1,2}[.)])\s/;
@@ -88,6 +89,19 @@ function joinLines(lines: SourceLine[]): {
   return { text, ranges };
 }
 
+/** Cuts at a comma, or else a space, so that work per passage and model requests stay bounded. */
+function limitLength(text: string, { start, end }: TextRange): TextRange[] {
+  const ranges: TextRange[] = [];
+  let offset = start;
+  while (end - offset > MAX_PASSAGE_LENGTH) {
+    const head = text.slice(offset, offset + MAX_PASSAGE_LENGTH);
+    const length = head.lastIndexOf(', ') + 1 || head.lastIndexOf(' ') + 1 || head.length;
+    ranges.push({ start: offset, end: offset + length });
+    offset += length;
+  }
+  return [...ranges, { start: offset, end }];
+}
+
 function findSentences(text: string, terms: TermMatch[]): TextRange[] {
   const boundaries = [...text.matchAll(SENTENCE_BOUNDARY)].filter(
     ({ index }) =>
@@ -95,7 +109,9 @@ function findSentences(text: string, terms: TermMatch[]): TextRange[] {
       !terms.some((term) => term.start < index && index <= term.end),
   );
   const starts = [0, ...boundaries.map((boundary) => boundary.index + boundary[0].length)];
-  return starts.map((start, index) => ({ start, end: boundaries[index]?.index ?? text.length }));
+  return starts.flatMap((start, index) =>
+    limitLength(text, { start, end: boundaries[index]?.index ?? text.length }),
+  );
 }
 
 function splitIntoSentences(lines: SourceLine[], input: SegmentationInput): Passage[] {

@@ -12,7 +12,9 @@ const PHRASES_DIRECTORY = new URL('../../../../data/phrases/', import.meta.url);
 export const HEADING_KINDS = [
   'familyHistory',
   'allergies',
+  'previousMedication',
   'medication',
+  'possibleDiagnoses',
   'diagnoses',
   'history',
   'lab',
