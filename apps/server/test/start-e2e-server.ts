@@ -28,36 +28,46 @@ function createTestRouter(dependencies: Dependencies, sentMails: Mail[]) {
     });
 }
 
-async function startE2eServer(port: number, translator: Translator) {
-  const { dependencies, sentMails, deleteData } = await createTestEnvironment(translator, {
-    logger: createLogger('error'),
-  });
-  for (const rate of Object.values(dependencies.limits.rates)) rate.maxCount = RAISED_RATE_LIMIT;
-
-  const app = express().use(
-    cors(),
-    createTestRouter(dependencies, sentMails),
-    createApp(dependencies),
-  );
-  try {
-    const server = await startServer(dependencies, { app, port, workerConcurrency: 4 });
-    return { stop: () => server.stop().finally(deleteData) };
-  } catch (error) {
-    await deleteData();
-    throw error;
-  }
+async function createE2eEnvironment(translator: Translator) {
+  const environment = await createTestEnvironment(translator, { logger: createLogger('error') });
+  const { rates } = environment.dependencies.limits;
+  for (const rate of Object.values(rates)) rate.maxCount = RAISED_RATE_LIMIT;
+  return environment;
 }
 
 await runUntilSignal(async () => {
   const port = Number(process.env.PORT || 4100);
-  // PORT opens last, so that its health check covers both servers.
-  const failingServer = await startE2eServer(port + 1, createFailingTranslator());
+  const translators = [createTranslator({ type: 'glossary' }), createFailingTranslator()];
+  const environments = await Promise.all(translators.map(createE2eEnvironment));
+
+  async function deleteData() {
+    await Promise.all(environments.map((environment) => environment.deleteData()));
+  }
+
   try {
-    const server = await startE2eServer(port, createTranslator({ type: 'glossary' }));
+    // Both ports open together, so that a health check of either covers both.
+    const servers = await Promise.all(
+      environments.map(({ dependencies, sentMails }, index) =>
+        startServer(dependencies, {
+          app: express().use(
+            cors(),
+            createTestRouter(dependencies, sentMails),
+            createApp(dependencies),
+          ),
+          port: port + index,
+          host: '127.0.0.1',
+          workerConcurrency: 4,
+        }),
+      ),
+    );
     console.log(`End-to-end servers on ports ${port} and ${port + 1}`);
-    return { stop: async () => void (await Promise.all([server.stop(), failingServer.stop()])) };
+    return {
+      async stop() {
+        await Promise.all(servers.map((server) => server.stop())).finally(deleteData);
+      },
+    };
   } catch (error) {
-    await failingServer.stop();
+    await deleteData();
     throw error;
   }
 });

@@ -1,5 +1,5 @@
 import { runInTransaction, type Database } from '../../common/database.js';
-import type { JobPayloads } from '../../common/job-queue.repository.js';
+import { enqueueJob, type JobPayloads } from '../../common/job-queue.repository.js';
 import type { Dependencies } from '../../dependencies.js';
 import { PipelineError } from '../../pipeline/pipeline-error.js';
 import * as ledgerRepository from '../credits/ledger.repository.js';
@@ -10,7 +10,7 @@ import type { JobFailure, JobLanguages } from './jobs.repository.js';
 
 const TIMEOUT_FAILURE: JobFailure = { code: 'timeout', details: null };
 
-/** Ends with the job done or refunded. On shutdown it rejects, and another worker repeats it. */
+/** Ends with the job done or refunded. A shutdown returns it to the queue. */
 export async function runTranslationJob(
   dependencies: Dependencies,
   { translationId }: JobPayloads['translate'],
@@ -26,8 +26,7 @@ export async function runTranslationJob(
     await translateFiles(dependencies, translationId, languages, signal);
   } catch (error) {
     if (shutdownSignal.aborted) {
-      await jobsRepository.markRequeued(pool, translationId);
-      throw new Error('The worker shut down during the job');
+      return runInTransaction(pool, (transaction) => requeueJob(transaction, translationId));
     }
     const failure = timeoutSignal.aborted ? TIMEOUT_FAILURE : describeFailure(error);
     logger.warn({ err: error, translationId, errorCode: failure.code }, 'Translation job failed');
@@ -79,6 +78,12 @@ async function translateFiles(
     onProgress: reportProgress,
   });
   await jobsRepository.markDone(pool, translationId, encryption.encryptJson(result, translationId));
+}
+
+/** Adds a new queue entry, because a stopping worker may leave its own locked for hours. */
+async function requeueJob(transaction: Database, translationId: string): Promise<void> {
+  await jobsRepository.markRequeued(transaction, translationId);
+  await enqueueJob(transaction, 'translate', { translationId });
 }
 
 function describeFailure(error: unknown): JobFailure {
