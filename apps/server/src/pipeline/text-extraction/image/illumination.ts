@@ -1,3 +1,4 @@
+import { getSum } from '../statistics.js';
 import {
   createWhiteImage,
   getBrightnessQuantile,
@@ -16,6 +17,9 @@ const MIN_PAPER_BRIGHTNESS_SHARE = 0.22;
 const MIN_LIT_BRIGHTNESS_SHARE = 0.7;
 /** Lighter marks are noise, or print that shows through from the back. */
 const MAX_INK_THRESHOLD = 212;
+const MAX_SHARP_INK_LEVEL = 128;
+/** About one line of print. */
+const MIN_PRINTED_INK_SHARE = 0.0007;
 
 function averageBlocks({ pixels, width, height }: GrayImage): GrayImage {
   const blocks = createWhiteImage(Math.ceil(width / BLOCK_SIZE), Math.ceil(height / BLOCK_SIZE));
@@ -71,6 +75,8 @@ export interface FlattenedImage {
   image: GrayImage;
   /** Darker pixels are ink. */
   inkThreshold: number;
+  /** The lit paper carries ink, and even the darkest of it is gray. */
+  isBlurred: boolean;
 }
 
 /** Divides `photo` by its background, so that paper is white in light and shadow alike. */
@@ -104,5 +110,7 @@ export function flattenIllumination(photo: GrayImage): FlattenedImage {
     minLitBrightness,
     solidInkThreshold: getLevelTowardsPaper(0.25),
   });
-  return { image, inkThreshold: getLevelTowardsPaper(0.55) };
+  const inkShare = getSum(inkHistogram) / pixels.length;
+  const isBlurred = inkLevel > MAX_SHARP_INK_LEVEL && inkShare > MIN_PRINTED_INK_SHARE;
+  return { image, inkThreshold: getLevelTowardsPaper(0.55), isBlurred };
 }

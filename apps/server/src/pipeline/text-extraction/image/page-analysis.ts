@@ -12,8 +12,6 @@ export interface CleanPage extends RectifiedPage {
   inkThreshold: number;
 }
 
-/** Blur spreads ink until even its darkest parts are gray, which raises the threshold above this. */
-const MAX_SHARP_INK_THRESHOLD = 198;
 const SHARPENING = { sigma: 2.5, m1: 0.5, m2: 2, y2: 30, y3: 40 };
 
 async function sharpenImage({ pixels, width, height }: GrayImage): Promise<GrayImage> {
@@ -21,15 +19,23 @@ async function sharpenImage({ pixels, width, height }: GrayImage): Promise<GrayI
   return { pixels: await source.sharpen(SHARPENING).grayscale().raw().toBuffer(), width, height };
 }
 
-/** Returns `null` for an image without glyphs. */
-export async function cleanPage(photo: GrayImage): Promise<CleanPage | null> {
-  let flattened = flattenIllumination(photo);
-  if (flattened.inkThreshold > MAX_SHARP_INK_THRESHOLD) {
-    flattened = flattenIllumination(await sharpenImage(photo));
-  }
-  const { image, inkThreshold } = flattened;
+export interface PageAnalysis {
+  /** `null` for an image without glyphs. */
+  page: CleanPage | null;
+  isBlurred: boolean;
+}
+
+export async function analyzePhoto(photo: GrayImage): Promise<PageAnalysis> {
+  const flattened = flattenIllumination(photo);
+  const { isBlurred } = flattened;
+  const { image, inkThreshold } = isBlurred
+    ? flattenIllumination(await sharpenImage(photo))
+    : flattened;
   const page = rectifyPage(image, inkThreshold);
-  return page && { ...page, image: removeRules(page, inkThreshold), inkThreshold };
+  return {
+    page: page && { ...page, image: removeRules(page, inkThreshold), inkThreshold },
+    isBlurred,
+  };
 }
 
 export function findRows({ image, inkThreshold, glyphHeight }: CleanPage): Segment[][] {

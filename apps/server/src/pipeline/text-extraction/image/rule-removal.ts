@@ -7,12 +7,17 @@ import type { RectifiedPage } from './rectification.js';
 const MAX_GLYPH_HEIGHT = 4;
 const MIN_RULE_LENGTH = 2;
 const MIN_UNDERLINE_LENGTH = 5;
+/** Thin rules are lighter than text, and would fall to pieces at the threshold for ink. */
+const RULE_THRESHOLD = 200;
 /** Erasing also covers the gray fringe around the ink. */
 const FRINGE_WIDTH = 2;
 
 function isRule(component: Component, glyphHeight: number): boolean {
   const [width, height] = [getWidth(component), getHeight(component)];
-  if (height > MAX_GLYPH_HEIGHT * glyphHeight) return true;
+  // Lines of text that touch each other are tall too, but neither hollow nor solid.
+  const fillShare = component.area / (width * height);
+  const isHollowOrSolid = fillShare < 0.2 || fillShare > 0.7;
+  if (height > (isHollowOrSolid ? 1 : 2) * MAX_GLYPH_HEIGHT * glyphHeight) return true;
   if (height > 2 * glyphHeight && component.area / height < 0.18 * glyphHeight) return true;
   if (width > 3 * glyphHeight && height < 0.45 * glyphHeight) return true;
   // An Arabic or blurred word has long runs too, but is not this thin on average.
@@ -63,7 +68,7 @@ function findAttachedGlyphs(rules: Component[], page: RectifiedPage): Component[
 /** Returns the image of `page` without table grids, underlines, page edges and pictures. */
 export function removeRules(page: RectifiedPage, inkThreshold: number): GrayImage {
   const { image, glyphHeight } = page;
-  const components = findComponents(image, inkThreshold);
+  const components = findComponents(image, Math.max(inkThreshold, RULE_THRESHOLD));
   const rules = new Set(components.filter((component) => isRule(component, glyphHeight)));
   if (rules.size === 0) return image;
 

@@ -62,7 +62,7 @@ export function removeClutter(cells: RecognizedCell[]): RecognizedCell[] {
     (cell) =>
       !isSpeck(cell) &&
       (containsCenter(textArea, cell.segment) ||
-        isTextLike(cell.segment) ||
+        (isTextLike(cell.segment) && cell.segment.letters.length >= 3) ||
         isCellOfTableRow(cell, certainCells)),
   );
 }

@@ -38,6 +38,10 @@ test('doubts a number with a digit that the ink lacks', () => {
   expect(isDoubtful(createCell('235,5', { printedText: '35,5' }))).toBe(true);
 });
 
+test('doubts a range with a digit that the ink lacks', () => {
+  expect(isDoubtful(createCell('235,5 - 45,5', { printedText: '35,545,5' }))).toBe(true);
+});
+
 test('doubts Eastern Arabic digits at any confidence', () => {
   expect(isDoubtful(createCell('١٣٠'))).toBe(true);
 });

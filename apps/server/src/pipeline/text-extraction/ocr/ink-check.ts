@@ -10,7 +10,7 @@ import type { RecognizedCell } from './row-recognition.js';
 const NUMERIC_CELL = /^[-–<>\d.,]*\d[-–<>\d.,]*$/;
 
 function getCompactText({ words }: RecognizedCell): string {
-  return words.map((word) => word.text).join('');
+  return words.map((word) => word.text.replaceAll(' ', '')).join('');
 }
 
 function countGlyphs(numericText: string): number {

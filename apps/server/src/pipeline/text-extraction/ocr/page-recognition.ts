@@ -6,7 +6,7 @@ import {
   rotateHalfTurn,
   type GrayImage,
 } from '../image/gray-image.js';
-import { cleanPage, findRows } from '../image/page-analysis.js';
+import { analyzePhoto, findRows } from '../image/page-analysis.js';
 import type { Segment } from '../image/segmentation.js';
 import { detectLanguage } from '../language-detection.js';
 import { getWidth, type TextBox } from '../layout/box.js';
@@ -75,7 +75,7 @@ function toTextBoxes(cells: RecognizedCell[]): TextBox[] {
   });
 }
 
-/** Tells blurred print, which the user should photograph again, from a picture without text. */
+/** Tells print that the user should photograph again from a picture without text. */
 function showsText(rows: Segment[][]): boolean {
   const segments = rows.flat();
   const textWidth = getSum(segments.filter(isTextLike).map(getWidth));
@@ -87,13 +87,15 @@ async function recognizeDarkText(
   photo: GrayImage,
   sourceLang: SourceLanguage,
 ): Promise<RecognizedPage> {
-  const page = await cleanPage(photo);
-  if (!page) return BLANK_PAGE;
+  const { page, isBlurred } = await analyzePhoto(photo);
+  // Heavy blur leaves no glyphs, and such a page must not pass as blank.
+  const pageWithoutText = isBlurred ? UNREADABLE_PAGE : BLANK_PAGE;
+  if (!page) return pageWithoutText;
   const detectedRows = findRows(page);
-  if (!detectedRows.flat().some(isTextLike)) return BLANK_PAGE;
+  if (!detectedRows.flat().some(isTextLike)) return pageWithoutText;
   const reading = await probeReading(engine, page.image, detectedRows, sourceLang);
   if (reading.confidence < MIN_PROBE_CONFIDENCE) {
-    return showsText(detectedRows) ? UNREADABLE_PAGE : BLANK_PAGE;
+    return showsText(detectedRows) ? UNREADABLE_PAGE : pageWithoutText;
   }
 
   const image = reading.isUpsideDown ? rotateHalfTurn(page.image) : page.image;
