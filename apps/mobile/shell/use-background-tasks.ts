@@ -2,12 +2,14 @@ import { useEffect } from 'react';
 
 import { useAccountRefresh } from '@/features/account';
 import { usePurchaseRecovery } from '@/features/credits';
+import { HOUSEHOLD_OUTBOX_HANDLERS, useHouseholdSync } from '@/features/household';
+import { useReminders } from '@/features/reminders';
 import { REPORT_OUTBOX_HANDLERS, useJobPolling } from '@/features/reports';
 import { useDependencies, type OutboxHandlers } from '@/lib/dependencies';
 import { startOutbox } from '@/lib/outbox';
 import { subscribeToResume } from '@/lib/query';
 
-const OUTBOX_HANDLERS: OutboxHandlers = { ...REPORT_OUTBOX_HANDLERS };
+const OUTBOX_HANDLERS: OutboxHandlers = { ...REPORT_OUTBOX_HANDLERS, ...HOUSEHOLD_OUTBOX_HANDLERS };
 
 function useOutbox(): void {
   const dependencies = useDependencies();
@@ -34,4 +36,6 @@ export function useBackgroundTasks(): void {
   useAccountRefresh();
   usePurchaseRecovery();
   useJobPolling();
+  useHouseholdSync();
+  useReminders();
 }

@@ -2,6 +2,9 @@ import { useLayoutEffect, type PropsWithChildren, type ReactElement } from 'reac
 
 import { useDirection, useLanguage } from '@/lib/i18n';
 
+import { NotificationsOverlay } from './notifications';
+import { PrinterOverlay } from './printer';
+
 /** Gives the document the language and direction that a phone derives from the layout. */
 export function BrowserFrame({ children }: PropsWithChildren): ReactElement {
   const language = useLanguage();
@@ -10,5 +13,11 @@ export function BrowserFrame({ children }: PropsWithChildren): ReactElement {
     document.documentElement.lang = language;
     document.documentElement.dir = direction;
   }, [language, direction]);
-  return <>{children}</>;
+  return (
+    <>
+      {children}
+      <NotificationsOverlay />
+      <PrinterOverlay />
+    </>
+  );
 }

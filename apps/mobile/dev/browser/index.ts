@@ -6,6 +6,10 @@ import { createSqliteConnection } from '@/lib/device/sqlite-connection';
 
 import { BrowserDateTimePicker } from './date-time-picker';
 import { browserFiles } from './files';
+import { browserAppLock } from './app-lock';
+import { browserNotifications } from './notifications';
+import { browserPrinter } from './printer';
+import { browserScanner } from './scanner';
 
 const DATABASE_NAME = 'klarblatt.db';
 
@@ -19,6 +23,10 @@ export function createBrowserServices(apiUrl: string, billing: Billing): DeviceS
       erase: () => deleteDatabaseAsync(DATABASE_NAME),
     },
     files: browserFiles,
+    appLock: browserAppLock,
+    notifications: browserNotifications,
+    printer: browserPrinter,
+    scanner: browserScanner,
     secureStorage: {
       getItem: async (key) => localStorage.getItem(`secure.${key}`),
       setItem: async (key, value) => localStorage.setItem(`secure.${key}`, value),

@@ -4,6 +4,10 @@ import type { SqlConnection } from '@/lib/database';
 
 import type { Billing } from './billing.types';
 import type { Files } from './files.types';
+import type { AppLock } from './app-lock.types';
+import type { Notifications } from './notifications.types';
+import type { Printer } from './printer.types';
+import type { Scanner } from './scanner.types';
 
 export interface SecureStorage {
   getItem(key: string): Promise<string | null>;
@@ -39,6 +43,10 @@ export interface DeviceServices {
   billing: Billing;
   databaseFile: DatabaseFile;
   files: Files;
+  appLock: AppLock;
+  notifications: Notifications;
+  printer: Printer;
+  scanner: Scanner;
   secureStorage: SecureStorage;
   speech: Speech;
   DateTimePicker: ComponentType<DateTimePickerProps>;

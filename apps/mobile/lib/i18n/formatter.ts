@@ -1,5 +1,7 @@
 import { parseISO } from 'date-fns/parseISO';
 
+import type { DecimalSeparator } from '@/lib/parse-decimal';
+
 import { LANGUAGES, type LanguageCode } from './languages';
 
 const DATE_STYLES = {
@@ -18,6 +20,7 @@ const DATE_STYLES = {
 export type DateStyle = keyof typeof DATE_STYLES;
 
 export interface Formatter {
+  decimalSeparator: DecimalSeparator;
   /** A string `date` is ISO 8601; one without a time is a calendar date and never shifts. */
   formatDate(date: Date | string, style?: DateStyle): string;
   formatNumber(value: number, maximumFractionDigits?: number): string;
@@ -28,6 +31,7 @@ export interface Formatter {
 export function createFormatter(language: LanguageCode): Formatter {
   const locale = `${LANGUAGES[language].localeTag}-u-ca-gregory-nu-latn`;
   return {
+    decimalSeparator: (0.5).toLocaleString(locale).includes(',') ? ',' : '.',
     formatDate: (date, style = 'medium') =>
       (typeof date === 'string' ? parseISO(date) : date).toLocaleDateString(
         locale,

@@ -6,6 +6,10 @@ import { createPhoneBilling } from './billing';
 import { createPhoneDatabaseFile } from './database-file';
 import { PhoneDateTimePicker } from './date-time-picker';
 import { phoneFiles } from './files';
+import { phoneAppLock } from './app-lock';
+import { phoneNotifications } from './notifications';
+import { phonePrinter } from './printer';
+import { phoneScanner } from './scanner';
 import { phoneSecureStorage } from './secure-storage';
 import { phoneSpeech } from './speech';
 
@@ -15,6 +19,10 @@ export function createPhoneServices(apiUrl: string, billing: Billing): DeviceSer
     billing,
     databaseFile: createPhoneDatabaseFile(phoneSecureStorage),
     files: phoneFiles,
+    appLock: phoneAppLock,
+    notifications: phoneNotifications,
+    printer: phonePrinter,
+    scanner: phoneScanner,
     secureStorage: phoneSecureStorage,
     speech: phoneSpeech,
     DateTimePicker: PhoneDateTimePicker,

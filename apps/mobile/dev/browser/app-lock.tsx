@@ -1,0 +1,3 @@
+import type { AppLock } from '@/lib/device';
+
+export const browserAppLock: AppLock = {};

@@ -1,0 +1,3 @@
+import type { Scanner } from '@/lib/device';
+
+export const browserScanner: Scanner = {};

@@ -1,0 +1,5 @@
+import type { OutboxHandlers } from '@/lib/dependencies';
+
+export const HOUSEHOLD_OUTBOX_HANDLERS: OutboxHandlers = {};
+
+export function useHouseholdSync(): void {}

@@ -1,0 +1,3 @@
+import type { AppLock } from '../app-lock.types';
+
+export const phoneAppLock: AppLock = {};

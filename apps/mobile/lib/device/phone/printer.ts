@@ -1,0 +1,3 @@
+import type { Printer } from '../printer.types';
+
+export const phonePrinter: Printer = {};

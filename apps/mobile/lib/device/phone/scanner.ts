@@ -1,0 +1,3 @@
+import type { Scanner } from '../scanner.types';
+
+export const phoneScanner: Scanner = {};

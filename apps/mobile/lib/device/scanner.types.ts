@@ -1,0 +1,1 @@
+export type Scanner = Record<string, never>;
