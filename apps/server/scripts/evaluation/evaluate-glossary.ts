@@ -1,4 +1,4 @@
-import { readdir, readFile } from 'node:fs/promises';
+import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 
 import {
@@ -7,6 +7,7 @@ import {
   TOKEN_PATTERN,
   type TermMatch,
 } from '../../src/pipeline/glossary/index.js';
+import { formatShare, listBasePaths } from './evaluation-files.js';
 
 interface Occurrence {
   start: number;
@@ -52,20 +53,16 @@ function isWhollyCovered({ start, end }: Occurrence, matches: TermMatch[]): bool
   );
 }
 
-function formatShare(count: number, totalCount: number): string {
-  return `${((100 * count) / totalCount).toFixed(1)} % (${count} of ${totalCount})`;
-}
-
 /** Prints the share of labelled jargon, and of all other words, that the glossary explains. */
 export async function evaluateGlossary(dataDirectory: string): Promise<void> {
   const lettersDirectory = join(dataDirectory, 'letters');
   const jargonPatterns = await readJargonPatterns(join(lettersDirectory, 'jargon.tsv'));
-  const fileNames = (await readdir(lettersDirectory)).filter((name) => name.endsWith('.txt'));
+  const letterPaths = await listBasePaths(lettersDirectory, '.txt');
   const glossary = loadGlossary();
   const counts = { jargon: 0, explained: 0, whollyExplained: 0, everyday: 0, explainedEveryday: 0 };
 
-  for (const fileName of fileNames) {
-    const text = await readFile(join(lettersDirectory, fileName), 'utf8');
+  for (const letterPath of letterPaths) {
+    const text = await readFile(`${letterPath}.txt`, 'utf8');
     const matches = glossary.findTerms(text, 'de').filter(needsExplanation);
     const jargon = jargonPatterns.flatMap((pattern) => findOccurrences(text, pattern));
     const everydayWords = findOccurrences(text, TOKEN_PATTERN).filter(
@@ -87,7 +84,7 @@ export async function evaluateGlossary(dataDirectory: string): Promise<void> {
     ).length;
   }
 
-  console.log(`Glossary, ${fileNames.length} German letters`);
+  console.log(`Glossary, ${letterPaths.length} German letters`);
   console.log(
     `  Jargon explained wholly or in part: ${formatShare(counts.explained, counts.jargon)}`,
   );

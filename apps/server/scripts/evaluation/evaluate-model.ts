@@ -1,4 +1,4 @@
-import { readdir, readFile } from 'node:fs/promises';
+import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 
 import { createPipeline } from '../../src/pipeline/create-pipeline.js';
@@ -6,6 +6,7 @@ import { PipelineError } from '../../src/pipeline/pipeline-error.js';
 import { createModelClient } from '../../src/pipeline/translators/model-translator/model-client.js';
 import { createModelTranslator } from '../../src/pipeline/translators/model-translator/model-translator.js';
 import { readModelConfig } from '../model-config.js';
+import { listBasePaths } from './evaluation-files.js';
 import { createPlainTextExtractor } from './plain-text-extractor.js';
 
 const LONG_WORD_LENGTH = 7;
@@ -45,13 +46,13 @@ export async function evaluateModel(dataDirectory: string): Promise<void> {
     catalogDirectory: null,
   });
   const lettersDirectory = join(dataDirectory, 'letters');
-  const fileNames = (await readdir(lettersDirectory)).filter((name) => name.endsWith('.txt'));
+  const letterPaths = await listBasePaths(lettersDirectory, '.txt');
   const errorCodes: string[] = [];
   const sourceTexts: string[] = [];
   const resultTexts: string[] = [];
 
-  for (const fileName of fileNames) {
-    const file = await readFile(join(lettersDirectory, fileName));
+  for (const letterPath of letterPaths) {
+    const file = await readFile(`${letterPath}.txt`);
     try {
       const { result } = await pipeline.translateDocument({
         files: [file],
@@ -69,12 +70,12 @@ export async function evaluateModel(dataDirectory: string): Promise<void> {
   }
 
   const rejections = violatedRulesByReply.filter((rules) => rules.length > 0);
-  console.log(`Model "${config.model}", ${fileNames.length} German letters`);
+  console.log(`Model "${config.model}", ${letterPaths.length} German letters`);
   console.log(
     `  Replies rejected: ${rejections.length} of ${violatedRulesByReply.length}${formatCounts(rejections.flat())}`,
   );
   console.log(
-    `  Letters failed: ${errorCodes.length} of ${fileNames.length}${formatCounts(errorCodes)}`,
+    `  Letters failed: ${errorCodes.length} of ${letterPaths.length}${formatCounts(errorCodes)}`,
   );
   if (resultTexts.length === 0) return;
   const [sourceLix, resultLix] = [sourceTexts, resultTexts].map((texts) =>

@@ -14,6 +14,7 @@ const SHORT_COMPONENT =
 const MEANING_CHANGING_PREFIX = /(?:^(?:nicht|non|anti|pseudo|hypo|hyper|dys)|un)$/;
 
 function findComponent(text: string, index: TermIndex): GlossaryEntry | null {
+  if (/^\p{M}/u.test(text)) return null;
   const entry = index.findWord(text);
   if (!entry || entry.category === 'qualifier') return null;
   const isDistinctive =

@@ -28,6 +28,7 @@ const SPELLING_RULES: Partial<Record<LanguageCode, SpellingRule[]>> = {
   fa: ARABIC_SCRIPT_RULES,
 };
 
+const PRINTABLE_ASCII = /^[ -~]*$/;
 const BASE_LETTERS: Record<string, string> = { ı: 'i', ł: 'l', đ: 'd', ς: 'σ' };
 
 /** Lower-cases `word` and unifies alternative spellings. Keeps the diacritics that stemmers need. */
@@ -40,6 +41,7 @@ export function normalizeSpelling(word: string, language: LanguageCode): string 
 }
 
 export function removeDiacritics(text: string): string {
+  if (PRINTABLE_ASCII.test(text)) return text;
   return text
     .normalize('NFD')
     .replace(/\p{M}/gu, '')

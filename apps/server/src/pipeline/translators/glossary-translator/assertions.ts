@@ -82,7 +82,9 @@ function findScope(passage: Passage, cue: Cue, language: LanguageCode): Assertio
   if (target === 'self') return createAssertion({ start, end });
 
   const clause = findClause(passage, cue);
-  if (target === 'preceding' || !CONTENT.test(text.slice(end, clause.end))) {
+  // Turkish puts its cues after the term: "pnömoni şüphesi".
+  const followsTarget = target === 'preceding' || language === 'tr';
+  if (followsTarget || !CONTENT.test(text.slice(end, clause.end))) {
     const cutWord = [...text.slice(clause.start, start).matchAll(/\S+/g)].at(
       -MAX_SCOPE_WORD_COUNT - 1,
     );

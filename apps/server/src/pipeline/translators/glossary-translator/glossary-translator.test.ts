@@ -143,6 +143,11 @@ describe('negation, doubt and history', () => {
     expect((await getParagraphs(['Befund:', line]))[1]).toBe(`“${clause}”: ${note}`);
   });
 
+  test('cover the term in front of a Turkish cue', async () => {
+    const paragraphs = await getParagraphs(['Pnömoni şüphesi mevcuttur.'], { sourceLang: 'tr' });
+    expect(paragraphs[1]).toBe(`“Pnömoni şüphesi mevcuttur”: ${uncertainty}`);
+  });
+
   test('keep a term out of the summary and the questions', async () => {
     const { summary, suggestedQuestions } = await translate([
       'Diagnosen:',

@@ -69,7 +69,8 @@ export function createModelClient({ url, model, apiKey }: ModelConfig): ModelCli
             max_tokens: MAX_OUTPUT_TOKENS,
             temperature: TEMPERATURE,
           },
-          { signal },
+          // The library never removes its abort listener, so each request gets a signal of its own.
+          { signal: AbortSignal.any([signal]) },
         );
         return parseCompletion(response);
       } catch (error) {

@@ -10,35 +10,28 @@ export function isInsideWord(text: string, offset: number): boolean {
   return /^\p{L}{2}$/u.test(text.charAt(offset - 1) + text.charAt(offset));
 }
 
-function matchesCueWord(word: string, cueWord: string): boolean {
-  const letters = cueWord.replaceAll('*', '');
-  const allowsPrefix = cueWord.startsWith('*');
-  const allowsSuffix = cueWord.endsWith('*');
-  if (allowsPrefix) return allowsSuffix ? word.includes(letters) : word.endsWith(letters);
-  return allowsSuffix ? word.startsWith(letters) : word === letters;
+function createCuePattern(cues: string[], language: LanguageCode): RegExp {
+  const alternatives = foldText(cues.join('|'), language)
+    .split('|')
+    .sort((first, second) => second.split(' ').length - first.split(' ').length)
+    .map((cue) => cue.replaceAll('*', '[^ ]*'));
+  return new RegExp(`(?:${alternatives.join('|')})(?= |$)`, 'y');
 }
 
 /** A cue is one or more whole words. `*` at the start or end of a word stands for any letters. */
 export function findCues(text: string, cues: string[], language: LanguageCode): TextRange[] {
-  const words = [...text.matchAll(TOKEN_PATTERN)].map((match) => ({
-    folded: foldText(match[0], language),
-    start: match.index,
-    end: match.index + match[0].length,
-  }));
-  const cueWordLists = foldText(cues.join('|'), language)
-    .split('|')
-    .map((cue) => cue.split(' '));
-  return words.flatMap(({ start }, index) => {
-    const lengths = cueWordLists
-      .filter((cueWords) =>
-        cueWords.every((cueWord, offset) => {
-          const word = words[index + offset];
-          return word !== undefined && matchesCueWord(word.folded, cueWord);
-        }),
-      )
-      .map((cueWords) => cueWords.length);
-    const lastWord = lengths.length > 0 ? words[index + Math.max(...lengths) - 1] : undefined;
-    return lastWord ? [{ start, end: lastWord.end }] : [];
+  if (cues.length === 0) return [];
+  const words = [...text.matchAll(TOKEN_PATTERN)];
+  const foldedWords = words.map(([word]) => foldText(word, language).replaceAll(' ', ''));
+  const foldedText = foldedWords.join(' ');
+  const pattern = createCuePattern(cues, language);
+  let offset = 0;
+  return words.flatMap((firstWord, index) => {
+    pattern.lastIndex = offset;
+    offset += (foldedWords[index]?.length ?? 0) + 1;
+    const cueWordCount = pattern.exec(foldedText)?.[0].split(' ').length;
+    const lastWord = cueWordCount ? words[index + cueWordCount - 1] : undefined;
+    return lastWord ? [{ start: firstWord.index, end: lastWord.index + lastWord[0].length }] : [];
   });
 }
 

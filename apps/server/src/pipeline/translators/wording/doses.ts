@@ -1,4 +1,5 @@
 import type { LanguageCode } from '../../languages.js';
+import { memoizeByLanguage } from '../../memoize-by-language.js';
 import type { ExtractedMedication } from '../../result.schema.js';
 import type { Passage, TranslatorRequest } from '../translator.types.js';
 import { findCues, hasCue } from './cues.js';
@@ -12,11 +13,20 @@ const SLOT_SEPARATOR = /\s*[-–—]\s*|\t/;
 const SLOT_AMOUNT = /^(?:\p{Nd}+(?:[.,٫]\p{Nd}+)?|(?:\d )?\d\/\d|\d? ?[¼½¾⅓⅔])$/u;
 const ZERO_AMOUNT = /^[0٠۰](?:[.,]0+)?$/;
 const TIMES_PER_DAY = /^(\d) ?(?:[x×]|-?mal) ?(\D+?)\.?$/i;
-const WEEKDAY_INDEXES = [0, 1, 2, 3, 4, 5, 6];
+const WEEKDAY_COUNT = 7;
 
-function getWeekdayName(weekdayIndex: number, language: LanguageCode): string {
-  const date = Date.UTC(2024, 0, 1 + weekdayIndex);
-  return new Intl.DateTimeFormat(language, { weekday: 'long', timeZone: 'UTC' }).format(date);
+const getWeekdayNames = memoizeByLanguage((language) => {
+  const format = new Intl.DateTimeFormat(language, { weekday: 'long', timeZone: 'UTC' });
+  return Array.from({ length: WEEKDAY_COUNT }, (_, index) =>
+    format.format(Date.UTC(2024, 0, 1 + index)),
+  );
+});
+
+/** Allows any ending, as in "montags". Portuguese "segunda-feira" is often only "segunda". */
+function createWeekdayCue(weekdayName: string, language: LanguageCode): string {
+  // Turkish "Pazar" and "Cuma" begin the names of other days.
+  if (language === 'tr') return weekdayName;
+  return weekdayName.replace('-feira', '').replace(/['’]/, ' ').replace(/.$/u, '*');
 }
 
 function quoteSourceText(text: string, { sourceLang, targetLang }: LanguagePair): string {
@@ -48,10 +58,10 @@ function writeDoseInWords(
 /** Quotes a schedule that may not be daily, and translates its weekdays. Null if it names none. */
 function describeCertainDays(schedule: string, languages: LanguagePair): string | null {
   const { sourceLang, targetLang } = languages;
-  const weekdayNames = WEEKDAY_INDEXES.filter((index) => {
-    const cue = getWeekdayName(index, sourceLang).replace('-feira', '').replace(/.$/u, '*');
-    return hasCue(schedule, [cue], sourceLang);
-  }).map((index) => getWeekdayName(index, targetLang));
+  const weekdayCues = getWeekdayNames(sourceLang).map((name) => createWeekdayCue(name, sourceLang));
+  const weekdayNames = getWeekdayNames(targetLang).filter((_name, index) =>
+    hasCue(schedule, weekdayCues.slice(index, index + 1), sourceLang),
+  );
   const hasInterval = hasCue(schedule, getPhrases(sourceLang).cues.interval, sourceLang);
   if (weekdayNames.length === 0 && !hasInterval) return null;
 
