@@ -4,9 +4,11 @@ import { evaluateCodes } from './evaluation/evaluate-codes.js';
 import { evaluateGlossary } from './evaluation/evaluate-glossary.js';
 import { evaluateLabValues } from './evaluation/evaluate-lab-values.js';
 import { evaluateModel } from './evaluation/evaluate-model.js';
+import { evaluateOcr } from './evaluation/evaluate-ocr.js';
 import { evaluateRedaction } from './evaluation/evaluate-redaction.js';
 
 const EVALUATIONS = new Map<string, (dataDirectory: string) => Promise<void>>([
+  ['ocr', evaluateOcr],
   ['codes', evaluateCodes],
   ['lab-values', evaluateLabValues],
   ['redaction', evaluateRedaction],

@@ -95,7 +95,10 @@ describe('range', () => {
 test.each([
   ['mg/di', 'mg/dl'],
   ['Hg/l', 'µg/l'],
+  ['HWg/l', 'µg/l'],
   ['U/I', 'U/l'],
+  ['UA', 'U/l'],
+  ['mmol', 'mmol/l'],
   ['mmoll', 'mmol/l'],
   ['109/l', '10^9/l'],
   ['mg/L', 'mg/L'],

@@ -26,6 +26,10 @@ const OCR_REPAIRS: [RegExp, string][] = [
   [/^f[Ii1|!]$/, 'fl'],
   [/^[uHy](?=g\/|mol\/|I?U\/)/, 'µ'],
   [/\/[uHy](?=[lL]$)/, '/µ'],
+  [/^(?:[HyuµW]W|W|[Hy][uµ])(?=g\/)/, 'µ'],
+  // `/l` is narrow, so OCR drops it or reads it as one letter.
+  [/^(U)[AMIl1]$/, '$1/l'],
+  [/^([mµn]mol|mI?U)$/, '$1/l'],
   // No analyte is reported in picograms per litre or decilitre.
   [/^pg(?=\/d?l$)/, 'µg'],
 ];

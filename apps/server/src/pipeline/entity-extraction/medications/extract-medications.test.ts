@@ -10,6 +10,7 @@ const listNames = (text) => extractMedications(text).map(({ name }) => name);
 test.each([
   ['Bisoprolol 2,5 mg 1-0-1', 'Bisoprolol', '2,5 mg', '1-0-1', null],
   ['Fantasol retard 40mg ½ – 0 – 0', 'Fantasol retard', '40mg', '½ – 0 – 0', null],
+  ['Ramipri!l 5 mg 1-0-0', 'Ramipri!l', '5 mg', '1-0-0', null],
   ['Ramipril/HCT 5/12,5 mg 1-0-0', 'Ramipril/HCT', '5/12,5 mg', '1-0-0', null],
   ['1-0-0 Pantoprazol 40 mg', 'Pantoprazol', '40 mg', '1-0-0', null],
   ['MTX 15 mg 1-0-0 montags', 'MTX', '15 mg', '1-0-0', 'montags'],

@@ -7,7 +7,8 @@ export interface NameCandidate extends Span {
 }
 
 const MAX_NAME_LENGTH = 80;
-const WORD = String.raw`\p{L}[\p{L}\d®™/+-]{0,40}\.?`;
+/** Admits `!`, which OCR reads in place of `l` or beside it. */
+const WORD = String.raw`\p{L}[\p{L}\d®™!/+-]{0,40}\.?`;
 const TRADEMARKED_NAME = /(?<![\p{L}-])\p{Lu}[\p{L}-]{2,30}[®™]/gu;
 /** Up to four words and a parenthesis, directly before a strength or a dose. */
 const NAME_BEFORE_AMOUNT = new RegExp(
