@@ -1,0 +1,61 @@
+import { parseISO } from 'date-fns/parseISO';
+
+import type { Dose, DoseKey, DoseState, DoseValues } from '../medication.types';
+
+/** A dose without a log is missed this long after its time. */
+export const DUE_WINDOW_MINUTES = 120;
+const MINUTE_MS = 60_000;
+
+export function serializeDoseKey({ medicationId, localDate, slotId }: DoseKey): string {
+  return `${medicationId}/${localDate}/${slotId}`;
+}
+
+/**
+ * The instant of a dose in the phone's current time zone. A clock time that daylight saving skips
+ * moves forward; one that it repeats is its first occurrence.
+ */
+export function getDoseInstant({ localDate, time }: Pick<DoseValues, 'localDate' | 'time'>): Date {
+  return parseISO(`${localDate}T${time}`);
+}
+
+export function getDoseState(
+  dose: Pick<Dose, 'localDate' | 'time' | 'intake'>,
+  now: Date,
+): DoseState {
+  if (dose.intake) return dose.intake.state;
+  const elapsedMs = now.getTime() - getDoseInstant(dose).getTime();
+  if (elapsedMs < 0) return 'upcoming';
+  return elapsedMs < DUE_WINDOW_MINUTES * MINUTE_MS ? 'due' : 'missed';
+}
+
+export interface DoseGroup {
+  localDate: string;
+  time: string;
+  doses: Dose[];
+}
+
+/** Groups by date and clock time, in the order of `doses`. */
+export function groupDosesByTime(doses: Dose[]): DoseGroup[] {
+  const groups = new Map<string, DoseGroup>();
+  for (const dose of doses) {
+    const { localDate, time } = dose;
+    const group = groups.get(localDate + time) ?? { localDate, time, doses: [] };
+    group.doses.push(dose);
+    groups.set(localDate + time, group);
+  }
+  return [...groups.values()];
+}
+
+export interface DoseProgress {
+  takenCount: number;
+  totalCount: number;
+}
+
+/** Counts scheduled doses only. */
+export function getDoseProgress(doses: Dose[]): DoseProgress {
+  const scheduledDoses = doses.filter((dose) => !dose.isExtra);
+  return {
+    takenCount: scheduledDoses.filter((dose) => dose.intake?.state === 'taken').length,
+    totalCount: scheduledDoses.length,
+  };
+}
