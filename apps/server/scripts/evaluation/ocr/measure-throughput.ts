@@ -29,8 +29,7 @@ async function measure(label: string, files: Buffer[]): Promise<void> {
   const { user, system } = process.cpuUsage(startUsage);
   console.log(
     `${label}: ${((performance.now() - startTime) / 1000).toFixed(2)} s, ` +
-      `${((user + system) / 1e6).toFixed(2)} CPU s, ` +
-      `peak memory ${Math.round(process.resourceUsage().maxRSS / 1024)} MB`,
+      `${((user + system) / 1e6).toFixed(2)} CPU s`,
   );
 }
 
@@ -41,4 +40,5 @@ await measure('2-page text PDF, cold', [textPdf]);
 await measure('2-page text PDF, warm', [textPdf]);
 await measure(`${MAX_PAGE_COUNT} photos, cold`, pages);
 await measure(`${MAX_PAGE_COUNT} photos, warm`, pages);
+console.log(`Peak memory: ${Math.round(process.resourceUsage().maxRSS / 1024)} MB`);
 await extractor.close();

@@ -39,6 +39,7 @@ export function createTextExtractor({ threadCount }: TextExtractorOptions): Text
   const documentPool = createWorkerPool<DocumentTasks>({
     moduleName: 'document-worker',
     threadCount: DOCUMENT_THREAD_COUNT,
+    residentThreadCount: 1,
     taskTimeoutMs: DOCUMENT_TIMEOUT_MS,
     createTimeoutError: () =>
       new PipelineError('damaged_file', `Parsing exceeded ${DOCUMENT_TIMEOUT_MS} ms`),
@@ -46,6 +47,7 @@ export function createTextExtractor({ threadCount }: TextExtractorOptions): Text
   const ocrPool = createWorkerPool<OcrTasks>({
     moduleName: 'ocr-worker',
     threadCount,
+    residentThreadCount: 0,
     taskTimeoutMs: OCR_TIMEOUT_MS,
     createTimeoutError: () =>
       new PipelineError('unreadable_page', `OCR exceeded ${OCR_TIMEOUT_MS} ms`),

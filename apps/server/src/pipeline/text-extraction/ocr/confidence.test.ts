@@ -42,6 +42,17 @@ test('doubts a range with a digit that the ink lacks', () => {
   expect(isDoubtful(createCell('235,5 - 45,5', { printedText: '35,545,5' }))).toBe(true);
 });
 
+test.each(['%-0-1', '1-0-%', '1 - Y2 - 0', '1 % Tbl.'])(
+  'doubts the misread fraction in %s',
+  (text) => {
+    expect(isDoubtful(createCell(text))).toBe(true);
+  },
+);
+
+test('trusts a percentage', () => {
+  expect(isDoubtful(createCell('4,0 % - 5,7 %'))).toBe(false);
+});
+
 test('doubts Eastern Arabic digits at any confidence', () => {
   expect(isDoubtful(createCell('١٣٠'))).toBe(true);
 });

@@ -12,6 +12,9 @@ const MIN_TRUSTED_PAGE_CONFIDENCE = 75;
 const EASTERN_ARABIC_DIGIT = /[\u0660-\u0669\u06F0-\u06F9]/;
 /** `II-III` in a sans-serif font. */
 const MISREAD_ROMAN_RANGE = /^1{1,2}-1{2,3}\W*$/;
+/** The models lack `½` and `¼`, and read `%`, `Y2` or `V2` in doses such as `½-0-1` or `1 ½ Tbl.`. */
+const MISREAD_DOSE_FRACTION =
+  /(?:%|[YV][24a])(?: ?- ?\S{1,3} ?-| (?:Tbl|Tab|ML|Amp|Btl|Beutel|Messl))|- ?\S{1,3} ?- ?\d?(?:%|[YV][24a])|- ?(?:%|[YV][24a]) ?-/;
 /** Such a unit scores low only because `l`, `I`, `i` and `1` look alike; it has one meaning. */
 const UNAMBIGUOUS_UNIT = /^(?:mg|ng|mmol|mU)\/[dm]?[lLIi1][.,)]?$|^g\/d[lLIi1][.,)]?$/;
 
@@ -31,6 +34,7 @@ function isDoubtfulWord({ text, characterConfidence }: RecognizedWord): boolean 
 
 function isDoubtfulCell(cell: RecognizedCell): boolean {
   if (cell.segment.letters.length === 0) return false;
+  if (MISREAD_DOSE_FRACTION.test(cell.words.map(({ text }) => text).join(' '))) return true;
   return cell.words.length === 0 || cell.words.some(isDoubtfulWord) || contradictsInk(cell);
 }
 

@@ -13,6 +13,8 @@ export interface WorkerPoolOptions {
   /** A module in this directory, without its extension. */
   moduleName: string;
   threadCount: number;
+  /** Threads that, once started, outlive the idle timeout. */
+  residentThreadCount: number;
   /** Counted from the start of a task, without its time in the queue. */
   taskTimeoutMs: number;
   createTimeoutError: () => PipelineError;
@@ -28,7 +30,8 @@ export interface WorkerPool<Tasks extends TaskFunctions> {
   close(): Promise<void>;
 }
 
-function startPiscina({ moduleName, threadCount }: WorkerPoolOptions): Piscina {
+function startPiscina(options: WorkerPoolOptions): Piscina {
+  const { moduleName, threadCount, residentThreadCount } = options;
   const extension = extname(import.meta.url);
   const moduleUrl = new URL(`./${moduleName}${extension}`, import.meta.url).href;
   const sourceLoaderUrl = new URL('./load-typescript-worker.mjs', import.meta.url).href;
@@ -36,7 +39,7 @@ function startPiscina({ moduleName, threadCount }: WorkerPoolOptions): Piscina {
     filename: extension === '.ts' ? sourceLoaderUrl : moduleUrl,
     workerData: { moduleUrl },
     execArgv: [],
-    minThreads: 0,
+    minThreads: residentThreadCount,
     maxThreads: threadCount,
     idleTimeout: IDLE_TIMEOUT_MS,
     // Tasks await messages from Tesseract's own thread, so the event loop must keep running.
