@@ -56,6 +56,7 @@ export function createFakeBilling(): Billing {
       await writePurchases([...(await readPurchases()), purchase]);
       return { status: 'purchased', transaction: createTransaction(purchase) };
     },
+    subscribe: () => () => undefined,
     restore: async () => (await readPurchases()).map(createTransaction),
   };
 }

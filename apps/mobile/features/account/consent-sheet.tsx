@@ -6,7 +6,7 @@ import { CardList, ConfirmSheet, ListRow } from '@/components/ui';
 import { useGiveConsent } from './account.queries';
 
 interface ConsentSheetProps {
-  onConsent: () => void;
+  onConsent?: () => void;
   onClose: () => void;
 }
 

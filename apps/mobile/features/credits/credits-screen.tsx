@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -5,7 +6,6 @@ import {
   Banner,
   Button,
   Column,
-  EmptyState,
   Icon,
   QueryFallback,
   Row,
@@ -15,15 +15,16 @@ import {
   showToast,
   Text,
 } from '@/components/ui';
-import { useAccountRefresh } from '@/features/account';
+import { useAccount, useAccountRefresh } from '@/features/account';
 import type { ProductId } from '@/lib/device';
 import { getErrorText } from '@/lib/i18n';
 import { useAppMutation, useIsOnline } from '@/lib/query';
 
 import { BalanceHero } from './balance-hero';
 import { PackageOption } from './package-option';
-import { useProducts } from './purchases.queries';
-import { buyPackage, CREDITS_BY_PRODUCT, restorePurchases } from './purchases.service';
+import { PurchasesUnavailable } from './purchases-unavailable';
+import { useBuyPackage, useProducts } from './purchases.queries';
+import { CREDITS_BY_PRODUCT, restorePurchases } from './purchases.service';
 
 const BENEFIT_KEYS = ['benefits.noSubscription', 'benefits.noExpiry', 'benefits.refund'] as const;
 
@@ -31,8 +32,9 @@ export function CreditsScreen(): ReactElement {
   const { t } = useTranslation('credits');
   const isOnline = useIsOnline();
   const accountQuery = useAccountRefresh();
+  const account = useAccount().data;
   const productsQuery = useProducts();
-  const purchase = useAppMutation(buyPackage, { isErrorInline: true });
+  const purchase = useBuyPackage();
   const restore = useAppMutation(restorePurchases);
   const [selectedProductId, setSelectedProductId] = useState<ProductId>('credits_5');
 
@@ -80,10 +82,16 @@ export function CreditsScreen(): ReactElement {
       {!isOnline && products && <Banner tone="warning" icon="cloud-offline" text={t('offline')} />}
       {isOnline && error && <Banner tone="danger" text={getErrorText(error)} />}
       {purchase.data === 'pending' && <Banner icon="time" text={t('pending')} />}
-      {!products && <QueryFallback query={productsQuery} />}
-      {products?.length === 0 && (
-        <EmptyState icon="bag-handle" title={t('unavailable.title')} text={t('unavailable.text')} />
+      {purchase.data === 'unconfirmed' && <Banner icon="time" text={t('unconfirmed')} />}
+      {account?.isAnonymous && account.credits > 0 && (
+        <Banner
+          icon="mail"
+          text={t('emailOffer.text')}
+          action={{ label: t('emailOffer.action'), onPress: () => router.push('/settings/email') }}
+        />
       )}
+      {!products && <QueryFallback query={productsQuery} />}
+      {products?.length === 0 && <PurchasesUnavailable />}
       {selectedProduct && (
         <>
           <SectionHeader title={t('choosePackage')} />

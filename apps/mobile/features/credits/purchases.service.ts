@@ -1,4 +1,5 @@
 import { refreshAccount } from '@/features/account';
+import { isPermanentRejection } from '@/lib/api';
 import type { Dependencies } from '@/lib/dependencies';
 import type { ProductId, PurchaseOutcome, StoreTransaction } from '@/lib/device';
 
@@ -7,6 +8,9 @@ export const CREDITS_BY_PRODUCT: Record<ProductId, number> = {
   credits_5: 5,
   credits_15: 15,
 };
+
+/** `unconfirmed`: the store took the payment, but the server has not confirmed the credits yet. */
+export type PurchaseStatus = PurchaseOutcome['status'] | 'unconfirmed';
 
 /** The store keeps offering a transaction until it is finished, so a failure here loses nothing. */
 async function redeemTransaction(
@@ -21,21 +25,28 @@ async function redeemTransaction(
 export async function buyPackage(
   dependencies: Dependencies,
   productId: ProductId,
-): Promise<PurchaseOutcome['status']> {
+): Promise<PurchaseStatus> {
   // Reaching the server first avoids a payment that could not be credited right away.
   const account = await refreshAccount(dependencies);
   const outcome = await dependencies.device.billing.buy(productId, account.id);
-  if (outcome.status === 'purchased') {
+  if (outcome.status !== 'purchased') return outcome.status;
+  try {
     await redeemTransaction(dependencies, outcome.transaction);
     await refreshAccount(dependencies);
+    return 'purchased';
+  } catch (error) {
+    if (isPermanentRejection(error)) throw error;
+    return 'unconfirmed';
   }
-  return outcome.status;
 }
 
-/** Resubmits unfinished transactions, reloads the balance, and returns how many there were. */
-export async function restorePurchases(dependencies: Dependencies): Promise<number> {
+/** Resubmits each unfinished transaction, even after one fails, and reloads the balance. */
+export async function restorePurchases(dependencies: Dependencies): Promise<void> {
   const transactions = await dependencies.device.billing.restore();
-  for (const transaction of transactions) await redeemTransaction(dependencies, transaction);
+  const redemptions = transactions.map((transaction) =>
+    redeemTransaction(dependencies, transaction),
+  );
+  await Promise.allSettled(redemptions);
   await refreshAccount(dependencies);
-  return transactions.length;
+  await Promise.all(redemptions);
 }

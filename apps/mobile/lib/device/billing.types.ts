@@ -27,4 +27,6 @@ export interface Billing {
   buy(productId: ProductId, accountId: string): Promise<PurchaseOutcome>;
   /** Returns the transactions that were paid but not finished. */
   restore(): Promise<StoreTransaction[]>;
+  /** Calls `listener` when a transaction arrives outside `buy`. Returns the unsubscribe function. */
+  subscribe(listener: () => void): () => void;
 }

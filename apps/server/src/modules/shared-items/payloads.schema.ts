@@ -6,6 +6,11 @@ import { extractedLabValueSchema, translationResultSchema } from '../../pipeline
 const optionalTextSchema = z.string().max(500).nullish();
 const optionalDateSchema = z.iso.date().nullish();
 const slotIdSchema = z.string().min(1).max(64);
+const appliedEventCountSchema = z
+  .int()
+  .nonnegative()
+  .optional()
+  .meta({ description: "How many of the item's first events this payload includes." });
 
 export const reportPayloadSchema = z
   .object({ title: createLabelSchema(200), result: translationResultSchema })
@@ -27,6 +32,7 @@ export const medicationPayloadSchema = z
     weekdays: z.array(z.int().min(1).max(7)).optional(),
     startDate: optionalDateSchema,
     endDate: optionalDateSchema,
+    appliedEventCount: appliedEventCountSchema,
   })
   .meta({ id: 'MedicationPayload' });
 
@@ -48,10 +54,11 @@ export const pharmacyPayloadSchema = z
   .object({
     name: createLabelSchema(200),
     pzn: optionalTextSchema,
-    quantity: z.int().nonnegative(),
+    quantity: z.number().nonnegative(),
     unit: createLabelSchema(40),
     expiry: optionalDateSchema,
     location: optionalTextSchema,
+    appliedEventCount: appliedEventCountSchema,
   })
   .meta({ id: 'PharmacyPayload' });
 

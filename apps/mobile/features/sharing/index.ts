@@ -1,0 +1,6 @@
+export { RecordShareSwitch, SharedBadge, ShareSwitch } from './share-switch';
+export * from './shared-records.repository';
+export * from './sharing-rules';
+export { fetchHousehold, type HouseholdState } from './sharing.api';
+export * from './sharing.queries';
+export type * from './sharing.types';
