@@ -2,6 +2,8 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 
+import { selectSharedProfile } from './shared-profile';
+
 interface ActiveProfileState {
   /** `null`, or the id of a deleted profile, selects the first profile. */
   profileId: string | null;
@@ -16,5 +18,6 @@ export const useActiveProfileStore = create<ActiveProfileState>()(
 );
 
 export function selectProfile(profileId: string | null): void {
+  selectSharedProfile(null);
   useActiveProfileStore.setState({ profileId });
 }

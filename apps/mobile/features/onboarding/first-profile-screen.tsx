@@ -25,7 +25,7 @@ export function FirstProfileScreen(): ReactElement {
       <FormTextField
         control={control}
         name="displayName"
-        label={t('profiles:form.name')}
+        label={t('profiles:fields.name')}
         hint={t('firstProfile.hint')}
         icon="person-outline"
         autoCapitalize="words"

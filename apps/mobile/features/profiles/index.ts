@@ -1,5 +1,7 @@
-export { NewProfileScreen } from './new-profile-screen';
+export { DeleteProfileSheet } from './delete-profile-sheet';
+export { EditProfileScreen, NewProfileScreen } from './profile-form-screen';
+export { createNameSchema } from './profile-rules';
 export { ProfileSwitcher } from './profile-switcher';
-export { useActiveProfile, useCreateProfile, useProfiles } from './profiles.queries';
+export { useActiveProfile, useCreateProfile, useProfile, useProfiles } from './profiles.queries';
 export { insertProfile, listProfiles, type Profile } from './profiles.repository';
 export { useProfileForm } from './use-profile-form';

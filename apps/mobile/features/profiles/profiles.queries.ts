@@ -3,10 +3,14 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import { useAppMutation, useLocalQuery, type Mutation } from '@/lib/query';
 import { selectProfile, useActiveProfileStore } from '@/store/active-profile';
 
-import { insertProfile, listProfiles, type Profile } from './profiles.repository';
+import { insertProfile, listProfiles, updateProfile, type Profile, type ProfileInput } from './profiles.repository';
 
 export function useProfiles(): UseQueryResult<Profile[]> {
   return useLocalQuery(['profiles'], listProfiles);
+}
+
+export function useProfile(profileId: string): Profile | undefined {
+  return useProfiles().data?.find(({ id }) => id === profileId);
 }
 
 /** For screens behind first launch, which the navigator shows only while a profile exists. */
@@ -19,8 +23,12 @@ export function useActiveProfile(): Profile {
 }
 
 /** Creates a profile and makes it the active one. */
-export function useCreateProfile(): Mutation<void, Pick<Profile, 'displayName'>> {
+export function useCreateProfile(): Mutation<void, ProfileInput> {
   return useAppMutation(async ({ database }, input) =>
     selectProfile(await insertProfile(database, input)),
   );
+}
+
+export function useUpdateProfile(profileId: string): Mutation<void, ProfileInput> {
+  return useAppMutation(({ database }, input) => updateProfile(database, profileId, input));
 }

@@ -1,22 +1,20 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
 
-const MAX_NAME_LENGTH = 40;
+import { createProfileSchema, type ProfileFormValues } from './profile-rules';
+import type { ProfileInput } from './profiles.repository';
 
-interface ProfileFormValues {
-  displayName: string;
-}
-
-export function useProfileForm(): UseFormReturn<ProfileFormValues> {
+export function useProfileForm(profile?: ProfileInput): UseFormReturn<ProfileFormValues, unknown, ProfileInput> {
   const { t } = useTranslation(['profiles', 'common']);
-  const schema = z.object({
-    displayName: z
-      .string()
-      .trim()
-      .min(1, t('form.nameRequired'))
-      .max(MAX_NAME_LENGTH, t('common:tooLong', { limit: MAX_NAME_LENGTH })),
+  return useForm({
+    resolver: zodResolver(createProfileSchema(t, new Date())),
+    defaultValues: {
+      displayName: profile?.displayName ?? '',
+      birthYear: profile?.birthYear?.toString() ?? '',
+      allergies: profile?.allergies ?? '',
+      conditions: profile?.conditions ?? '',
+      notes: profile?.notes ?? '',
+    },
   });
-  return useForm({ resolver: zodResolver(schema), defaultValues: { displayName: '' } });
 }
