@@ -11,7 +11,10 @@ import { GUTTER } from '@/lib/theme';
 
 export function HomeHeader(): ReactElement {
   const { t } = useTranslation(['common', 'sharing']);
-  const sharedProfiles = listSharedProfiles(useSharedItems()).map((profile) => ({ ...profile, caption: t('sharing:sharedBy', { name: profile.ownerName }) }));
+  const sharedProfiles = listSharedProfiles(useSharedItems()).map((profile) => ({
+    ...profile,
+    caption: t('sharing:sharedBy', { name: profile.ownerName }),
+  }));
   const insets = useSafeAreaInsets();
   return (
     <Row

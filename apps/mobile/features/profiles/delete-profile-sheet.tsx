@@ -7,7 +7,13 @@ import { useAppMutation } from '@/lib/query';
 import { useProfiles } from './profiles.queries';
 import { deleteProfile, type Profile } from './profiles.repository';
 
-export function DeleteProfileSheet({ profile, onClose }: { profile: Profile; onClose: () => void }): ReactElement {
+export function DeleteProfileSheet({
+  profile,
+  onClose,
+}: {
+  profile: Profile;
+  onClose: () => void;
+}): ReactElement {
   const { t } = useTranslation(['profiles', 'common']);
   const isOnlyProfile = useProfiles().data?.length === 1;
   const deletion = useAppMutation(({ database }) => deleteProfile(database, profile.id));
@@ -25,5 +31,14 @@ export function DeleteProfileSheet({ profile, onClose }: { profile: Profile; onC
       </Sheet>
     );
   }
-  return <ConfirmSheet title={t('delete.title', { name: profile.displayName })} message={t('delete.message')} confirmLabel={t('common:delete')} isDestructive onConfirm={confirmDeletion} onClose={onClose} />;
+  return (
+    <ConfirmSheet
+      title={t('delete.title', { name: profile.displayName })}
+      message={t('delete.message')}
+      confirmLabel={t('common:delete')}
+      isDestructive
+      onConfirm={confirmDeletion}
+      onClose={onClose}
+    />
+  );
 }

@@ -2,7 +2,14 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, DiscardGuard, FormTextField, MissingRecordScreen, Screen, ScreenHeader } from '@/components/ui';
+import {
+  Button,
+  DiscardGuard,
+  FormTextField,
+  MissingRecordScreen,
+  Screen,
+  ScreenHeader,
+} from '@/components/ui';
 import type { Mutation } from '@/lib/query';
 
 import { useCreateProfile, useProfile, useUpdateProfile } from './profiles.queries';
@@ -20,9 +27,26 @@ function ProfileForm({ title, profile, saving }: ProfileFormProps): ReactElement
   const { control, handleSubmit, formState } = useProfileForm(profile);
   const submitForm = handleSubmit((values) => saving.mutate(values));
   return (
-    <Screen header={<ScreenHeader title={title} backIcon="close" />} footer={<Button label={t('common:save')} onPress={submitForm} isLoading={saving.isPending} />}>
-      <FormTextField control={control} name="displayName" label={t('fields.name')} icon="person-outline" autoCapitalize="words" autoFocus={!profile} />
-      <FormTextField control={control} name="birthYear" label={t('fields.birthYear')} icon="calendar-outline" inputMode="numeric" hint={t('form.optionalHint')} />
+    <Screen
+      header={<ScreenHeader title={title} backIcon="close" />}
+      footer={<Button label={t('common:save')} onPress={submitForm} isLoading={saving.isPending} />}
+    >
+      <FormTextField
+        control={control}
+        name="displayName"
+        label={t('fields.name')}
+        icon="person-outline"
+        autoCapitalize="words"
+        autoFocus={!profile}
+      />
+      <FormTextField
+        control={control}
+        name="birthYear"
+        label={t('fields.birthYear')}
+        icon="calendar-outline"
+        inputMode="numeric"
+        hint={t('form.optionalHint')}
+      />
       <FormTextField control={control} name="allergies" label={t('fields.allergies')} multiline />
       <FormTextField control={control} name="conditions" label={t('fields.conditions')} multiline />
       <FormTextField control={control} name="notes" label={t('fields.notes')} multiline />
@@ -41,5 +65,9 @@ export function EditProfileScreen(): ReactElement {
   const { profileId } = useLocalSearchParams<{ profileId: string }>();
   const profile = useProfile(profileId);
   const updateProfile = useUpdateProfile(profileId);
-  return profile ? <ProfileForm title={t('edit')} profile={profile} saving={updateProfile} /> : <MissingRecordScreen />;
+  return profile ? (
+    <ProfileForm title={t('edit')} profile={profile} saving={updateProfile} />
+  ) : (
+    <MissingRecordScreen />
+  );
 }

@@ -1,10 +1,14 @@
 import { createProfileSchema } from './profile-rules';
 
 const VALUES = { displayName: 'Anna', birthYear: '', allergies: '', conditions: '', notes: '' };
-const parseProfile = (changes) => createProfileSchema((key) => key, new Date(2027, 0, 10)).safeParse({ ...VALUES, ...changes });
+const parseProfile = (changes) =>
+  createProfileSchema((key) => key, new Date(2027, 0, 10)).safeParse({ ...VALUES, ...changes });
 
 test('stores blank optional fields as null', () => {
-  expect(parseProfile({ allergies: '  ' }).data).toMatchObject({ birthYear: null, allergies: null });
+  expect(parseProfile({ allergies: '  ' }).data).toMatchObject({
+    birthYear: null,
+    allergies: null,
+  });
 });
 
 test.each([' 1951 ', '١٩٥١', '۱۹۵۱'])('reads the birth year %j', (birthYear) => {

@@ -15,15 +15,37 @@ export type ProfileFormValues = Record<keyof ProfileInput, string>;
 
 /** For the name of a profile, a household or a member. */
 export function createNameSchema(t: Translate): z.ZodString {
-  return z.string().trim().min(1, t('form.nameRequired')).max(MAX_NAME_LENGTH, t('common:tooLong', { limit: MAX_NAME_LENGTH }));
+  return z
+    .string()
+    .trim()
+    .min(1, t('form.nameRequired'))
+    .max(MAX_NAME_LENGTH, t('common:tooLong', { limit: MAX_NAME_LENGTH }));
 }
 
-export function createProfileSchema(t: Translate, now: Date): z.ZodType<ProfileInput, ProfileFormValues> {
-  const optionalTextSchema = z.string().trim().max(MAX_TEXT_LENGTH, t('common:tooLong', { limit: MAX_TEXT_LENGTH })).transform((text) => text || null);
+export function createProfileSchema(
+  t: Translate,
+  now: Date,
+): z.ZodType<ProfileInput, ProfileFormValues> {
+  const optionalTextSchema = z
+    .string()
+    .trim()
+    .max(MAX_TEXT_LENGTH, t('common:tooLong', { limit: MAX_TEXT_LENGTH }))
+    .transform((text) => text || null);
   const birthYearSchema = z
     .string()
     .trim()
     .transform((text) => (text === '' ? null : Number(normalizeDigits(text))))
-    .refine((year) => year === null || (Number.isInteger(year) && year >= MIN_BIRTH_YEAR && year <= now.getFullYear()), t('form.birthYearInvalid'));
-  return z.object({ displayName: createNameSchema(t), birthYear: birthYearSchema, allergies: optionalTextSchema, conditions: optionalTextSchema, notes: optionalTextSchema });
+    .refine(
+      (year) =>
+        year === null ||
+        (Number.isInteger(year) && year >= MIN_BIRTH_YEAR && year <= now.getFullYear()),
+      t('form.birthYearInvalid'),
+    );
+  return z.object({
+    displayName: createNameSchema(t),
+    birthYear: birthYearSchema,
+    allergies: optionalTextSchema,
+    conditions: optionalTextSchema,
+    notes: optionalTextSchema,
+  });
 }

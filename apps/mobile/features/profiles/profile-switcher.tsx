@@ -2,7 +2,17 @@ import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Avatar, Button, Column, Icon, OptionSheet, Overline, Row, Text, Touchable } from '@/components/ui';
+import {
+  Avatar,
+  Button,
+  Column,
+  Icon,
+  OptionSheet,
+  Overline,
+  Row,
+  Text,
+  Touchable,
+} from '@/components/ui';
 import { selectProfile } from '@/store/active-profile';
 import { selectSharedProfile, useSharedProfileStore } from '@/store/shared-profile';
 
@@ -17,7 +27,11 @@ export interface SharedProfileOption {
   caption: string;
 }
 
-export function ProfileSwitcher({ sharedProfiles }: { sharedProfiles: SharedProfileOption[] }): ReactElement {
+export function ProfileSwitcher({
+  sharedProfiles,
+}: {
+  sharedProfiles: SharedProfileOption[];
+}): ReactElement {
   const { t } = useTranslation('profiles');
   const profiles = useProfiles().data ?? [];
   const activeProfile = useActiveProfile();
@@ -25,12 +39,25 @@ export function ProfileSwitcher({ sharedProfiles }: { sharedProfiles: SharedProf
   const [isOpen, setIsOpen] = useState(false);
 
   const options = [
-    ...profiles.map((profile) => ({ ...profile, key: profile.id, caption: undefined, select: selectProfile })),
-    ...sharedProfiles.map((profile) => ({ ...profile, key: `shared-${profile.id}`, colorIndex: SHARED_PROFILE_COLOR_INDEX, select: selectSharedProfile })),
+    ...profiles.map((profile) => ({
+      ...profile,
+      key: profile.id,
+      caption: undefined,
+      select: selectProfile,
+    })),
+    ...sharedProfiles.map((profile) => ({
+      ...profile,
+      key: `shared-${profile.id}`,
+      colorIndex: SHARED_PROFILE_COLOR_INDEX,
+      select: selectSharedProfile,
+    })),
   ];
   const selectedKey = sharedProfileId ? `shared-${sharedProfileId}` : activeProfile.id;
   // A shared profile's name is unknown while the app is offline.
-  const { displayName, colorIndex } = options.find(({ key }) => key === selectedKey) ?? { displayName: '…', colorIndex: SHARED_PROFILE_COLOR_INDEX };
+  const { displayName, colorIndex } = options.find(({ key }) => key === selectedKey) ?? {
+    displayName: '…',
+    colorIndex: SHARED_PROFILE_COLOR_INDEX,
+  };
 
   function selectOption(optionKey: string): void {
     const option = options.find(({ key }) => key === optionKey);
@@ -44,13 +71,21 @@ export function ProfileSwitcher({ sharedProfiles }: { sharedProfiles: SharedProf
 
   return (
     <>
-      <Touchable aria-label={t('switcher.label', { name: displayName })} onPress={() => setIsOpen(true)} style={{ flex: 1 }}>
+      <Touchable
+        aria-label={t('switcher.label', { name: displayName })}
+        onPress={() => setIsOpen(true)}
+        style={{ flex: 1 }}
+      >
         <Row>
           <Avatar name={displayName} colorIndex={colorIndex} />
           <Column isFlexible>
-            <Overline numberOfLines={1} maxFontSizeMultiplier={1.2}>{t(sharedProfileId ? 'switcher.sharedOverline' : 'switcher.overline')}</Overline>
+            <Overline numberOfLines={1} maxFontSizeMultiplier={1.2}>
+              {t(sharedProfileId ? 'switcher.sharedOverline' : 'switcher.overline')}
+            </Overline>
             <Row gap={4}>
-              <Text variant="rowTitle" numberOfLines={1} maxFontSizeMultiplier={1.3}>{displayName}</Text>
+              <Text variant="rowTitle" numberOfLines={1} maxFontSizeMultiplier={1.3}>
+                {displayName}
+              </Text>
               <Icon name="chevron-down" size={16} />
             </Row>
           </Column>
@@ -60,10 +95,17 @@ export function ProfileSwitcher({ sharedProfiles }: { sharedProfiles: SharedProf
         <OptionSheet
           title={t('switcher.title')}
           value={selectedKey}
-          options={options.map((option) => ({ value: option.key, title: option.displayName, subtitle: option.caption, leading: <Avatar name={option.displayName} colorIndex={option.colorIndex} /> }))}
+          options={options.map((option) => ({
+            value: option.key,
+            title: option.displayName,
+            subtitle: option.caption,
+            leading: <Avatar name={option.displayName} colorIndex={option.colorIndex} />,
+          }))}
           onSelect={selectOption}
           onClose={() => setIsOpen(false)}
-          footer={<Button variant="secondary" icon="add" label={t('add')} onPress={openNewProfile} />}
+          footer={
+            <Button variant="secondary" icon="add" label={t('add')} onPress={openNewProfile} />
+          }
         />
       )}
     </>

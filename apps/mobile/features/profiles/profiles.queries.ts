@@ -3,7 +3,13 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import { useAppMutation, useLocalQuery, type Mutation } from '@/lib/query';
 import { selectProfile, useActiveProfileStore } from '@/store/active-profile';
 
-import { insertProfile, listProfiles, updateProfile, type Profile, type ProfileInput } from './profiles.repository';
+import {
+  insertProfile,
+  listProfiles,
+  updateProfile,
+  type Profile,
+  type ProfileInput,
+} from './profiles.repository';
 
 export function useProfiles(): UseQueryResult<Profile[]> {
   return useLocalQuery(['profiles'], listProfiles);

@@ -23,7 +23,16 @@ export function listProfiles(executor: SqlExecutor): Promise<Profile[]> {
 }
 
 /** Returns the new profile's id. */
-export async function insertProfile(executor: SqlExecutor, { displayName, birthYear = null, allergies = null, conditions = null, notes = null }: Pick<Profile, 'displayName'> & Partial<ProfileInput>): Promise<string> {
+export async function insertProfile(
+  executor: SqlExecutor,
+  {
+    displayName,
+    birthYear = null,
+    allergies = null,
+    conditions = null,
+    notes = null,
+  }: Pick<Profile, 'displayName'> & Partial<ProfileInput>,
+): Promise<string> {
   const profileId = randomUUID();
   await executor.run(
     `INSERT INTO profiles
@@ -34,7 +43,11 @@ export async function insertProfile(executor: SqlExecutor, { displayName, birthY
   return profileId;
 }
 
-export async function updateProfile(executor: SqlExecutor, profileId: string, { displayName, birthYear, allergies, conditions, notes }: ProfileInput): Promise<void> {
+export async function updateProfile(
+  executor: SqlExecutor,
+  profileId: string,
+  { displayName, birthYear, allergies, conditions, notes }: ProfileInput,
+): Promise<void> {
   await executor.run(
     `UPDATE profiles SET display_name = ?, birth_year = ?, allergies = ?, conditions = ?, notes = ?
      WHERE id = ?`,

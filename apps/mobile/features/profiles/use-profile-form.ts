@@ -5,7 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { createProfileSchema, type ProfileFormValues } from './profile-rules';
 import type { ProfileInput } from './profiles.repository';
 
-export function useProfileForm(profile?: ProfileInput): UseFormReturn<ProfileFormValues, unknown, ProfileInput> {
+export function useProfileForm(
+  profile?: ProfileInput,
+): UseFormReturn<ProfileFormValues, unknown, ProfileInput> {
   const { t } = useTranslation(['profiles', 'common']);
   return useForm({
     resolver: zodResolver(createProfileSchema(t, new Date())),

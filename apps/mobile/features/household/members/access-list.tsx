@@ -28,7 +28,17 @@ function AccessRow({ icon, value, onChange, ...texts }: AccessRowProps): ReactEl
   const leading = <Icon name={icon} size={22} color="secondary" />;
   if (onChange) return <SwitchRow {...texts} leading={leading} value={value} onChange={onChange} />;
   return (
-    <ListRow {...texts} leading={leading} trailing={<Badge tone={value ? 'primary' : 'neutral'} icon={value ? 'checkmark' : 'close'} label={t(value ? 'members.allowed' : 'members.notAllowed')} />} />
+    <ListRow
+      {...texts}
+      leading={leading}
+      trailing={
+        <Badge
+          tone={value ? 'primary' : 'neutral'}
+          icon={value ? 'checkmark' : 'close'}
+          label={t(value ? 'members.allowed' : 'members.notAllowed')}
+        />
+      }
+    />
   );
 }
 
@@ -39,20 +49,41 @@ interface AccessListProps {
   header?: ReactNode;
 }
 
-export function AccessList({ access: { permissions, canEdit }, onChange, header }: AccessListProps): ReactElement {
+export function AccessList({
+  access: { permissions, canEdit },
+  onChange,
+  header,
+}: AccessListProps): ReactElement {
   const { t } = useTranslation(['household', 'sharing']);
 
   function changePermission(category: Category, isAllowed: boolean): void {
-    onChange?.({ canEdit, permissions: isAllowed ? [...permissions, category] : permissions.filter((permission) => permission !== category) });
+    onChange?.({
+      canEdit,
+      permissions: isAllowed
+        ? [...permissions, category]
+        : permissions.filter((permission) => permission !== category),
+    });
   }
 
   return (
     <CardList>
       {header}
       {CATEGORIES.map((category) => (
-        <AccessRow key={category} title={t(`sharing:categories.${category}`)} icon={CATEGORY_ICONS[category]} value={permissions.includes(category)} onChange={onChange && ((isAllowed) => changePermission(category, isAllowed))} />
+        <AccessRow
+          key={category}
+          title={t(`sharing:categories.${category}`)}
+          icon={CATEGORY_ICONS[category]}
+          value={permissions.includes(category)}
+          onChange={onChange && ((isAllowed) => changePermission(category, isAllowed))}
+        />
       ))}
-      <AccessRow title={t('members.canEdit')} subtitle={t('members.canEditText')} icon="create-outline" value={canEdit} onChange={onChange && ((value) => onChange({ permissions, canEdit: value }))} />
+      <AccessRow
+        title={t('members.canEdit')}
+        subtitle={t('members.canEditText')}
+        icon="create-outline"
+        value={canEdit}
+        onChange={onChange && ((value) => onChange({ permissions, canEdit: value }))}
+      />
     </CardList>
   );
 }

@@ -2,7 +2,16 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Share } from 'react-native';
 
-import { Button, Column, Hero, navigateBack, Overline, Screen, ScreenHeader, Text } from '@/components/ui';
+import {
+  Button,
+  Column,
+  Hero,
+  navigateBack,
+  Overline,
+  Screen,
+  ScreenHeader,
+  Text,
+} from '@/components/ui';
 import { useAppMutation } from '@/lib/query';
 
 export function InviteCodeScreen({ inviteCode }: { inviteCode: string }): ReactElement {
@@ -22,8 +31,20 @@ export function InviteCodeScreen({ inviteCode }: { inviteCode: string }): ReactE
       <Hero style={{ paddingVertical: 32 }}>
         <Column align="center" gap={8}>
           <Overline color="onPrimary">{t('invite.codeTitle')}</Overline>
-          <Text testID="invite-code" selectable variant="title" color="onPrimary" language="en" maxFontSizeMultiplier={1.2} style={{ letterSpacing: 2 }}>{code}</Text>
-          <Text variant="caption" color="onPrimary" isCentered>{t('invite.codeValidity')}</Text>
+          <Text
+            testID="invite-code"
+            selectable
+            variant="title"
+            color="onPrimary"
+            language="en"
+            maxFontSizeMultiplier={1.2}
+            style={{ letterSpacing: 2 }}
+          >
+            {code}
+          </Text>
+          <Text variant="caption" color="onPrimary" isCentered>
+            {t('invite.codeValidity')}
+          </Text>
         </Column>
       </Hero>
       <Text variant="reading">{t('invite.instructions')}</Text>

@@ -4,7 +4,14 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { Button, FormTextField, OfflineBanner, Screen, ScreenHeader, SectionHeader } from '@/components/ui';
+import {
+  Button,
+  FormTextField,
+  OfflineBanner,
+  Screen,
+  ScreenHeader,
+  SectionHeader,
+} from '@/components/ui';
 import { createNameSchema } from '@/features/profiles';
 import { useHousehold, useHouseholdMutation } from '@/features/sharing';
 
@@ -28,13 +35,32 @@ export function InviteScreen(): ReactElement {
   return (
     <Screen
       header={<ScreenHeader title={t('invite.title')} backIcon="close" />}
-      footer={<Button label={t('invite.create')} onPress={household ? sendInvite : handleSubmit(sendInvite)} isLoading={invitation.isPending} />}
+      footer={
+        <Button
+          label={t('invite.create')}
+          onPress={household ? sendInvite : handleSubmit(sendInvite)}
+          isLoading={invitation.isPending}
+        />
+      }
     >
       <OfflineBanner text={t('offline')} />
       {!household && (
         <>
-          <FormTextField control={control} name="name" label={t('invite.householdName')} icon="home-outline" autoCapitalize="words" />
-          <FormTextField control={control} name="displayName" label={t('ownName')} hint={t('ownNameHint')} icon="person-outline" autoCapitalize="words" />
+          <FormTextField
+            control={control}
+            name="name"
+            label={t('invite.householdName')}
+            icon="home-outline"
+            autoCapitalize="words"
+          />
+          <FormTextField
+            control={control}
+            name="displayName"
+            label={t('ownName')}
+            hint={t('ownNameHint')}
+            icon="person-outline"
+            autoCapitalize="words"
+          />
         </>
       )}
       <SectionHeader title={t('invite.permissions')} />

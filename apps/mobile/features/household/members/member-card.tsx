@@ -9,18 +9,38 @@ import { removeMember, transferAdminRole, updateMemberAccess } from './members.s
 
 const MEMBER_COLOR_INDEX = 3;
 
-export function MemberRow({ member, trailing }: { member: Member; trailing?: ReactNode }): ReactElement {
+export function MemberRow({
+  member,
+  trailing,
+}: {
+  member: Member;
+  trailing?: ReactNode;
+}): ReactElement {
   const { t } = useTranslation('household');
   return (
-    <ListRow title={member.displayName} subtitle={t(member.role === 'admin' ? 'members.adminText' : 'members.memberText')} leading={<Avatar name={member.displayName} colorIndex={MEMBER_COLOR_INDEX} />} trailing={trailing} />
+    <ListRow
+      title={member.displayName}
+      subtitle={t(member.role === 'admin' ? 'members.adminText' : 'members.memberText')}
+      leading={<Avatar name={member.displayName} colorIndex={MEMBER_COLOR_INDEX} />}
+      trailing={trailing}
+    />
   );
 }
 
 /** The admin's view of another member. */
-export function MemberCard({ householdId, member }: { householdId: string; member: Member }): ReactElement {
+export function MemberCard({
+  householdId,
+  member,
+}: {
+  householdId: string;
+  member: Member;
+}): ReactElement {
   const { t } = useTranslation('household');
   const accessUpdate = useHouseholdMutation(updateMemberAccess);
-  const mutations = { remove: useHouseholdMutation(removeMember), handOver: useHouseholdMutation(transferAdminRole) };
+  const mutations = {
+    remove: useHouseholdMutation(removeMember),
+    handOver: useHouseholdMutation(transferAdminRole),
+  };
   const [openSheet, setOpenSheet] = useState<'menu' | 'remove' | 'handOver' | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
   const memberKey = { id: householdId, memberId: member.id };
@@ -31,7 +51,18 @@ export function MemberCard({ householdId, member }: { householdId: string; membe
       <AccessList
         access={accessUpdate.isPending ? accessUpdate.variables.access : member}
         onChange={(access) => accessUpdate.mutate({ ...memberKey, access })}
-        header={<MemberRow member={member} trailing={<IconButton icon="ellipsis-horizontal" label={t('members.actions', { name })} onPress={() => setOpenSheet('menu')} />} />}
+        header={
+          <MemberRow
+            member={member}
+            trailing={
+              <IconButton
+                icon="ellipsis-horizontal"
+                label={t('members.actions', { name })}
+                onPress={() => setOpenSheet('menu')}
+              />
+            }
+          />
+        }
       />
       {openSheet === 'menu' && (
         <MenuSheet
@@ -39,7 +70,12 @@ export function MemberCard({ householdId, member }: { householdId: string; membe
           onClose={closeSheet}
           actions={[
             { title: t('handOver.action'), icon: 'key', onPress: () => setOpenSheet('handOver') },
-            { title: t('remove.action'), icon: 'person-remove', tone: 'danger', onPress: () => setOpenSheet('remove') },
+            {
+              title: t('remove.action'),
+              icon: 'person-remove',
+              tone: 'danger',
+              onPress: () => setOpenSheet('remove'),
+            },
           ]}
         />
       )}

@@ -16,17 +16,31 @@ export interface MemberKey {
 }
 
 /** The first invite creates the household. Returns the invite code. */
-export async function createInvite({ api }: Dependencies, { access, newHousehold }: InviteRequest): Promise<string> {
-  const { id } = (await fetchHousehold(api)) ?? (await api.request('post', '/households', { body: newHousehold }));
-  const { inviteCode } = await api.request('post', '/households/{id}/invites', { path: { id }, body: access });
+export async function createInvite(
+  { api }: Dependencies,
+  { access, newHousehold }: InviteRequest,
+): Promise<string> {
+  const { id } =
+    (await fetchHousehold(api)) ??
+    (await api.request('post', '/households', { body: newHousehold }));
+  const { inviteCode } = await api.request('post', '/households/{id}/invites', {
+    path: { id },
+    body: access,
+  });
   return inviteCode;
 }
 
-export async function joinHousehold({ api }: Dependencies, body: Schemas['JoinHouseholdRequest']): Promise<void> {
+export async function joinHousehold(
+  { api }: Dependencies,
+  body: Schemas['JoinHouseholdRequest'],
+): Promise<void> {
   await api.request('post', '/households/join', { body });
 }
 
-export async function updateMemberAccess({ api }: Dependencies, { access, ...path }: MemberKey & { access: MemberAccess }): Promise<void> {
+export async function updateMemberAccess(
+  { api }: Dependencies,
+  { access, ...path }: MemberKey & { access: MemberAccess },
+): Promise<void> {
   await api.request('patch', '/households/{id}/members/{memberId}', { path, body: access });
 }
 
@@ -35,11 +49,17 @@ export async function removeMember({ api }: Dependencies, path: MemberKey): Prom
   await api.request('delete', '/households/{id}/members/{memberId}', { path });
 }
 
-export async function transferAdminRole({ api }: Dependencies, { id, memberId }: MemberKey): Promise<void> {
+export async function transferAdminRole(
+  { api }: Dependencies,
+  { id, memberId }: MemberKey,
+): Promise<void> {
   await api.request('put', '/households/{id}/admin', { path: { id }, body: { memberId } });
 }
 
-export async function unshareItems({ api }: Dependencies, { id, itemIds }: { id: string; itemIds: string[] }): Promise<void> {
+export async function unshareItems(
+  { api }: Dependencies,
+  { id, itemIds }: { id: string; itemIds: string[] },
+): Promise<void> {
   for (const itemId of itemIds) {
     await api.request('delete', '/households/{id}/items/{itemId}', { path: { id, itemId } });
   }
