@@ -1,0 +1,9 @@
+export { PackageScanner, type ScannedPackage } from './package-scanner';
+export { parseMedicationPlan } from './parse-medication-plan';
+export { parsePackageCode } from './parse-package-code';
+export { listMissingPageNumbers } from './plan-pages';
+export { PlanScanner } from './plan-scanner';
+export * from './plan.types';
+export { getProductForm, type ProductForm } from './product-form';
+export { splitProductLabel, type ProductLabel } from './product-label';
+export { findProduct, saveProductLabel, type KnownProduct } from './pzn/products.repository';

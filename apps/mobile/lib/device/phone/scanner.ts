@@ -1,3 +1,0 @@
-import type { Scanner } from '../scanner.types';
-
-export const phoneScanner: Scanner = {};
