@@ -113,7 +113,11 @@ export function PackageScanner({ onScan, onClose }: PackageScannerProps): ReactE
               label={t('pzn.enter')}
               onPress={() => setIsPznSheetOpen(true)}
             />
-            <Button variant="text" label={t('package.typeName')} onPress={() => submitPackage({})} />
+            <Button
+              variant="text"
+              label={t('package.typeName')}
+              onPress={() => submitPackage({})}
+            />
           </Column>
         }
       />

@@ -25,7 +25,11 @@ export function parsePackageText(lines: string[]): PackageText | null {
     // Packs often print the strength on a line of its own, below the name.
     const name = label.name || (labels[index - 1]?.name ?? '');
     if (label.strength && /\p{L}{3}/u.test(name) && !BOILERPLATE_PATTERN.test(name)) {
-      return { name, strength: label.strength, form: getProductForm(text.replace(/inhalt|inhaber/gi, '')) };
+      return {
+        name,
+        strength: label.strength,
+        form: getProductForm(text.replace(/inhalt|inhaber/gi, '')),
+      };
     }
   }
   return null;

@@ -1,5 +1,58 @@
 // The key tables of the federal medication plan, as the KBV publishes them.
 
-export const UNIT_TEXTS = new Map(Object.entries({"0":"Messbecher","1":"Stück","2":"Pkg.","3":"Flasche","4":"Beutel","5":"Hub","6":"Tropfen","7":"Teelöffel","8":"Esslöffel","9":"E","#":"Messlöffel","a":"Tasse","b":"Applikatorfüllung","c":"Augenbadewanne","d":"Dosierbriefchen","e":"Dosierpipette","f":"Dosierspritze","g":"Einzeldosis","h":"Glas","i":"Likörglas","j":"Messkappe","k":"Messschale","l":"Mio E","m":"Mio IE","n":"Pipettenteilstrich","o":"Sprühstoß","p":"IE","q":"cm","r":"l","s":"ml","t":"g","u":"kg","v":"mg"}));
+export const UNIT_TEXTS = new Map(
+  Object.entries({
+    '0': 'Messbecher',
+    '1': 'Stück',
+    '2': 'Pkg.',
+    '3': 'Flasche',
+    '4': 'Beutel',
+    '5': 'Hub',
+    '6': 'Tropfen',
+    '7': 'Teelöffel',
+    '8': 'Esslöffel',
+    '9': 'E',
+    '#': 'Messlöffel',
+    a: 'Tasse',
+    b: 'Applikatorfüllung',
+    c: 'Augenbadewanne',
+    d: 'Dosierbriefchen',
+    e: 'Dosierpipette',
+    f: 'Dosierspritze',
+    g: 'Einzeldosis',
+    h: 'Glas',
+    i: 'Likörglas',
+    j: 'Messkappe',
+    k: 'Messschale',
+    l: 'Mio E',
+    m: 'Mio IE',
+    n: 'Pipettenteilstrich',
+    o: 'Sprühstoß',
+    p: 'IE',
+    q: 'cm',
+    r: 'l',
+    s: 'ml',
+    t: 'g',
+    u: 'kg',
+    v: 'mg',
+  }),
+);
 
-export const SECTION_TITLES = new Map(Object.entries({"411":"Bedarfsmedikation","412":"Dauermedikation","413":"Intramuskuläre Anwendung","414":"Besondere Anwendung","415":"Intravenöse Anwendung","416":"Anwendung unter die Haut","417":"Fertigspritze","418":"Selbstmedikation","419":"Allergiehinweise","421":"Wichtige Hinweise","422":"Wichtige Angaben","423":"zu besonderen Zeiten anzuwendende Medikamente","424":"zeitlich befristet anzuwendende Medikamente","425":"Wöchentliche Anwendung"}));
+export const SECTION_TITLES = new Map(
+  Object.entries({
+    '411': 'Bedarfsmedikation',
+    '412': 'Dauermedikation',
+    '413': 'Intramuskuläre Anwendung',
+    '414': 'Besondere Anwendung',
+    '415': 'Intravenöse Anwendung',
+    '416': 'Anwendung unter die Haut',
+    '417': 'Fertigspritze',
+    '418': 'Selbstmedikation',
+    '419': 'Allergiehinweise',
+    '421': 'Wichtige Hinweise',
+    '422': 'Wichtige Angaben',
+    '423': 'zu besonderen Zeiten anzuwendende Medikamente',
+    '424': 'zeitlich befristet anzuwendende Medikamente',
+    '425': 'Wöchentliche Anwendung',
+  }),
+);

@@ -1,14 +1,6 @@
 /** Equal to the medication tracker's dosage forms. */
 export type ProductForm =
-  | 'tablet'
-  | 'capsule'
-  | 'drops'
-  | 'liquid'
-  | 'injection'
-  | 'inhaler'
-  | 'cream'
-  | 'patch'
-  | 'other';
+  'tablet' | 'capsule' | 'drops' | 'liquid' | 'injection' | 'inhaler' | 'cream' | 'patch' | 'other';
 
 /** The first match wins. `ifaCodes` are those of plans up to 2.7; `pattern` matches German names. */
 const FORM_RULES: { form: ProductForm; ifaCodes: string; pattern: RegExp }[] = [

@@ -16,7 +16,10 @@ interface PznSheetProps {
 export function PznSheet({ onSubmit, onClose }: PznSheetProps): ReactElement {
   const { t } = useTranslation(['scanning', 'common']);
   const schema = z.object({
-    pzn: z.string().transform(parsePzn).pipe(z.string(t('pzn.invalid'))),
+    pzn: z
+      .string()
+      .transform(parsePzn)
+      .pipe(z.string(t('pzn.invalid'))),
   });
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(schema),

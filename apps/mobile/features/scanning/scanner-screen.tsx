@@ -3,7 +3,15 @@ import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
-import { Banner, Button, EmptyState, IconButton, Screen, ScreenHeader, Text } from '@/components/ui';
+import {
+  Banner,
+  Button,
+  EmptyState,
+  IconButton,
+  Screen,
+  ScreenHeader,
+  Text,
+} from '@/components/ui';
 import { useDependencies } from '@/lib/dependencies';
 import type { ScannerViewProps } from '@/lib/device';
 import { RADII, usePalette } from '@/lib/theme';

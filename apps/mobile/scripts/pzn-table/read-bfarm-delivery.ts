@@ -34,9 +34,13 @@ function groupSubstancesByPzn(substances: Row[]): Map<string, Row[]> {
  * content of a whole patch or bottle, and is left out.
  */
 function getStrength(substances: Row[], form: ProductForm): string | null {
-  const strengths = substances.map((row) => (row.RSE_SUBSTANCE_STRENGTH ?? '').replace(/^\./, '0.'));
+  const strengths = substances.map((row) =>
+    (row.RSE_SUBSTANCE_STRENGTH ?? '').replace(/^\./, '0.'),
+  );
   const isPerPiece = form === 'tablet' || form === 'capsule';
-  const isUsable = strengths.every((text) => /^\d/.test(text) && (isPerPiece || text.includes('/')));
+  const isUsable = strengths.every(
+    (text) => /^\d/.test(text) && (isPerPiece || text.includes('/')),
+  );
   return isUsable ? strengths.join(' / ') : null;
 }
 
