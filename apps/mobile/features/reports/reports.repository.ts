@@ -2,6 +2,7 @@ import type { SqlExecutor } from '@/lib/database';
 import type { BinaryFile } from '@/lib/device';
 
 import type { Report, TranslationResult } from './report.types';
+import { createResultSearchText } from './search-words';
 
 export const SELECT_REPORTS = `
   SELECT id, profile_id AS profileId, folder_id AS folderId, translation_id AS translationId,
@@ -12,7 +13,8 @@ export const SELECT_REPORTS = `
          document_date AS documentDate, note, created_at AS createdAt
   FROM reports`;
 
-export type NewReport = Pick<Report, 'id' | 'profileId' | 'sourceLang' | 'targetLang'>;
+export type NewReport = Pick<Report, 'id' | 'profileId' | 'sourceLang' | 'targetLang'> &
+  Partial<Pick<Report, 'createdAt'>>;
 
 export function listReports(executor: SqlExecutor, profileId: string): Promise<Report[]> {
   return executor.getAll(`${SELECT_REPORTS} WHERE profile_id = ? ORDER BY created_at DESC`, [
@@ -33,12 +35,41 @@ export async function insertReport(
   await executor.run(
     `INSERT INTO reports (id, profile_id, source_lang, target_lang, status, created_at)
      VALUES (?, ?, ?, ?, 'uploading', ?)`,
-    [report.id, report.profileId, report.sourceLang, report.targetLang, new Date().toISOString()],
+    [
+      report.id,
+      report.profileId,
+      report.sourceLang,
+      report.targetLang,
+      report.createdAt ?? new Date().toISOString(),
+    ],
   );
+  await insertReportFiles(executor, report.id, files);
+}
+
+/** Replaces the files and languages of a report that has no result. */
+export async function replaceReportInput(
+  executor: SqlExecutor,
+  report: Pick<Report, 'id' | 'sourceLang' | 'targetLang'>,
+  files: BinaryFile[],
+): Promise<void> {
+  await executor.run('UPDATE reports SET source_lang = ?, target_lang = ? WHERE id = ?', [
+    report.sourceLang,
+    report.targetLang,
+    report.id,
+  ]);
+  await executor.run('DELETE FROM report_files WHERE report_id = ?', [report.id]);
+  await insertReportFiles(executor, report.id, files);
+}
+
+async function insertReportFiles(
+  executor: SqlExecutor,
+  reportId: string,
+  files: BinaryFile[],
+): Promise<void> {
   for (const [fileIndex, { mediaType, bytes }] of files.entries()) {
     await executor.run(
       'INSERT INTO report_files (report_id, file_index, media_type, bytes) VALUES (?, ?, ?, ?)',
-      [report.id, fileIndex, mediaType, bytes],
+      [reportId, fileIndex, mediaType, bytes],
     );
   }
 }
@@ -88,5 +119,10 @@ export async function saveResult(
   await executor.run(
     'INSERT OR REPLACE INTO report_results (report_id, json) SELECT id, ? FROM reports WHERE id = ?',
     [JSON.stringify(result), reportId],
+  );
+  await executor.run(
+    `INSERT INTO report_search_texts (report_id, result_text) SELECT id, ? FROM reports WHERE id = ?
+     ON CONFLICT (report_id) DO UPDATE SET result_text = excluded.result_text`,
+    [createResultSearchText(result), reportId],
   );
 }

@@ -14,11 +14,8 @@ import type { Schemas } from '@/lib/api';
 import { isolateLeftToRight } from '@/lib/i18n';
 
 import type { TranslationResult } from '../report.types';
+import { CATALOG_ATTRIBUTION, getTermTitle, listCodeTerms } from './glossary-rules';
 import { SourceQuote } from './source-quote';
-
-/** BfArM's terms of use require this attribution with its titles. */
-export const CATALOG_ATTRIBUTION =
-  'Die Erstellung erfolgt unter Verwendung der maschinenlesbaren Fassung des Bundesinstituts für Arzneimittel und Medizinprodukte (BfArM).';
 
 type MedicalCode = Schemas['MedicalCode'];
 
@@ -71,6 +68,14 @@ export function CodesTab({ result }: { result: TranslationResult }): ReactElemen
       {result.codes.map((code, codeIndex) => (
         <Card key={codeIndex}>
           <CodeSummary code={code} />
+          {listCodeTerms(result, code).map((item) => (
+            <ContentLanguage key={item.term} language={result.targetLang} style={{ gap: 2 }}>
+              <Text weight={700} color="primary">
+                {getTermTitle(item, result.targetLang)}
+              </Text>
+              <Text weight={400}>{item.explanation}</Text>
+            </ContentLanguage>
+          ))}
           <SourceQuote result={result} lineIds={[code.sourceLineId]} highlightedText={code.code} />
         </Card>
       ))}

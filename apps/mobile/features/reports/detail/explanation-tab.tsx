@@ -12,17 +12,20 @@ import {
   Text,
 } from '@/components/ui';
 
-import type { TranslationResult } from '../report.types';
+import type { Report, TranslationResult } from '../report.types';
 import { ExplainedText } from './explained-text';
+import { FindingCards } from './finding-cards';
 import { ListenButton } from './listen-button';
+import { NoteCard } from './note-card';
 import { SourceToggle } from './source-toggle';
 
 interface ExplanationTabProps {
   result: TranslationResult;
+  report?: Report;
   onOpenTerm: (glossaryIndex: number) => void;
 }
 
-export function ExplanationTab({ result, onOpenTerm }: ExplanationTabProps): ReactElement {
+export function ExplanationTab({ result, report, onOpenTerm }: ExplanationTabProps): ReactElement {
   const { t } = useTranslation('reports');
   return (
     <>
@@ -44,6 +47,8 @@ export function ExplanationTab({ result, onOpenTerm }: ExplanationTabProps): Rea
       {result.sourceLines.some(({ isLowConfidence }) => isLowConfidence) && (
         <Banner tone="warning" icon="eye" text={t('detail.lowConfidenceNotice')} />
       )}
+      {report && <NoteCard report={report} />}
+      {report && <FindingCards reportId={report.id} result={result} />}
       {result.sections.map((section, sectionIndex) => (
         <Column key={sectionIndex} gap={8}>
           <ContentLanguage language={result.targetLang}>

@@ -7,7 +7,7 @@ import type { Report, TranslationResult } from '../report.types';
 import { OriginalFile } from './original-file';
 import { SourceQuote } from './source-quote';
 
-export interface OriginalTabProps {
+interface OriginalTabProps {
   result: TranslationResult;
   /** Omit where the pages are not on this phone. */
   report?: Pick<Report, 'id' | 'fileCount'>;

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { CardList, ContentLanguage, EmptyState, Text, Touchable } from '@/components/ui';
 
 import type { TranslationResult } from '../report.types';
+import { getTermTitle } from './glossary-rules';
 
 interface TermsTabProps {
   result: TranslationResult;
@@ -17,19 +18,19 @@ export function TermsTab({ result, onOpenTerm }: TermsTabProps): ReactElement {
   return (
     <ContentLanguage language={result.targetLang}>
       <CardList>
-        {result.glossary.map(({ term, translatedTerm, explanation }, glossaryIndex) => (
+        {result.glossary.map((item, glossaryIndex) => (
           <Touchable
             key={glossaryIndex}
             onPress={() => onOpenTerm(glossaryIndex)}
             style={{ paddingVertical: 14, gap: 2, alignItems: 'flex-start' }}
           >
-            {term !== translatedTerm && (
+            {item.term !== item.translatedTerm && (
               <Text variant="caption" color="secondary" language={result.sourceLang}>
-                {term}
+                {item.term}
               </Text>
             )}
-            <Text variant="rowTitle">{translatedTerm}</Text>
-            <Text weight={400}>{explanation}</Text>
+            <Text variant="rowTitle">{getTermTitle(item, result.targetLang)}</Text>
+            <Text weight={400}>{item.explanation}</Text>
           </Touchable>
         ))}
       </CardList>

@@ -12,8 +12,10 @@ import {
   ProgressBar,
   Row,
   Text,
+  type Action,
   type IconName,
 } from '@/components/ui';
+import type { AppErrorCode } from '@/lib/app-error';
 import { getErrorCodeText, getErrorText } from '@/lib/i18n';
 import { useAppMutation, useIsOnline } from '@/lib/query';
 import type { Tone } from '@/lib/theme';
@@ -22,6 +24,7 @@ import { DeleteReportSheet } from '../delete-report-sheet';
 import type { Report } from '../report.types';
 import { useLanguagePairLabel } from '../use-language-pair-label';
 import { restartJob } from './jobs.service';
+import { isPageError } from './page-errors';
 import { useUploadProgress } from './upload-progress';
 
 const STATUS_APPEARANCES: Record<Report['status'], { icon: IconName; tone: Tone }> = {
@@ -66,6 +69,17 @@ export function JobCard({ report }: { report: Report }): ReactElement {
   const text = getJobText(t, report, isOnline, uploadProgress?.error);
   const uploadPercent =
     (100 * (report.uploadedFileCount + (uploadProgress?.fraction ?? 0))) / report.fileCount;
+
+  function getRecoveryAction(code: AppErrorCode): Action {
+    if (code === 'insufficient_credits')
+      return { label: t('getCredits'), onPress: () => router.push('/credits') };
+    if (isPageError(code))
+      return {
+        label: t('job.changePages'),
+        onPress: () => router.push(`/reports/${report.id}/pages`),
+      };
+    return { label: t('job.retry'), onPress: () => restart.mutate() };
+  }
 
   return (
     <Card testID="job-card">
@@ -112,24 +126,13 @@ export function JobCard({ report }: { report: Report }): ReactElement {
             onPress={() => setIsDeleting(true)}
             style={{ flexGrow: 1 }}
           />
-          {errorCode === 'insufficient_credits' ? (
-            <Button
-              variant="primary"
-              size="compact"
-              label={t('getCredits')}
-              onPress={() => router.push('/credits')}
-              style={{ flexGrow: 1 }}
-            />
-          ) : (
-            <Button
-              variant="primary"
-              size="compact"
-              label={t('job.retry')}
-              onPress={() => restart.mutate()}
-              isLoading={restart.isPending}
-              style={{ flexGrow: 1 }}
-            />
-          )}
+          <Button
+            variant="primary"
+            size="compact"
+            {...getRecoveryAction(errorCode)}
+            isLoading={restart.isPending}
+            style={{ flexGrow: 1 }}
+          />
         </Row>
       )}
       {isDeleting && (

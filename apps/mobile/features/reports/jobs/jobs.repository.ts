@@ -39,6 +39,18 @@ export async function assignTranslationId(
   );
 }
 
+/** Links a finished report to its translation on the server. */
+export async function saveTranslationId(
+  executor: SqlExecutor,
+  reportId: string,
+  translationId: string,
+): Promise<void> {
+  await executor.run('UPDATE reports SET translation_id = ? WHERE id = ?', [
+    translationId,
+    reportId,
+  ]);
+}
+
 export async function saveUploadedFileCount(
   executor: SqlExecutor,
   translationId: string,

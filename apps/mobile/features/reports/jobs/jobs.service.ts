@@ -8,7 +8,12 @@ import type { Dependencies } from '@/lib/dependencies';
 import type { BinaryFile } from '@/lib/device';
 import { enqueueMessage } from '@/lib/outbox';
 
-import { insertReport, saveResult, type NewReport } from '../reports.repository';
+import {
+  insertReport,
+  replaceReportInput,
+  saveResult,
+  type NewReport,
+} from '../reports.repository';
 import {
   assignTranslationId,
   listJobsWaitingForCredit,
@@ -47,6 +52,18 @@ export async function requestTranslation(
 /** Sends the stored pages again under a new job id. */
 export function restartJob(database: Database, reportId: string): Promise<void> {
   return database.runTransaction((transaction) => startJob(transaction, reportId));
+}
+
+/** Replaces the pages and languages of a failed job, and sends them under a new job id. */
+export function restartJobWithPages(
+  database: Database,
+  reportId: string,
+  { files, sourceLang, targetLang }: TranslationRequest,
+): Promise<void> {
+  return database.runTransaction(async (transaction) => {
+    await replaceReportInput(transaction, { id: reportId, sourceLang, targetLang }, files);
+    await startJob(transaction, reportId);
+  });
 }
 
 export function resumeJobsWaitingForCredit(database: Database): Promise<void> {

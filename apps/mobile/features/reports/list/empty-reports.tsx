@@ -31,6 +31,12 @@ export function EmptyReports(): ReactElement {
         label={t('new.title')}
         onPress={() => router.push('/reports/new')}
       />
+      <Button
+        variant="text"
+        label={t('import.link')}
+        onPress={() => router.push('/import')}
+        style={{ marginTop: -8 }}
+      />
     </EmptyState>
   );
 }

@@ -20,39 +20,65 @@ import {
 } from '@/features/account';
 import { useActiveProfile } from '@/features/profiles';
 import type { Schemas } from '@/lib/api';
-import { useLanguage } from '@/lib/i18n';
+import type { AppErrorCode } from '@/lib/app-error';
+import { getErrorCodeText, useLanguage, type LanguageCode } from '@/lib/i18n';
 import { useAppMutation, useIsOnline } from '@/lib/query';
 import { updatePreferences, usePreferences } from '@/store/preferences';
 
-import { requestTranslation } from '../jobs/jobs.service';
+import { requestTranslation, restartJobWithPages } from '../jobs/jobs.service';
+import type { Report } from '../report.types';
 import { LanguagePicker } from './language-picker';
 import { PagePicker } from './page-picker';
+import type { Page } from './pick-pages';
 import { usePages } from './use-pages';
 
+export interface FailedJob {
+  report: Report;
+  errorCode: AppErrorCode;
+  keptPages: Page[];
+  /** Where the file that caused the failure was, if one was identified. */
+  removedIndex: number | null;
+}
+
 export function NewTranslationScreen(): ReactElement {
+  return <TranslationForm />;
+}
+
+/** Starts a translation, or with `failedJob` sends that report again with changed pages. */
+export function TranslationForm({ failedJob }: { failedJob?: FailedJob }): ReactElement {
   const { t } = useTranslation('reports');
   const profile = useActiveProfile();
-  const pageList = usePages();
+  const pageList = usePages(failedJob?.keptPages, failedJob?.removedIndex);
   const creditCount = useCreditBalance();
   const hasConsent = useHasConsent();
   const translatorType = useTranslatorType();
   const isOnline = useIsOnline();
   const interfaceLanguage = useLanguage();
-  const targetLang = usePreferences((state) => state.targetLanguage) ?? interfaceLanguage;
-  const [sourceLang, setSourceLang] = useState<Schemas['SourceLanguage']>('auto');
-  const [isAskingConsent, setIsAskingConsent] = useState(false);
-  const submission = useAppMutation(({ database }) =>
-    requestTranslation(database, {
-      profileId: profile.id,
-      sourceLang,
-      targetLang,
-      files: pageList.pages,
-    }),
+  const preferredLanguage = usePreferences((state) => state.targetLanguage) ?? interfaceLanguage;
+  const [targetLang, setTargetLang] = useState(failedJob?.report.targetLang ?? preferredLanguage);
+  const [sourceLang, setSourceLang] = useState<Schemas['SourceLanguage']>(
+    failedJob?.report.sourceLang ?? 'auto',
   );
+  const [isAskingConsent, setIsAskingConsent] = useState(false);
+  const submission = useAppMutation(async ({ database }) => {
+    const request = { profileId: profile.id, sourceLang, targetLang, files: pageList.pages };
+    if (failedJob) await restartJobWithPages(database, failedJob.report.id, request);
+    else await requestTranslation(database, request);
+  });
 
   const hasPages = pageList.pages.length > 0;
+  const hasChangedPages = pageList.pages !== failedJob?.keptPages;
+  const wouldFailAgain =
+    !hasChangedPages &&
+    failedJob.removedIndex === null &&
+    sourceLang === failedJob.report.sourceLang;
   // Offline, no credit can be bought, so the pages are queued and wait for one.
   const canSubmit = creditCount > 0 || !isOnline;
+
+  function selectTargetLanguage(targetLanguage: LanguageCode): void {
+    setTargetLang(targetLanguage);
+    updatePreferences({ targetLanguage });
+  }
 
   function submitPages(): void {
     setIsAskingConsent(false);
@@ -61,7 +87,9 @@ export function NewTranslationScreen(): ReactElement {
 
   return (
     <Screen
-      header={<ScreenHeader title={t('new.title')} backIcon="close" />}
+      header={
+        <ScreenHeader title={t(failedJob ? 'job.changePages' : 'new.title')} backIcon="close" />
+      }
       footer={
         <>
           <Row justify="space-between" isWrapping gap={4}>
@@ -76,7 +104,9 @@ export function NewTranslationScreen(): ReactElement {
             <Button
               icon="sparkles"
               label={t('new.submit')}
-              isDisabled={!hasPages || pageList.addPages.isPending || submission.isSuccess}
+              isDisabled={
+                !hasPages || wouldFailAgain || pageList.addPages.isPending || submission.isSuccess
+              }
               isLoading={submission.isPending}
               onPress={hasConsent ? submitPages : () => setIsAskingConsent(true)}
             />
@@ -87,12 +117,19 @@ export function NewTranslationScreen(): ReactElement {
       }
     >
       <OfflineBanner text={t('offline')} />
+      {failedJob && !hasChangedPages && (
+        <Banner
+          tone="warning"
+          title={getErrorCodeText(failedJob.errorCode, failedJob.report.errorPage)}
+          text={t(failedJob.removedIndex === null ? 'new.changeHint' : 'new.replaceHint')}
+        />
+      )}
       <PagePicker pageList={pageList} />
       <LanguagePicker
         sourceLang={sourceLang}
         targetLang={targetLang}
         onSourceChange={setSourceLang}
-        onTargetChange={(targetLanguage) => updatePreferences({ targetLanguage })}
+        onTargetChange={selectTargetLanguage}
       />
       {translatorType && (
         <Banner
@@ -105,7 +142,7 @@ export function NewTranslationScreen(): ReactElement {
       {isAskingConsent && (
         <ConsentSheet onConsent={submitPages} onClose={() => setIsAskingConsent(false)} />
       )}
-      <DiscardGuard hasChanges={hasPages} isSaved={submission.isSuccess} />
+      <DiscardGuard hasChanges={hasPages && hasChangedPages} isSaved={submission.isSuccess} />
     </Screen>
   );
 }

@@ -50,6 +50,11 @@ export async function pickFiles(source: PageSource, selectionLimit: number): Pro
   return (await launchCameraAsync()).assets ?? [];
 }
 
+export function createPage(file: BinaryFile): Page {
+  const previewUri = file.mediaType === PDF_MEDIA_TYPE ? null : createDataUri(file);
+  return { ...file, id: randomUUID(), previewUri };
+}
+
 export async function readPage(
   files: Files,
   { uri, size = 0, mimeType }: PickedFile,
@@ -61,10 +66,10 @@ export async function readPage(
   const mediaType = detectMediaType(bytes);
   if (!mediaType)
     throw new AppError('unsupported_file_type', 'The file is not a JPEG, PNG, HEIC or PDF');
-  if (mediaType === PDF_MEDIA_TYPE) return { id: randomUUID(), mediaType, bytes, previewUri: null };
+  if (mediaType === PDF_MEDIA_TYPE) return createPage({ mediaType, bytes });
 
   const photo = await files.compressPhoto({ mediaType, bytes }).catch((error: unknown) => {
     throw new AppError('damaged_file', `The ${mediaType} file cannot be decoded`, { cause: error });
   });
-  return { id: randomUUID(), ...photo, previewUri: createDataUri(photo) };
+  return createPage(photo);
 }

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 
 import { useAppMutation, type Mutation } from '@/lib/query';
 
@@ -13,8 +13,23 @@ export interface PageList {
   removePage(pageIndex: number): void;
 }
 
-export function usePages(): PageList {
-  const [pages, setPages] = useState<Page[]>([]);
+/** The first page that is added goes to `replacementIndex`, and every other one to the end. */
+export function usePages(
+  initialPages: Page[] = [],
+  replacementIndex: number | null = null,
+): PageList {
+  const [pages, setPages] = useState(initialPages);
+  const nextInsertionIndex = useRef(replacementIndex);
+
+  function insertPage(page: Page): void {
+    const index = nextInsertionIndex.current ?? Infinity;
+    nextInsertionIndex.current = null;
+    setPages((currentPages) => [
+      ...currentPages.slice(0, index),
+      page,
+      ...currentPages.slice(index),
+    ]);
+  }
 
   const addPages = useAppMutation(
     async ({ device }, source: PageSource) => {
@@ -24,7 +39,7 @@ export function usePages(): PageList {
         const page = await readPage(device.files, pickedFile);
         totalBytes += page.bytes.length;
         assertWithinLimits(pages.length + pickedIndex + 1, totalBytes);
-        setPages((currentPages) => [...currentPages, page]);
+        insertPage(page);
       }
     },
     { isErrorInline: true },

@@ -23,14 +23,22 @@ CREATE TABLE reports (
   title TEXT,
   document_kind TEXT,
   document_date TEXT,
-  note TEXT NOT NULL DEFAULT '',
+  note TEXT NOT NULL DEFAULT '' CHECK (length(note) <= 5000),
   created_at TEXT NOT NULL
 );
 CREATE INDEX reports_by_profile ON reports (profile_id, created_at);
+CREATE INDEX reports_by_folder ON reports (folder_id);
 
 CREATE TABLE report_results (
   report_id TEXT PRIMARY KEY REFERENCES reports ON DELETE CASCADE,
   json TEXT NOT NULL
+);
+
+-- Normalized words: of the title and note in user_text, and of the result in result_text.
+CREATE TABLE report_search_texts (
+  report_id TEXT PRIMARY KEY REFERENCES reports ON DELETE CASCADE,
+  user_text TEXT NOT NULL DEFAULT '',
+  result_text TEXT NOT NULL
 );
 
 CREATE TABLE report_files (

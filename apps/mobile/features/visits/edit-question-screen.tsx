@@ -1,0 +1,92 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import {
+  Button,
+  ConfirmSheet,
+  DiscardGuard,
+  FormTextField,
+  IconButton,
+  MissingRecordScreen,
+  Screen,
+  ScreenHeader,
+} from '@/components/ui';
+import { useAppMutation, useLocalQuery } from '@/lib/query';
+
+import {
+  deleteQuestion,
+  findQuestion,
+  updateQuestion,
+  type Question,
+} from './questions.repository';
+import { useQuestionForm, type QuestionFormValues } from './use-question-form';
+
+function EditQuestionForm({ question }: { question: Question }): ReactElement {
+  const { t } = useTranslation(['visits', 'common']);
+  const { control, handleSubmit, formState } = useQuestionForm(question);
+  const [isDeleting, setIsDeleting] = useState(false);
+  const update = useAppMutation(({ database }, values: QuestionFormValues) =>
+    updateQuestion(database, question.id, values),
+  );
+  const deletion = useAppMutation(({ database }) => deleteQuestion(database, question.id));
+
+  function confirmDeletion(): void {
+    setIsDeleting(false);
+    deletion.mutate();
+  }
+
+  return (
+    <Screen
+      header={
+        <ScreenHeader
+          title={t('questions.question')}
+          backIcon="close"
+          trailing={
+            <IconButton
+              icon="trash-outline"
+              label={t('common:delete')}
+              onPress={() => setIsDeleting(true)}
+            />
+          }
+        />
+      }
+      footer={
+        <Button
+          label={t('common:save')}
+          isLoading={update.isPending}
+          onPress={handleSubmit((values) => update.mutate(values))}
+        />
+      }
+    >
+      <FormTextField control={control} name="text" label={t('questions.question')} multiline />
+      <FormTextField control={control} name="answer" label={t('questions.answer')} multiline />
+      {isDeleting && (
+        <ConfirmSheet
+          title={t('questions.deleteTitle')}
+          message={question.text}
+          confirmLabel={t('common:delete')}
+          isDestructive
+          onConfirm={confirmDeletion}
+          onClose={() => setIsDeleting(false)}
+        />
+      )}
+      <DiscardGuard
+        hasChanges={formState.isDirty}
+        isSaved={update.isSuccess || deletion.isSuccess}
+      />
+    </Screen>
+  );
+}
+
+export function EditQuestionScreen(): ReactElement {
+  const { questionId } = useLocalSearchParams<{ questionId: string }>();
+  // Read once, so that the form stays mounted while its question is deleted.
+  const questionQuery = useLocalQuery(
+    ['question', questionId],
+    (database) => findQuestion(database, questionId),
+    { gcTime: 0, staleTime: 'static' },
+  );
+  if (!questionQuery.data) return <MissingRecordScreen query={questionQuery} />;
+  return <EditQuestionForm question={questionQuery.data} />;
+}
