@@ -1,5 +1,6 @@
 import { createPdf } from './documents';
 import { expect, getButton, pressButton } from './phone';
+import { API_URL } from './ports';
 
 export async function buyCredits(page, creditCount) {
   await pressButton(page, /^\d+ credits?$/);

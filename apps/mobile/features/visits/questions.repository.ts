@@ -9,6 +9,7 @@ export interface Question {
   id: string;
   profileId: string;
   reportId: string | null;
+  appointmentId: string | null;
   text: string;
   answer: string;
   isAsked: boolean;
@@ -22,7 +23,8 @@ async function selectQuestions(
   value: string,
 ): Promise<Question[]> {
   const rows = await executor.getAll<Omit<Question, 'isAsked'> & { isAsked: number }>(
-    `SELECT id, profile_id AS profileId, report_id AS reportId, text, answer, is_asked AS isAsked
+    `SELECT id, profile_id AS profileId, report_id AS reportId, appointment_id AS appointmentId,
+            text, answer, is_asked AS isAsked
      FROM questions WHERE ${column} = ? ORDER BY created_at, rowid`,
     [value],
   );
