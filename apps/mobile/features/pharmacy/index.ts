@@ -1,0 +1,2 @@
+export { addPharmacyQuantity, findPharmacyItem } from './pharmacy.repository';
+export type { PharmacyItem } from './pharmacy.types';
