@@ -1,2 +1,14 @@
+export { getParameterName } from './analytes/analyte-lookup';
+export { EditLabValueScreen } from './form/edit-lab-value-screen';
+export { NewLabValueScreen } from './form/new-lab-value-screen';
+export { LabHistoryScreen, SharedLabHistoryScreen } from './history/history-screen';
+export { getLabStatus, isOutsideRange } from './lab-status';
+export { LabStatusBadge } from './lab-status-badge';
+export { formatRange, formatResult } from './lab-text';
 export type { LabStatus, LabValue } from './lab.types';
+export { useLatestLabValues } from './labs.queries';
 export { findLabValue, insertLabValue, listLatestLabValues } from './labs.repository';
+export { LabValueRow } from './list/lab-value-row';
+export { LabsScreen } from './list/labs-screen';
+export { SharedLabsTab } from './list/shared-labs-tab';
+export { LabReviewScreen } from './review/review-screen';

@@ -1,1 +1,1 @@
-export { MissingRecordScreen as default } from '@/components/ui';
+export { LabsScreen as default } from '@/features/labs';

@@ -1,0 +1,1 @@
+export { EditLabValueScreen as default } from '@/features/labs';

@@ -1,0 +1,1 @@
+export { LabReviewScreen as default } from '@/features/labs';

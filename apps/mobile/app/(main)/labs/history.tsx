@@ -1,0 +1,1 @@
+export { LabHistoryScreen as default } from '@/features/labs';

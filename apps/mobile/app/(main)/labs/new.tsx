@@ -1,0 +1,1 @@
+export { NewLabValueScreen as default } from '@/features/labs';

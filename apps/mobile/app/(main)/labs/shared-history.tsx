@@ -1,0 +1,1 @@
+export { SharedLabHistoryScreen as default } from '@/features/labs';
