@@ -12,7 +12,7 @@ import type {
   ScheduleInput,
   ScheduleRevision,
 } from './medication.types';
-import { assignSlotIds, hasClockTimes } from './schedule/schedule-rules';
+import { assignSlotIds, createDefaultInput, hasClockTimes } from './schedule/schedule-rules';
 
 interface MedicationRow extends Omit<MedicationDetails, 'isReminderEnabled'> {
   id: string;
@@ -134,19 +134,8 @@ export async function insertMedication(
     [profileId],
   );
   const input: MedicationInput = {
-    form: 'other',
+    ...createDefaultInput(toLocalDate(now)),
     colorIndex: countRow?.medicationCount ?? 0,
-    pzn: null,
-    reason: null,
-    instructions: null,
-    isReminderEnabled: true,
-    strength: null,
-    unit: null,
-    doseText: null,
-    frequency: { type: 'unscheduled' },
-    slots: [],
-    startDate: toLocalDate(now),
-    endDate: null,
     ...newMedication,
   };
   const id = randomUUID();

@@ -1,1 +1,2 @@
-export function useReminders(): void {}
+export { RemindersScreen } from './reminders-screen';
+export { useReminders } from './use-reminders';

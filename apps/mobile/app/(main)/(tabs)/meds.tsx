@@ -1,1 +1,1 @@
-export { MissingRecordScreen as default } from '@/components/ui';
+export { MedsScreen as default } from '@/features/medications';

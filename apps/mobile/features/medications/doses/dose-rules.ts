@@ -4,6 +4,7 @@ import type { Dose, DoseKey, DoseState, DoseValues } from '../medication.types';
 
 /** A dose without a log is missed this long after its time. */
 export const DUE_WINDOW_MINUTES = 120;
+const DUE_SOON_MINUTES = 60;
 const MINUTE_MS = 60_000;
 
 export function serializeDoseKey({ medicationId, localDate, slotId }: DoseKey): string {
@@ -44,6 +45,24 @@ export function groupDosesByTime(doses: Dose[]): DoseGroup[] {
     groups.set(localDate + time, group);
   }
   return [...groups.values()];
+}
+
+/** The earliest upcoming doses of sorted `doses`, or `null` while any dose is due. */
+export function findNextDoseGroup(doses: Dose[], now: Date): DoseGroup | null {
+  const nextDose = doses.find((dose) => ['due', 'upcoming'].includes(getDoseState(dose, now)));
+  if (!nextDose || getDoseState(nextDose, now) === 'due') return null;
+  const { localDate, time } = nextDose;
+  return {
+    localDate,
+    time,
+    doses: doses.filter(
+      (dose) => dose.localDate === localDate && dose.time === time && !dose.intake,
+    ),
+  };
+}
+
+export function isDueSoon(group: DoseGroup, now: Date): boolean {
+  return getDoseInstant(group).getTime() - now.getTime() <= DUE_SOON_MINUTES * MINUTE_MS;
 }
 
 export interface DoseProgress {

@@ -1,13 +1,25 @@
-import type { UseQueryResult } from '@tanstack/react-query';
+import { keepPreviousData, type UseQueryResult } from '@tanstack/react-query';
 
 import { useAppMutation, useLocalQuery, type Mutation } from '@/lib/query';
 
 import type { DateRange, Dose, DoseValues, IntakeState } from '../medication.types';
-import { listDoses, logDose, undoDose } from './doses.repository';
+import { findMedication } from '../medications.repository';
+import { listDoses, listMedicationDoses, logDose, undoDose } from './doses.repository';
 
 export function useDoses(profileId: string, range: DateRange): UseQueryResult<Dose[]> {
   return useLocalQuery(['doses', profileId, range], (database) =>
     listDoses(database, profileId, range),
+  );
+}
+
+export function useMedicationDoses(medicationId: string, range: DateRange): UseQueryResult<Dose[]> {
+  return useLocalQuery(
+    ['medicationDoses', medicationId, range],
+    async (database) => {
+      const medication = await findMedication(database, medicationId);
+      return medication ? listMedicationDoses(database, [medication], range) : [];
+    },
+    { placeholderData: keepPreviousData },
   );
 }
 

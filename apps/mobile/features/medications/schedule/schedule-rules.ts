@@ -1,8 +1,32 @@
-import type { Frequency, Schedule, Slot, SlotInput } from '../medication.types';
+import type { Frequency, MedicationInput, Schedule, Slot, SlotInput } from '../medication.types';
 import { compareByTime, getWeekday, toDayNumber } from './local-time';
+
+/** A medication without a name or a schedule, which starts on `startDate`. */
+export function createDefaultInput(startDate: string): MedicationInput {
+  return {
+    name: '',
+    form: 'other',
+    colorIndex: 0,
+    pzn: null,
+    reason: null,
+    instructions: null,
+    isReminderEnabled: true,
+    strength: null,
+    unit: null,
+    doseText: null,
+    frequency: { type: 'unscheduled' },
+    slots: [],
+    startDate,
+    endDate: null,
+  };
+}
 
 export function hasClockTimes({ type }: Pick<Frequency, 'type'>): boolean {
   return type !== 'as_needed' && type !== 'unscheduled';
+}
+
+export function hasReminders({ isReminderEnabled, frequency }: MedicationInput): boolean {
+  return isReminderEnabled && hasClockTimes(frequency);
 }
 
 /** A medication is current until it is stopped or its end date has passed. */

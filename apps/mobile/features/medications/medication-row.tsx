@@ -1,0 +1,25 @@
+import type { ReactElement } from 'react';
+
+import { ListRow, type ListRowProps } from '@/components/ui';
+
+import { DosageFormIcon } from './dosage-form-icon';
+import { getMedicationTitle } from './medication-text';
+import type { MedicationInput } from './medication.types';
+import { useMedicationText } from './use-medication-text';
+
+interface MedicationRowProps extends Pick<ListRowProps, 'onPress' | 'trailing' | 'subtitle'> {
+  medication: MedicationInput;
+}
+
+/** `subtitle` defaults to the schedule. */
+export function MedicationRow({ medication, ...props }: MedicationRowProps): ReactElement {
+  const { describeSchedule } = useMedicationText();
+  return (
+    <ListRow
+      leading={<DosageFormIcon form={medication.form} colorIndex={medication.colorIndex} />}
+      title={getMedicationTitle(medication.name, medication.strength)}
+      subtitle={describeSchedule(medication)}
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,123 @@
+import {
+  createMedicationText,
+  getDoseInstant,
+  getMedicationTitle,
+  groupDosesByTime,
+  joinTexts,
+  listDoses,
+  logDose,
+  shiftDate,
+  type Dose,
+  type DoseGroup,
+  type IntakeState,
+} from '@/features/medications';
+import { listProfiles, type Profile } from '@/features/profiles';
+import type { Database, SqlExecutor } from '@/lib/database';
+import { toLocalDate } from '@/lib/dates';
+import type { NotificationCategory } from '@/lib/device';
+import { createFormatter, getLanguage, i18n } from '@/lib/i18n';
+import { usePreferences } from '@/store/preferences';
+
+import { HORIZON_DAYS } from './plan-reminders';
+import type { DoseReminderSubject, ReminderCandidate } from './reminder.types';
+
+const DOSE_CATEGORY_ID = 'dose';
+/** Reaches past the horizon, so that the plan can tell that later reminders exist. */
+const CANDIDATE_DAY_COUNT = HORIZON_DAYS + 7;
+
+export function getDoseCategory(): NotificationCategory {
+  return {
+    id: DOSE_CATEGORY_ID,
+    actions: [
+      { id: 'taken', title: i18n.t('medications:states.taken') },
+      { id: 'skipped', title: i18n.t('medications:dose.skip') },
+      { id: 'snooze', title: i18n.t('reminders:snooze') },
+    ],
+  };
+}
+
+function hasReminder({ isExtra, medication }: Dose): boolean {
+  return !isExtra && medication.isReminderEnabled;
+}
+
+function getDoseVersion({ slotId, medication }: Dose): string {
+  return `${slotId}/${medication.revisions.length}`;
+}
+
+function describeDoses(doses: Dose[]): string {
+  if (!usePreferences.getState().areMedicationNamesInReminders) {
+    return i18n.t('reminders:dose.body');
+  }
+  const { formatAmount } = createMedicationText(
+    i18n.getFixedT(null, 'medications'),
+    createFormatter(getLanguage()),
+  );
+  return doses
+    .map(({ medication, strength, amount, unit }) =>
+      joinTexts(getMedicationTitle(medication.name, strength), formatAmount(amount, unit)),
+    )
+    .join('\n');
+}
+
+function toCandidate(profile: Profile, group: DoseGroup): ReminderCandidate {
+  const { localDate, time } = group;
+  const unloggedDoses = group.doses.filter(({ intake }) => !intake);
+  return {
+    id: `dose_${profile.id}_${localDate}_${time}`,
+    fireAt: getDoseInstant(group).getTime(),
+    title: joinTexts(profile.displayName, time),
+    body: describeDoses(unloggedDoses),
+    categoryId: DOSE_CATEGORY_ID,
+    subject: {
+      type: 'dose',
+      profileId: profile.id,
+      localDate,
+      time,
+      doseVersions: unloggedDoses.map(getDoseVersion),
+    },
+    isResolved: unloggedDoses.length === 0,
+  };
+}
+
+/** One candidate per profile and time. Starts yesterday, whose reminders can still be snoozed. */
+export async function listDoseCandidates(
+  executor: SqlExecutor,
+  now: Date,
+): Promise<ReminderCandidate[]> {
+  const today = toLocalDate(now);
+  const range = { startDate: shiftDate(today, -1), endDate: shiftDate(today, CANDIDATE_DAY_COUNT) };
+  const candidates: ReminderCandidate[] = [];
+  for (const profile of await listProfiles(executor)) {
+    const doses = (await listDoses(executor, profile.id, range)).filter(hasReminder);
+    candidates.push(...groupDosesByTime(doses).map((group) => toCandidate(profile, group)));
+  }
+  return candidates;
+}
+
+/**
+ * Logs the doses that a notification named and that have no log yet, and returns them.
+ * Logs nothing and returns `null` if the doses of that time have changed since it was scheduled.
+ */
+export function logReminderDoses(
+  database: Database,
+  { profileId, localDate, time, doseVersions }: DoseReminderSubject,
+  state: IntakeState,
+  now: Date,
+): Promise<Dose[] | null> {
+  return database.runTransaction(async (transaction) => {
+    const range = { startDate: localDate, endDate: localDate };
+    const doses = (await listDoses(transaction, profileId, range)).filter(
+      (dose) => dose.time === time && hasReminder(dose),
+    );
+    const unloggedDoses = doses.filter(({ intake }) => !intake);
+    const isUnchanged =
+      doseVersions.every((version) => doses.map(getDoseVersion).includes(version)) &&
+      unloggedDoses.every((dose) => doseVersions.includes(getDoseVersion(dose)));
+    if (!isUnchanged) return null;
+
+    for (const dose of unloggedDoses) {
+      await logDose(transaction, dose, { state, loggedAt: now.toISOString(), loggedByName: null });
+    }
+    return unloggedDoses;
+  });
+}
