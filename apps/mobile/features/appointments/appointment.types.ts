@@ -13,6 +13,10 @@ export interface Appointment extends AppointmentInput {
   id: string;
 }
 
+export interface EditableAppointment extends Appointment {
+  isShared: boolean;
+}
+
 /** Another household member's appointment. It is read-only, and `id` is the shared item's id. */
 export interface SharedAppointment extends Appointment {
   profileName: string | null;

@@ -2,11 +2,11 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import { parseISO } from 'date-fns/parseISO';
 import { useMemo } from 'react';
 
-import { setRecordShared, useSharedItems } from '@/features/sharing';
+import { listSharedRecords, setRecordShared, useSharedItems } from '@/features/sharing';
 import { toLocalDate } from '@/lib/dates';
 import { useAppMutation, useLocalQuery, type Mutation } from '@/lib/query';
 
-import type { Appointment, SharedAppointment } from './appointment.types';
+import type { Appointment, EditableAppointment, SharedAppointment } from './appointment.types';
 import {
   deleteAppointment,
   findAppointment,
@@ -14,10 +14,13 @@ import {
   saveAppointment,
 } from './appointments.repository';
 
-export function useAppointment(appointmentId: string): UseQueryResult<Appointment | null> {
-  return useLocalQuery(['appointment', appointmentId], (database) =>
-    findAppointment(database, appointmentId),
-  );
+export function useAppointment(appointmentId: string): UseQueryResult<EditableAppointment | null> {
+  return useLocalQuery(['appointment', appointmentId], async (database) => {
+    const appointment = await findAppointment(database, appointmentId);
+    const records = await listSharedRecords(database);
+    const isShared = records.some(({ recordId }) => recordId === appointmentId);
+    return appointment && { ...appointment, isShared };
+  });
 }
 
 /** A profile's appointments from the start of today, earliest first. */
@@ -47,7 +50,7 @@ export function useSharedAppointments(): SharedAppointment[] {
   );
 }
 
-export function useSaveAppointment(): Mutation<void, Appointment & { isShared: boolean }> {
+export function useSaveAppointment(): Mutation<void, EditableAppointment> {
   return useAppMutation(({ database }, { isShared, ...appointment }) =>
     database.runTransaction(async (transaction) => {
       await saveAppointment(transaction, appointment);

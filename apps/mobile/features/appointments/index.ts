@@ -1,4 +1,8 @@
 export { AppointmentRow } from './appointment-row';
+export { formatTimeRange, getReminderInstant } from './appointment-rules';
+export { AppointmentScreen } from './appointment-screen';
 export type * from './appointment.types';
 export * from './appointments.queries';
 export * from './appointments.repository';
+export { EditAppointmentScreen } from './edit-appointment-screen';
+export { NewAppointmentScreen } from './new-appointment-screen';
