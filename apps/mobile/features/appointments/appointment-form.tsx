@@ -2,7 +2,15 @@ import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Button, CardList, DateTimeField, DiscardGuard, FormTextField, Screen, ScreenHeader } from '@/components/ui';
+import {
+  Button,
+  CardList,
+  DateTimeField,
+  DiscardGuard,
+  FormTextField,
+  Screen,
+  ScreenHeader,
+} from '@/components/ui';
 import { useProfiles } from '@/features/profiles';
 import { ShareSwitch } from '@/features/sharing';
 
@@ -45,9 +53,20 @@ export function AppointmentForm({ title, defaultValues }: AppointmentFormProps):
   return (
     <Screen
       header={<ScreenHeader title={title} backIcon="close" />}
-      footer={<Button label={tCommon('save')} onPress={submitForm} isLoading={saveAppointment.isPending} />}
+      footer={
+        <Button
+          label={tCommon('save')}
+          onPress={submitForm}
+          isLoading={saveAppointment.isPending}
+        />
+      }
     >
-      <FormTextField control={control} name="title" label={t('title')} placeholder={t('titleExample')} />
+      <FormTextField
+        control={control}
+        name="title"
+        label={t('title')}
+        placeholder={t('titleExample')}
+      />
       {profiles.length > 1 && (
         <OptionField
           label={t('profile')}

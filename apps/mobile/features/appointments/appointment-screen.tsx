@@ -2,14 +2,31 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, CardList, ConfirmSheet, IconButton, ListRow, MissingRecordScreen, navigateBack, Row, Screen, ScreenHeader, Text } from '@/components/ui';
+import {
+  Button,
+  CardList,
+  ConfirmSheet,
+  IconButton,
+  ListRow,
+  MissingRecordScreen,
+  navigateBack,
+  Row,
+  Screen,
+  ScreenHeader,
+  Text,
+} from '@/components/ui';
+import { ReminderBanner } from '@/features/medications';
 import { useProfiles } from '@/features/profiles';
 import { RecordShareSwitch, SharedBadge, useHouseholdState } from '@/features/sharing';
 
 import { getReminderLabel } from './appointment-labels';
 import { AppointmentSummary } from './appointment-summary';
 import type { Appointment, SharedAppointment } from './appointment.types';
-import { useAppointment, useDeleteAppointment, useSharedAppointments } from './appointments.queries';
+import {
+  useAppointment,
+  useDeleteAppointment,
+  useSharedAppointments,
+} from './appointments.queries';
 
 function OwnAppointmentScreen({ appointment }: { appointment: Appointment }): ReactElement {
   const { t } = useTranslation('appointments');
@@ -30,14 +47,30 @@ function OwnAppointmentScreen({ appointment }: { appointment: Appointment }): Re
       header={
         <ScreenHeader
           title={t('appointment')}
-          trailing={<IconButton icon="trash-outline" label={tCommon('delete')} onPress={() => setIsDeleting(true)} />}
+          trailing={
+            <IconButton
+              icon="trash-outline"
+              label={tCommon('delete')}
+              onPress={() => setIsDeleting(true)}
+            />
+          }
         />
       }
-      footer={<Button icon="create-outline" label={tCommon('edit')} onPress={() => router.push(`/appointments/${id}/edit`)} />}
+      footer={
+        <Button
+          icon="create-outline"
+          label={tCommon('edit')}
+          onPress={() => router.push(`/appointments/${id}/edit`)}
+        />
+      }
     >
       <AppointmentSummary appointment={appointment} profileName={profile?.displayName}>
-        <ListRow icon={remindMin === null ? 'notifications-off' : 'notifications'} title={getReminderLabel(t, remindMin)} />
+        <ListRow
+          icon={remindMin === null ? 'notifications-off' : 'notifications'}
+          title={getReminderLabel(t, remindMin)}
+        />
       </AppointmentSummary>
+      {remindMin !== null && <ReminderBanner />}
       <CardList>
         <ListRow
           icon="chatbubbles"
@@ -61,7 +94,11 @@ function OwnAppointmentScreen({ appointment }: { appointment: Appointment }): Re
   );
 }
 
-function SharedAppointmentScreen({ appointment }: { appointment: SharedAppointment }): ReactElement {
+function SharedAppointmentScreen({
+  appointment,
+}: {
+  appointment: SharedAppointment;
+}): ReactElement {
   const { t } = useTranslation('appointments');
   return (
     <Screen header={<ScreenHeader title={t('appointment')} />}>

@@ -12,7 +12,11 @@ interface AppointmentSummaryProps extends PropsWithChildren {
 }
 
 /** The title, time and place. `children` are further rows of the card. */
-export function AppointmentSummary({ appointment, profileName, children }: AppointmentSummaryProps): ReactElement {
+export function AppointmentSummary({
+  appointment,
+  profileName,
+  children,
+}: AppointmentSummaryProps): ReactElement {
   const { formatDate } = useFormatter();
   const { title, startsAt, place } = appointment;
   return (
@@ -24,7 +28,11 @@ export function AppointmentSummary({ appointment, profileName, children }: Appoi
         </Text>
       </Column>
       <CardList>
-        <ListRow icon="calendar" title={formatDate(startsAt, 'long')} subtitle={formatDate(startsAt, 'weekday')} />
+        <ListRow
+          icon="calendar"
+          title={formatDate(startsAt, 'long')}
+          subtitle={formatDate(startsAt, 'weekday')}
+        />
         <ListRow icon="time" title={isolateLeftToRight(formatTimeRange(appointment))} />
         {place ? <ListRow icon="location" title={place} /> : null}
         {children}

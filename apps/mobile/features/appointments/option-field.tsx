@@ -1,7 +1,13 @@
 import { useState, type ReactElement } from 'react';
 import { Keyboard } from 'react-native';
 
-import { OptionSheet, SelectField, type FieldProps, type IconName, type Option } from '@/components/ui';
+import {
+  OptionSheet,
+  SelectField,
+  type FieldProps,
+  type IconName,
+  type Option,
+} from '@/components/ui';
 
 interface OptionFieldProps<Value> extends FieldProps {
   icon: IconName;

@@ -19,8 +19,11 @@ export interface AppointmentFormValues extends Omit<EditableAppointment, 'starts
   place: string;
 }
 
-export function toFormValues(
-{ startsAt, place, ...fields }: EditableAppointment): AppointmentFormValues {
+export function toFormValues({
+  startsAt,
+  place,
+  ...fields
+}: EditableAppointment): AppointmentFormValues {
   const start = new Date(startsAt);
   return {
     ...fields,

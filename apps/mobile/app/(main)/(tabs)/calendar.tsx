@@ -1,1 +1,1 @@
-export { MissingRecordScreen as default } from '@/components/ui';
+export { CalendarScreen as default } from '@/features/calendar';

@@ -1,0 +1,70 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import { parseISO } from 'date-fns/parseISO';
+
+import { listAppointments, type Appointment } from '@/features/appointments';
+import {
+  expandDoses,
+  listMedicationDoses,
+  listMedications,
+  shiftDate,
+  type DateRange,
+  type Dose,
+  type Medication,
+} from '@/features/medications';
+import type { SqlExecutor } from '@/lib/database';
+import { useLocalQuery } from '@/lib/query';
+
+const AGENDA_DOSE_DAY_COUNT = 7;
+
+export interface MonthData {
+  appointments: Appointment[];
+  /** The dates that have a scheduled dose. */
+  doseDates: string[];
+}
+
+export interface AgendaData {
+  appointments: Appointment[];
+  doses: Dose[];
+}
+
+async function listProfileMedications(
+  executor: SqlExecutor,
+  profileIds: string[],
+): Promise<Medication[]> {
+  return (await Promise.all(profileIds.map((id) => listMedications(executor, id)))).flat();
+}
+
+async function listProfileDoses(
+  executor: SqlExecutor,
+  profileIds: string[],
+  range: DateRange,
+): Promise<Dose[]> {
+  return listMedicationDoses(executor, await listProfileMedications(executor, profileIds), range);
+}
+
+/** Reads no intake log, so its cost does not depend on the history. */
+export function useMonthData(profileIds: string[], month: DateRange): UseQueryResult<MonthData> {
+  return useLocalQuery(['calendar-month', profileIds, month], async (database) => {
+    const doses = expandDoses(await listProfileMedications(database, profileIds), [], month);
+    const end = parseISO(shiftDate(month.endDate, 1));
+    return {
+      appointments: await listAppointments(database, profileIds, parseISO(month.startDate), end),
+      doseDates: [...new Set(doses.map(({ localDate }) => localDate))],
+    };
+  });
+}
+
+export function useDayDoses(profileIds: string[], localDate: string): UseQueryResult<Dose[]> {
+  return useLocalQuery(['calendar-day', profileIds, localDate], (database) =>
+    listProfileDoses(database, profileIds, { startDate: localDate, endDate: localDate }),
+  );
+}
+
+/** Every appointment from `today` on, and the doses of `AGENDA_DOSE_DAY_COUNT` days. */
+export function useAgendaData(profileIds: string[], today: string): UseQueryResult<AgendaData> {
+  const range = { startDate: today, endDate: shiftDate(today, AGENDA_DOSE_DAY_COUNT - 1) };
+  return useLocalQuery(['calendar-agenda', profileIds, today], async (database) => ({
+    appointments: await listAppointments(database, profileIds, parseISO(today)),
+    doses: await listProfileDoses(database, profileIds, range),
+  }));
+}
