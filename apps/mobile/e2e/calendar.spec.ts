@@ -6,7 +6,8 @@ import {
   pickOption,
   saveAppointment,
 } from './support/appointments';
-import { expect, getButton, openTab, pressButton, test } from './support/phone';
+import { addMedication, getDoseGroup, test } from './support/medications';
+import { expect, getButton, openTab, pressButton } from './support/phone';
 
 const CARDIOLOGY = {
   title: 'Cardiology',
@@ -14,8 +15,6 @@ const CARDIOLOGY = {
   time: '10:30',
   place: 'Praxis am Markt',
 };
-
-test.beforeEach(({ page }) => page.clock.install({ time: new Date('2027-01-10T08:30:00+01:00') }));
 
 async function addProfile(page, name) {
   await page.goto('/profiles/new');
@@ -75,4 +74,27 @@ test("another profile's appointment appears only in the view of everyone", async
   await home.getByRole('radio', { name: 'Everyone' }).click();
 
   await expect(getButton(home, /Dentist.*Anna/)).toBeVisible();
+});
+
+test('a dose logged in the calendar is taken on the Meds tab', async ({ meds }) => {
+  await addMedication(meds);
+  await openTab(meds, 'Calendar');
+
+  await pressButton(meds, /08:00 · 1 dose/);
+  await pressButton(meds.getByRole('dialog'), /^Ramipril/);
+  await pressButton(meds, 'Taken');
+  await pressButton(meds.getByRole('dialog', { name: /11 January/ }), 'Close');
+
+  await openTab(meds, 'Meds');
+  await openTab(meds, 'Today');
+  await expect(getDoseGroup(meds, '08:00')).toContainText('Taken');
+});
+
+test('the next month shows the doses of its days', async ({ meds }) => {
+  await addMedication(meds);
+  await openTab(meds, 'Calendar');
+
+  await pressButton(meds, 'Next month');
+
+  await expect(getDay(meds, '28 February, Medications')).toBeVisible();
 });
