@@ -1,3 +1,5 @@
+import { execFileSync } from 'node:child_process';
+
 export const LETTER_PAGES = [
   [
     'Klinikum am Fluss, Abteilung für Kardiologie',
@@ -53,4 +55,19 @@ export async function createPhoto(page, lines) {
     documentPage.screenshot({ type: 'jpeg' }),
   );
   return { name: 'page.jpg', mimeType: 'image/jpeg', buffer };
+}
+
+/** Renders an exported document as a phone's print engine does. */
+export async function renderPdf(page, html) {
+  const documentPage = await page.context().newPage();
+  await documentPage.setContent(html);
+  const pdf = await documentPage.pdf({ preferCSSPageSize: true });
+  await documentPage.close();
+  return pdf;
+}
+
+/** Returns the text with single spaces. Needs `pdftotext` from Poppler. */
+export function readPdfText(pdf) {
+  const text = execFileSync('pdftotext', ['-', '-'], { input: pdf, encoding: 'utf8' });
+  return text.replace(/\s+/g, ' ');
 }

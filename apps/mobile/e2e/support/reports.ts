@@ -44,3 +44,63 @@ export async function openTranslatedReport(page, file) {
   await getReportRow(page).click();
   await expect(page.getByTestId('report-summary')).toBeVisible();
 }
+
+export async function createImportCode(page) {
+  const response = await page.request.post(`${API_URL}/test/import-code`);
+  return (await response.json()).importCode;
+}
+
+export async function submitImportCode(page, importCode) {
+  await pressButton(page, /^(I have an import code|Import a translation)$/);
+  await page.getByRole('textbox', { name: 'Import code' }).fill(importCode);
+  await pressButton(page, 'Import');
+}
+
+/** From Home: imports the server's sample report, which then is open. Costs no credit. */
+export async function openImportedReport(page) {
+  await submitImportCode(page, await createImportCode(page));
+  await expect(page.getByTestId('report-summary')).toBeVisible();
+}
+
+/** `name` matches the start of an entry in the open report's menu. */
+export async function selectReportAction(page, name) {
+  await pressButton(page, 'More actions');
+  await pressButton(page.getByRole('dialog'), new RegExp(`^${name}`));
+}
+
+export async function saveName(page, name) {
+  await page.getByRole('textbox', { name: 'Name' }).fill(name);
+  await pressButton(page, 'Save');
+  await expect(page.getByRole('dialog')).toBeHidden();
+}
+
+export async function moveToNewFolder(page, folderName) {
+  await selectReportAction(page, 'Move to folder');
+  await pressButton(page, 'New folder');
+  await saveName(page, folderName);
+}
+
+export async function writeNote(page, note) {
+  await selectReportAction(page, 'Add a note');
+  await page.getByRole('textbox', { name: 'Your note' }).fill(note);
+  await expect(page.getByText('Saved', { exact: true })).toBeVisible();
+}
+
+/** Exports the open report, and returns the HTML that the share sheet received. */
+export async function exportReportHtml(page) {
+  await pressButton(page, 'Export or print');
+  await pressButton(page, 'Export PDF');
+  return page
+    .getByRole('dialog', { name: /^Share sheet: .+\.pdf$/ })
+    .locator('iframe')
+    .getAttribute('srcdoc');
+}
+
+/** Returns the balance and the statuses of the jobs that the server holds for this phone. */
+export async function getServerState(page, authorization) {
+  const getJson = async (path) =>
+    (await page.request.get(`${API_URL}${path}`, { headers: { authorization } })).json();
+  const { translations } = await getJson('/translations');
+  const { credits } = await getJson('/account');
+  return { credits, statuses: translations.map(({ status }) => status) };
+}
