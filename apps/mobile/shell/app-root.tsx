@@ -2,6 +2,7 @@ import { ExpoRoot } from 'expo-router';
 import { useEffect, useState, type ReactElement } from 'react';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
+import { ErasureScreen } from '@/features/settings';
 import type { DeviceServices } from '@/lib/device';
 import { synchronizeLanguage } from '@/lib/i18n';
 import { useAppRun } from '@/store/app-run';
@@ -15,20 +16,25 @@ const routeContext = require.context('../app', true, /\.tsx$/);
 
 function AppRun({ device }: { device: DeviceServices }): ReactElement | null {
   const [startup, setStartup] = useState<Startup | null>(null);
+  const isErasing = useAppRun((state) => state.isErasing);
   useEffect(() => void startApp(device).then(setStartup), [device]);
 
   if (!startup) return null;
   if (startup.status === 'database_unreadable') {
     return (
-      <AppFrame>
+      <AppFrame appLock={device.appLock}>
         <DatabaseRecoveryScreen device={device} />
       </AppFrame>
     );
   }
   return (
     <AppProviders dependencies={startup.dependencies}>
-      <AppFrame>
-        <ExpoRoot context={routeContext} />
+      <AppFrame appLock={device.appLock}>
+        {isErasing ? (
+          <ErasureScreen dependencies={startup.dependencies} />
+        ) : (
+          <ExpoRoot context={routeContext} />
+        )}
       </AppFrame>
     </AppProviders>
   );

@@ -15,6 +15,7 @@ export function registerApp(
   void SplashScreen.preventAutoHideAsync();
   observeConnectivity(device.apiUrl);
   device.files.deleteTemporaryFiles();
+  void device.appLock.maskAppSwitcher();
   registerRootComponent(() => (
     <Wrapper>
       <AppRoot device={device} />

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, EmptyState, QueryFallback, Screen } from '@/components/ui';
+import { SessionRecoveryScreen, useIsSessionRevoked } from '@/features/account';
 import { useProfiles } from '@/features/profiles';
 import { getErrorText, useDirection } from '@/lib/i18n';
 import { usePalette } from '@/lib/theme';
@@ -18,6 +19,7 @@ export function RootNavigator(): ReactElement {
   const direction = useDirection();
   const screenOptions = useStackOptions();
   const profilesQuery = useProfiles();
+  const isSessionRevoked = useIsSessionRevoked();
   useBackgroundTasks();
 
   if (!profilesQuery.data) {
@@ -38,6 +40,7 @@ export function RootNavigator(): ReactElement {
           <Stack.Screen name="(onboarding)" />
         </Stack.Protected>
       </Stack>
+      {isSessionRevoked && <SessionRecoveryScreen hasProfile={hasProfile} />}
     </LocaleProvider>
   );
 }

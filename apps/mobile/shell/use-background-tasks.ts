@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
 
-import { useAccountRefresh } from '@/features/account';
+import { useAccountRefresh, useIsAccountDeletionPending } from '@/features/account';
+import { BACKUP_OUTBOX_HANDLERS } from '@/features/backup';
 import { usePurchaseRecovery } from '@/features/credits';
 import { HOUSEHOLD_OUTBOX_HANDLERS, useHouseholdSync } from '@/features/household';
 import { useReminders } from '@/features/reminders';
@@ -9,7 +10,11 @@ import { useDependencies, type OutboxHandlers } from '@/lib/dependencies';
 import { startOutbox } from '@/lib/outbox';
 import { subscribeToResume } from '@/lib/query';
 
-const OUTBOX_HANDLERS: OutboxHandlers = { ...REPORT_OUTBOX_HANDLERS, ...HOUSEHOLD_OUTBOX_HANDLERS };
+const OUTBOX_HANDLERS: OutboxHandlers = {
+  ...REPORT_OUTBOX_HANDLERS,
+  ...HOUSEHOLD_OUTBOX_HANDLERS,
+  ...BACKUP_OUTBOX_HANDLERS,
+};
 
 function useOutbox(): void {
   const dependencies = useDependencies();
@@ -34,6 +39,7 @@ function useOutbox(): void {
 export function useBackgroundTasks(): void {
   useOutbox();
   useAccountRefresh();
+  useIsAccountDeletionPending();
   usePurchaseRecovery();
   useJobPolling();
   useHouseholdSync();

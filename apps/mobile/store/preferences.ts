@@ -15,6 +15,7 @@ export interface Preferences {
   /** The last target language of a translation; `null` follows the interface language. */
   targetLanguage: LanguageCode | null;
   areMedicationNamesInReminders: boolean;
+  isAppLockEnabled: boolean;
 }
 
 export const DEFAULT_PREFERENCES: Preferences = {
@@ -23,6 +24,7 @@ export const DEFAULT_PREFERENCES: Preferences = {
   isColorVisionMode: false,
   targetLanguage: null,
   areMedicationNamesInReminders: false,
+  isAppLockEnabled: false,
 };
 
 export const usePreferences = create<Preferences>()(

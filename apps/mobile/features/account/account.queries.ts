@@ -1,9 +1,11 @@
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
+import { useStore } from 'zustand';
 
 import type { Schemas } from '@/lib/api';
 import { useDependencies } from '@/lib/dependencies';
 import { useAppMutation, useLocalQuery, type Mutation } from '@/lib/query';
 
+import { sendAccountDeletions } from './account-deletion';
 import { storedAccount, storedCapabilities, storedConsentVersion } from './account.repository';
 import { CONSENT_VERSION, refreshAccount, refreshCapabilities } from './account.service';
 
@@ -45,4 +47,39 @@ export function useHasConsent(): boolean {
 
 export function useGiveConsent(): Mutation<void> {
   return useAppMutation(({ database }) => storedConsentVersion.set(database, CONSENT_VERSION));
+}
+
+export function useIsSessionRevoked(): boolean {
+  return useStore(useDependencies().api.session.state, (state) => state.isRevoked);
+}
+
+export function useSignOutOtherDevices(): Mutation<void> {
+  return useAppMutation(async (dependencies) => {
+    await dependencies.api.request('delete', '/auth/other-sessions', {});
+    await refreshAccount(dependencies);
+  });
+}
+
+/** Discards the revoked session. The next request creates an anonymous account. */
+export function useStartNewAccount(): Mutation<void> {
+  const queryClient = useQueryClient();
+  return useAppMutation(async ({ api, database }) => {
+    await storedAccount.set(database, null);
+    await api.session.replaceCredentials(null);
+    void queryClient.invalidateQueries();
+  });
+}
+
+/** Repeats an unconfirmed deletion on start, focus and reconnect, and until the server answers. */
+export function useIsAccountDeletionPending(): boolean {
+  const dependencies = useDependencies();
+  const { data: status } = useQuery({
+    queryKey: ['account-deletion'],
+    queryFn: () => sendAccountDeletions(dependencies),
+    networkMode: 'always',
+    refetchOnReconnect: true,
+    staleTime: ({ state }) => (state.data === 'confirmed' ? Infinity : 0),
+    refetchInterval: ({ state }) => state.data === 'pending' && UNREACHABLE_RETRY_INTERVAL_MS,
+  });
+  return status === 'pending';
 }

@@ -23,3 +23,15 @@ export async function sendConsent({ api, database }: Dependencies): Promise<void
   if (version === null) throw new AppError('consent_required', 'No consent version is stored');
   await api.request('put', '/account/consent', { body: { version } });
 }
+
+/** Clears the local consent first, so that no queued upload gives it to the server again. */
+export async function sendConsentWithdrawal({ api, database }: Dependencies): Promise<void> {
+  const version = await storedConsentVersion.get(database);
+  await storedConsentVersion.set(database, null);
+  try {
+    await storedAccount.set(database, await api.request('delete', '/account/consent', {}));
+  } catch (error) {
+    await storedConsentVersion.set(database, version);
+    throw error;
+  }
+}

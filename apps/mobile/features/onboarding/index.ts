@@ -1,2 +1,3 @@
 export { FirstProfileScreen } from './first-profile-screen';
+export { ReturningScreen, SignInScreen } from './returning-screen';
 export { WelcomeScreen } from './welcome-screen';

@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
+  Banner,
   Button,
   Card,
   Chip,
@@ -19,6 +20,7 @@ import {
   Text,
   Touchable,
 } from '@/components/ui';
+import { useIsAccountDeletionPending } from '@/features/account';
 import { LANGUAGES, useLanguage } from '@/lib/i18n';
 import { updatePreferences, usePreferences } from '@/store/preferences';
 
@@ -26,17 +28,26 @@ export function WelcomeScreen(): ReactElement {
   const { t } = useTranslation(['onboarding', 'common']);
   const language = useLanguage();
   const isColorVisionMode = usePreferences((state) => state.isColorVisionMode);
+  const isDeletionPending = useIsAccountDeletionPending();
   const [isChoosingLanguage, setIsChoosingLanguage] = useState(false);
   const [isAcknowledged, setIsAcknowledged] = useState(false);
 
   return (
     <Screen
       footer={
-        <Button
-          label={t('common:continue')}
-          isDisabled={!isAcknowledged}
-          onPress={() => router.push('/first-profile')}
-        />
+        <>
+          <Button
+            label={t('common:continue')}
+            isDisabled={!isAcknowledged}
+            onPress={() => router.push('/first-profile')}
+          />
+          <Button
+            variant="text"
+            label={t('welcome.returning')}
+            isDisabled={!isAcknowledged}
+            onPress={() => router.push('/returning')}
+          />
+        </>
       }
     >
       <Row justify="space-between" isWrapping>
@@ -50,6 +61,9 @@ export function WelcomeScreen(): ReactElement {
           onPress={() => setIsChoosingLanguage(true)}
         />
       </Row>
+      {isDeletionPending && (
+        <Banner tone="warning" icon="cloud-offline" text={t('welcome.deletionPending')} />
+      )}
       <Hero style={{ alignItems: 'center', paddingVertical: 12 }}>
         <DocumentArtwork size={150} />
       </Hero>
@@ -66,6 +80,7 @@ export function WelcomeScreen(): ReactElement {
           icon="lock-closed"
           title={t('welcome.privacyTitle')}
           subtitle={t('welcome.privacyText')}
+          onPress={() => router.push('/privacy-notice')}
         />
         <SwitchRow
           icon="eye"

@@ -1,7 +1,7 @@
 import { create as createAxios, type AxiosRequestConfig } from 'axios';
 
-import { AppError } from '@/lib/app-error';
-import type { DeviceServices, UploadRequest } from '@/lib/device';
+import { AppError, hasErrorCode } from '@/lib/app-error';
+import type { BinaryFile, DeviceServices, UploadRequest } from '@/lib/device';
 
 import { ApiError, type HttpResponse } from './api-error';
 import type { ApiPath, HttpMethod, RequestOptions, ResponseBody } from './api.types';
@@ -25,6 +25,9 @@ export interface ApiClient {
     upload: Pick<UploadRequest, 'file' | 'signal' | 'onProgress'>,
   ): Promise<void>;
   downloadFile(translationId: string, fileIndex: number): Promise<Uint8Array>;
+  downloadTypedFile(translationId: string, fileIndex: number): Promise<BinaryFile>;
+  /** Deletes the account of `refreshToken`, independently of `session`. Can be repeated. */
+  deleteAccount(refreshToken: string): Promise<void>;
 }
 
 interface UntypedRequestOptions {
@@ -54,11 +57,12 @@ export function createApiClient({
   files,
 }: Pick<DeviceServices, 'apiUrl' | 'secureStorage' | 'files'>): ApiClient {
   const http = createAxios({ baseURL: apiUrl, timeout: REQUEST_TIMEOUT_MS, validateStatus: null });
+  const refreshCredentials = async (refreshToken: string): Promise<Credentials> =>
+    (await receiveBody(http.post('/auth/refresh', { refreshToken }))) as Credentials;
   const session = createSession({
     secureStorage,
     createAccount: async () => (await receiveBody(http.post('/auth/anonymous'))) as Credentials,
-    refreshCredentials: async (refreshToken) =>
-      (await receiveBody(http.post('/auth/refresh', { refreshToken }))) as Credentials,
+    refreshCredentials,
   });
 
   /** A refused token gets one silent re-login; a second refusal reaches the caller. */
@@ -78,6 +82,23 @@ export function createApiClient({
 
   function sendRequest(config: AxiosRequestConfig): Promise<unknown> {
     return sendAuthorized((headers) => http.request({ ...config, headers }));
+  }
+
+  async function downloadTypedFile(translationId: string, fileIndex: number): Promise<BinaryFile> {
+    let mediaType = '';
+    const body = await sendAuthorized(async (headers) => {
+      const response = await http.get(`/translations/${translationId}/files/${fileIndex}`, {
+        headers,
+        responseType: 'arraybuffer',
+        timeout: DOWNLOAD_TIMEOUT_MS,
+      });
+      mediaType = String(response.headers['content-type']);
+      // An error's body arrives as bytes too.
+      if (!mediaType.startsWith('application/json')) return response;
+      const data: unknown = JSON.parse(new TextDecoder().decode(response.data as ArrayBuffer));
+      return { status: response.status, data };
+    });
+    return { mediaType, bytes: new Uint8Array(body as ArrayBuffer) };
   }
 
   return {
@@ -105,15 +126,19 @@ export function createApiClient({
         return { status, data: body.startsWith('{') ? (JSON.parse(body) as unknown) : body };
       });
     },
-    async downloadFile(translationId, fileIndex) {
-      const url = `/translations/${translationId}/files/${fileIndex}`;
-      return new Uint8Array(
-        (await sendRequest({
-          url,
-          responseType: 'arraybuffer',
-          timeout: DOWNLOAD_TIMEOUT_MS,
-        })) as ArrayBuffer,
-      );
+    downloadTypedFile,
+    downloadFile: async (translationId, fileIndex) =>
+      (await downloadTypedFile(translationId, fileIndex)).bytes,
+    async deleteAccount(refreshToken) {
+      try {
+        const { token } = await refreshCredentials(refreshToken);
+        await receiveBody(
+          http.delete('/account', { headers: { Authorization: `Bearer ${token}` } }),
+        );
+      } catch (error) {
+        // The tokens of a deleted account are unknown.
+        if (!hasErrorCode(error, 'unauthorized')) throw error;
+      }
     },
   };
 }

@@ -26,6 +26,8 @@ export interface Session {
   renewCredentials(refusedToken: string): Promise<Credentials>;
   /** `null` signs out; the next request then creates a new account. */
   replaceCredentials(credentials: Credentials | null): Promise<void>;
+  /** Rejects every later request, so that none creates an account. Returns the last credentials. */
+  close(): Promise<Credentials | null>;
 }
 
 export function createSession({
@@ -35,6 +37,7 @@ export function createSession({
 }: SessionOptions): Session {
   const state = createStore(() => ({ isRevoked: false }));
   const serialize = createSerializer();
+  let isClosed = false;
 
   async function readCredentials(): Promise<Credentials | null> {
     const json = await secureStorage.getItem(CREDENTIALS_KEY);
@@ -47,6 +50,7 @@ export function createSession({
   }
 
   async function getOrCreateCredentials(): Promise<Credentials> {
+    if (isClosed) throw new Error('A request was sent after session.close()');
     return (await readCredentials()) ?? writeCredentials(await createAccount());
   }
 
@@ -75,5 +79,9 @@ export function createSession({
     getCredentials: () => serialize(getOrCreateCredentials),
     renewCredentials: (refusedToken) => serialize(() => renewCredentials(refusedToken)),
     replaceCredentials: (credentials) => serialize(() => replaceCredentials(credentials)),
+    close: () => {
+      isClosed = true;
+      return serialize(readCredentials);
+    },
   };
 }

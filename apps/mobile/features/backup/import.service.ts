@@ -1,0 +1,56 @@
+import type { Database } from '@/lib/database';
+
+import { ArchiveError } from './archive/archive-error';
+import { decryptArchive, isEncrypted } from './archive/encryption';
+import { decodeTables } from './archive/table-entries';
+import { readArchive } from './archive/zip-archive';
+import {
+  enqueueUnsentRecords,
+  mergePlaceholderProfiles,
+  mergeRestoredReports,
+} from './merge.repository';
+import {
+  insertMissingRows,
+  listExportedTables,
+  runWithoutTriggers,
+  toRecords,
+  type TableData,
+  type TableRecord,
+} from './tables.repository';
+
+function getRecords(tables: TableData[], tableName: string): TableRecord[] {
+  return tables.filter(({ table }) => table.name === tableName).flatMap(toRecords);
+}
+
+async function decryptIfNeeded(bytes: Uint8Array, password: string | null): Promise<Uint8Array> {
+  if (!isEncrypted(bytes)) return bytes;
+  if (password === null) throw new ArchiveError('password_required', 'The archive is encrypted');
+  return decryptArchive(bytes, password);
+}
+
+/**
+ * Adds the archive's records in one transaction, and returns how many were new. A record that the
+ * phone already has keeps the phone's values.
+ */
+export async function importArchive(
+  database: Database,
+  bytes: Uint8Array,
+  password: string | null,
+): Promise<number> {
+  const entries = await readArchive(await decryptIfNeeded(bytes, password));
+  const tables = decodeTables(entries, await listExportedTables(database));
+
+  return database.runTransaction(async (transaction) => {
+    await transaction.run('PRAGMA defer_foreign_keys = ON');
+    await mergeRestoredReports(transaction, getRecords(tables, 'reports'));
+    // The archive already holds the triggers' effects, such as the stock after each dose.
+    const insertedRowCount = await runWithoutTriggers(transaction, async () => {
+      let rowCount = 0;
+      for (const tableData of tables) rowCount += await insertMissingRows(transaction, tableData);
+      return rowCount;
+    });
+    await mergePlaceholderProfiles(transaction, getRecords(tables, 'profiles'));
+    await enqueueUnsentRecords(transaction);
+    return insertedRowCount;
+  });
+}

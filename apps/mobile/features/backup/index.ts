@@ -1,0 +1,5 @@
+export { useLastExportText } from './backup.queries';
+export { ExportScreen } from './export-screen';
+export { ImportDataScreen } from './import-screen';
+export { RestoreScreen } from './restore/restore-screen';
+export { BACKUP_OUTBOX_HANDLERS } from './restore/restore.service';
