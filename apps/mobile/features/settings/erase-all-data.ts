@@ -23,4 +23,7 @@ export async function eraseAllData(dependencies: Dependencies): Promise<void> {
   selectSharedProfile(null);
   updatePreferences(DEFAULT_PREFERENCES);
   await AsyncStorage.clear();
+  for (const notificationId of await device.notifications.listPendingIds()) {
+    await device.notifications.cancel(notificationId);
+  }
 }
