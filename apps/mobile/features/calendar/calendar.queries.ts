@@ -1,9 +1,10 @@
-import type { UseQueryResult } from '@tanstack/react-query';
+import { keepPreviousData, type UseQueryResult } from '@tanstack/react-query';
 import { parseISO } from 'date-fns/parseISO';
 
 import { listAppointments, type Appointment } from '@/features/appointments';
 import {
   expandDoses,
+  listDates,
   listMedicationDoses,
   listMedications,
   shiftDate,
@@ -15,6 +16,8 @@ import type { SqlExecutor } from '@/lib/database';
 import { useLocalQuery } from '@/lib/query';
 
 const AGENDA_DOSE_DAY_COUNT = 7;
+/** A skeleton would only flicker during the few milliseconds of a read. */
+const KEEP_PREVIOUS_DATA = { placeholderData: keepPreviousData };
 
 export interface MonthData {
   appointments: Appointment[];
@@ -42,21 +45,33 @@ async function listProfileDoses(
   return listMedicationDoses(executor, await listProfileMedications(executor, profileIds), range);
 }
 
+function hasScheduledDose(medications: Medication[], localDate: string): boolean {
+  const day = { startDate: localDate, endDate: localDate };
+  return medications.some((medication) => expandDoses([medication], [], day).length > 0);
+}
+
 /** Reads no intake log, so its cost does not depend on the history. */
 export function useMonthData(profileIds: string[], month: DateRange): UseQueryResult<MonthData> {
-  return useLocalQuery(['calendar-month', profileIds, month], async (database) => {
-    const doses = expandDoses(await listProfileMedications(database, profileIds), [], month);
-    const end = parseISO(shiftDate(month.endDate, 1));
-    return {
-      appointments: await listAppointments(database, profileIds, parseISO(month.startDate), end),
-      doseDates: [...new Set(doses.map(({ localDate }) => localDate))],
-    };
-  });
+  return useLocalQuery(
+    ['calendar-month', profileIds, month],
+    async (database) => {
+      const medications = await listProfileMedications(database, profileIds);
+      const end = parseISO(shiftDate(month.endDate, 1));
+      return {
+        appointments: await listAppointments(database, profileIds, parseISO(month.startDate), end),
+        doseDates: listDates(month).filter((localDate) => hasScheduledDose(medications, localDate)),
+      };
+    },
+    KEEP_PREVIOUS_DATA,
+  );
 }
 
 export function useDayDoses(profileIds: string[], localDate: string): UseQueryResult<Dose[]> {
-  return useLocalQuery(['calendar-day', profileIds, localDate], (database) =>
-    listProfileDoses(database, profileIds, { startDate: localDate, endDate: localDate }),
+  return useLocalQuery(
+    ['calendar-day', profileIds, localDate],
+    (database) =>
+      listProfileDoses(database, profileIds, { startDate: localDate, endDate: localDate }),
+    KEEP_PREVIOUS_DATA,
   );
 }
 

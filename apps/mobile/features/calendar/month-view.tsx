@@ -48,11 +48,13 @@ export function MonthView({
   const { formatDate } = useFormatter();
   const monthQuery = useMonthData(scope.profileIds, getMonthRange(selectedDate));
   const dosesQuery = useDayDoses(scope.profileIds, selectedDate);
+  const doses = dosesQuery.data ?? [];
   const appointments = [...(monthQuery.data?.appointments ?? []), ...scope.sharedAppointments];
   const entries = listEntries(
     appointments.filter((appointment) => getAppointmentDate(appointment) === selectedDate),
-    dosesQuery.data ?? [],
-    selectedDate,
+    doses,
+    // `doses` are those of the previously selected date until the query has loaded.
+    doses[0]?.localDate ?? selectedDate,
   );
   const unsettledQuery = [monthQuery, dosesQuery].find((query) => !query.isSuccess);
 
