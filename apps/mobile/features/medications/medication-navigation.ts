@@ -5,14 +5,20 @@ export type MedsSection = 'doses' | 'medications';
 
 interface MedsTabState {
   section: MedsSection;
-  /** `null` follows today's date. */
-  selectedDate: string | null;
+  selection: { localDate: string; selectedOn: string } | null;
 }
 
-export const useMedsTab = create<MedsTabState>(() => ({ section: 'doses', selectedDate: null }));
+export const useMedsTab = create<MedsTabState>(() => ({ section: 'doses', selection: null }));
+
+/** A selection expires at midnight, so that the tab opens on today's doses each day. */
+export function useSelectedDate(today: string): string {
+  return useMedsTab(({ selection }) =>
+    selection?.selectedOn === today ? selection.localDate : today,
+  );
+}
 
 export function selectDoseDate(localDate: string, today: string): void {
-  useMedsTab.setState({ section: 'doses', selectedDate: localDate === today ? null : localDate });
+  useMedsTab.setState({ section: 'doses', selection: { localDate, selectedOn: today } });
 }
 
 /** Opens the Meds tab, from any screen, on the active profile's doses of `localDate`. */

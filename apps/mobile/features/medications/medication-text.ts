@@ -15,6 +15,7 @@ const FRACTION_GLYPHS: Record<string, string> = {
   '0.750': '¾',
 };
 const METRIC_UNITS: (string | null)[] = ['ml', 'mg', 'iu'];
+const ARABIC_SCRIPT_PATTERN = /[\u0600-\u06ff]/;
 const REFERENCE_MONDAY = '2024-01-01';
 
 export const TEXT_SEPARATOR = ' · ';
@@ -25,7 +26,9 @@ export function joinTexts(...texts: (string | null | false | undefined)[]): stri
 
 /** Such as `Ramipril 5 mg`. */
 export function getMedicationTitle(name: string, strength: string | null): string {
-  return strength ? `${name} ${isolateLeftToRight(strength)}` : name;
+  if (!strength) return name;
+  // After a left-to-right name, an isolate would move the strength in front of it.
+  return `${name} ${ARABIC_SCRIPT_PATTERN.test(name) ? isolateLeftToRight(strength) : strength}`;
 }
 
 function isDoseUnit(unit: string | null): unit is DoseUnit {

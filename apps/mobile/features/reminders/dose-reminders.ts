@@ -44,22 +44,35 @@ function getDoseVersion({ slotId, medication }: Dose): string {
   return `${slotId}/${medication.revisions.length}`;
 }
 
-function describeDoses(doses: Dose[]): string {
+type DoseDescriber = (doses: Dose[]) => string;
+
+/** Formats each distinct dose once, since number formatting is slow on Hermes. */
+function createDoseDescriber(): DoseDescriber {
   if (!usePreferences.getState().areMedicationNamesInReminders) {
-    return i18n.t('reminders:dose.body');
+    const body = i18n.t('reminders:dose.body');
+    return () => body;
   }
   const { formatAmount } = createMedicationText(
     i18n.getFixedT(null, 'medications'),
     createFormatter(getLanguage()),
   );
-  return doses
-    .map(({ medication, strength, amount, unit }) =>
-      joinTexts(getMedicationTitle(medication.name, strength), formatAmount(amount, unit)),
-    )
-    .join('\n');
+  const linesByKey = new Map<string, string>();
+  function describeDose({ slotId, medication, strength, amount, unit }: Dose): string {
+    const key = [slotId, strength, amount, unit].join('/');
+    const line =
+      linesByKey.get(key) ??
+      joinTexts(getMedicationTitle(medication.name, strength), formatAmount(amount, unit));
+    linesByKey.set(key, line);
+    return line;
+  }
+  return (doses) => doses.map(describeDose).join('\n');
 }
 
-function toCandidate(profile: Profile, group: DoseGroup): ReminderCandidate {
+function toCandidate(
+  profile: Profile,
+  group: DoseGroup,
+  describeDoses: DoseDescriber,
+): ReminderCandidate {
   const { localDate, time } = group;
   const unloggedDoses = group.doses.filter(({ intake }) => !intake);
   return {
@@ -86,10 +99,13 @@ export async function listDoseCandidates(
 ): Promise<ReminderCandidate[]> {
   const today = toLocalDate(now);
   const range = { startDate: shiftDate(today, -1), endDate: shiftDate(today, CANDIDATE_DAY_COUNT) };
+  const describeDoses = createDoseDescriber();
   const candidates: ReminderCandidate[] = [];
   for (const profile of await listProfiles(executor)) {
     const doses = (await listDoses(executor, profile.id, range)).filter(hasReminder);
-    candidates.push(...groupDosesByTime(doses).map((group) => toCandidate(profile, group)));
+    candidates.push(
+      ...groupDosesByTime(doses).map((group) => toCandidate(profile, group, describeDoses)),
+    );
   }
   return candidates;
 }

@@ -63,7 +63,7 @@ export function DoseGroupCard({ group, now, onLog, onSelect }: DoseGroupCardProp
               hasSeveralDueDoses &&
               dueDoses.includes(dose) && (
                 <IconButton
-                  icon="checkmark"
+                  icon="ellipse-outline"
                   label={`${t('states.taken')}: ${dose.medication.name}`}
                   onPress={() => onLog([dose], 'taken')}
                 />

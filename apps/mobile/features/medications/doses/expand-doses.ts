@@ -23,41 +23,41 @@ function listRevisionDoses(
   }));
 }
 
-/** Merges the doses of one day before and after a revision that starts at `changeTime`. */
-function mergeSameDayRevision(oldDoses: Dose[], newDoses: Dose[], changeTime: string): Dose[] {
-  const changeMinute = toMinuteOfDay(changeTime);
-  const isMissed = (dose: Dose): boolean =>
-    toMinuteOfDay(dose.time) + DUE_WINDOW_MINUTES <= changeMinute;
-
-  const dosesBySlotId = new Map(oldDoses.filter(isMissed).map((dose) => [dose.slotId, dose]));
-  for (const newDose of newDoses) {
-    const oldDose = oldDoses.find(({ slotId }) => slotId === newDose.slotId);
-    if (newDose.time >= changeTime) {
-      dosesBySlotId.set(newDose.slotId, newDose);
-    } else if (oldDose && !isMissed(oldDose)) {
-      // A pending dose that moves into the past keeps its old time for this day.
-      dosesBySlotId.set(newDose.slotId, { ...newDose, time: oldDose.time });
-    }
-  }
-  return [...dosesBySlotId.values()];
+/** Replaces those of `doses` whose slot is in `overrides`, and adds the other overrides. */
+function overrideDoses(doses: Dose[], overrides: Dose[]): Dose[] {
+  const remainingDoses = doses.filter((dose) =>
+    overrides.every(({ slotId }) => slotId !== dose.slotId),
+  );
+  return [...remainingDoses, ...overrides];
 }
 
+function isMissedAt(dose: Dose, clockTime: string): boolean {
+  return toMinuteOfDay(dose.time) + DUE_WINDOW_MINUTES <= toMinuteOfDay(clockTime);
+}
+
+/** A revision that starts during the day replaces the doses that are not missed by then. */
 function listScheduledDoses(medication: Medication, localDate: string): Dose[] {
-  const dayStart = `${localDate}T00:00`;
   const openingRevision = medication.revisions
-    .filter(({ validFrom }) => validFrom < dayStart)
+    .filter(({ validFrom }) => validFrom < localDate)
     .pop();
-  return medication.revisions
-    .filter(({ validFrom }) => validFrom.startsWith(localDate))
-    .reduce(
-      (doses, revision) =>
-        mergeSameDayRevision(
-          doses,
-          listRevisionDoses(medication, revision, localDate),
-          revision.validFrom.slice(-5),
-        ),
-      openingRevision ? listRevisionDoses(medication, openingRevision, localDate) : [],
-    );
+  let doses = openingRevision ? listRevisionDoses(medication, openingRevision, localDate) : [];
+  // Includes the doses that a revision removed, since a later one may restore them.
+  let earlierDoses = doses;
+
+  for (const revision of medication.revisions) {
+    if (!revision.validFrom.startsWith(localDate)) continue;
+    const changeTime = revision.validFrom.slice(-5);
+    const newDoses = listRevisionDoses(medication, revision, localDate).flatMap((dose) => {
+      if (dose.time >= changeTime) return [dose];
+      // A pending dose that moves into the past keeps its old time for this day.
+      const oldDose = earlierDoses.find(({ slotId }) => slotId === dose.slotId);
+      return oldDose && !isMissedAt(oldDose, changeTime) ? [{ ...dose, time: oldDose.time }] : [];
+    });
+    const missedDoses = doses.filter((dose) => isMissedAt(dose, changeTime));
+    doses = overrideDoses(missedDoses, newDoses);
+    earlierDoses = overrideDoses(earlierDoses, newDoses);
+  }
+  return doses;
 }
 
 /**
@@ -83,10 +83,7 @@ export function expandDoses(
         intake: { state, loggedAt, loggedByName },
       }),
     );
-    const unloggedDoses = listScheduledDoses(medication, localDate).filter(
-      (dose) => !loggedDoses.some(({ slotId }) => slotId === dose.slotId),
-    );
-    return [...loggedDoses, ...unloggedDoses];
+    return overrideDoses(listScheduledDoses(medication, localDate), loggedDoses);
   }
 
   return listDates(range).flatMap((localDate) =>

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { Field, Icon, Row, Text, Touchable } from '@/components/ui';
 import { ACCENT_COLORS, getAccentColor, RADII, usePalette } from '@/lib/theme';
@@ -11,9 +11,12 @@ import { DOSAGE_FORMS, type DosageForm } from '../medication.types';
 import { DEFAULT_UNITS } from './medication-schema';
 import type { MedicationFieldsProps } from './use-medication-form';
 
+const MAX_THREE_COLUMN_FONT_SCALE = 1.3;
+
 export function AppearanceFields({ form }: MedicationFieldsProps): ReactElement {
   const { t } = useTranslation('medications');
   const palette = usePalette();
+  const flexBasis = useWindowDimensions().fontScale > MAX_THREE_COLUMN_FONT_SCALE ? '45%' : '30%';
   const formField = useController({ control: form.control, name: 'form' }).field;
   const colorField = useController({ control: form.control, name: 'colorIndex' }).field;
 
@@ -38,7 +41,7 @@ export function AppearanceFields({ form }: MedicationFieldsProps): ReactElement 
               onPress={() => selectDosageForm(dosageForm)}
               style={[
                 styles.cell,
-                { borderColor: isSelected ? palette.primaryText : palette.hairline },
+                { flexBasis, borderColor: isSelected ? palette.primaryText : palette.hairline },
                 isSelected && { backgroundColor: palette.tones.primary.background },
               ]}
             >
@@ -79,7 +82,6 @@ export function AppearanceFields({ form }: MedicationFieldsProps): ReactElement 
 const styles = StyleSheet.create({
   cell: {
     flexGrow: 1,
-    minWidth: '30%',
     alignItems: 'center',
     gap: 6,
     paddingVertical: 10,

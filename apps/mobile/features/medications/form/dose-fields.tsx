@@ -2,7 +2,16 @@ import { useState, type ReactElement } from 'react';
 import { useController, useFieldArray, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Card, FormTextField, OptionSheet, SelectField } from '@/components/ui';
+import {
+  Button,
+  Card,
+  Column,
+  FormTextField,
+  IconButton,
+  OptionSheet,
+  Row,
+  SelectField,
+} from '@/components/ui';
 import { useFormatter } from '@/lib/i18n';
 
 import { DOSE_UNITS } from '../medication.types';
@@ -58,22 +67,26 @@ function SlotFields({ form: { control } }: MedicationFieldsProps): ReactElement 
               mode="time"
               label={t('fields.time')}
             />
-            <FormTextField
-              control={control}
-              name={`slots.${index}.amount`}
-              label={t('fields.amount')}
-              hint={amount ? formatAmount(amount, unit) : undefined}
-              keyboardType="decimal-pad"
-              selectTextOnFocus
-            />
-            {fields.length > 1 && (
-              <Button
-                variant="text"
-                icon="trash-outline"
-                label={t('fields.removeTime', { time: slots[index]?.time })}
-                onPress={() => remove(index)}
-              />
-            )}
+            <Row>
+              <Column isFlexible>
+                <FormTextField
+                  control={control}
+                  name={`slots.${index}.amount`}
+                  label={t('fields.amount')}
+                  hint={amount ? formatAmount(amount, unit) : undefined}
+                  keyboardType="decimal-pad"
+                  selectTextOnFocus
+                />
+              </Column>
+              {fields.length > 1 && (
+                <IconButton
+                  shape="square"
+                  icon="trash-outline"
+                  label={t('fields.removeTime', { time: slots[index]?.time })}
+                  onPress={() => remove(index)}
+                />
+              )}
+            </Row>
           </Card>
         );
       })}

@@ -7,9 +7,9 @@ import { toLocalDate } from '@/lib/dates';
 import { useFormatter } from '@/lib/i18n';
 
 import { LocalDoseList } from '../doses/dose-list';
-import { getDoseProgress } from '../doses/dose-rules';
+import { getDoseProgress, getDoseState } from '../doses/dose-rules';
 import { useDoses } from '../doses/doses.queries';
-import { selectDoseDate, useMedsTab } from '../medication-navigation';
+import { selectDoseDate, useMedsTab, useSelectedDate } from '../medication-navigation';
 import { useMedications } from '../medications.queries';
 import { listDates, shiftDate } from '../schedule/local-time';
 import { hasReminders, isMedicationCurrent } from '../schedule/schedule-rules';
@@ -32,7 +32,7 @@ function MedsContent(): ReactElement {
   const now = useCurrentTime();
   const today = toLocalDate(now);
   const section = useMedsTab((state) => state.section);
-  const selectedDate = useMedsTab((state) => state.selectedDate) ?? today;
+  const selectedDate = useSelectedDate(today);
 
   // The strip ends today, so that yesterday is always in reach for late logging.
   const week = { startDate: shiftDate(today, -PAST_DAY_COUNT), endDate: today };
@@ -52,6 +52,12 @@ function MedsContent(): ReactElement {
   const currentMedications = medications.filter((item) => isMedicationCurrent(item, today));
   const dayDoses = doses.filter(({ localDate }) => localDate === selectedDate);
   const { takenCount: taken, totalCount: total } = getDoseProgress(dayDoses);
+  // A late dose of yesterday can still be due after midnight.
+  const listedDoses = doses.filter(
+    (dose) =>
+      dose.localDate === selectedDate ||
+      (isToday && dose.localDate < today && getDoseState(dose, now) === 'due'),
+  );
   const day = isToday ? t('today') : formatDate(selectedDate, 'dayMonth');
 
   return (
@@ -76,8 +82,8 @@ function MedsContent(): ReactElement {
       ) : (
         <>
           {isToday && <NextDoseBanner doses={doses} now={now} />}
-          {dayDoses.length > 0 ? (
-            <LocalDoseList doses={dayDoses} now={now} />
+          {listedDoses.length > 0 ? (
+            <LocalDoseList doses={listedDoses} now={now} />
           ) : (
             <Banner tone="neutral" icon="calendar-clear-outline" text={t('noDoses')} />
           )}

@@ -8,10 +8,10 @@ const FIRST_API_LEVEL_WITH_EXACT_ALARM_PERMISSION = 31;
 
 /** Android reports `status: 'denied'` before the first request, so `canAskAgain` decides. */
 function toPermission({
-  granted,
+  status,
   canAskAgain,
 }: ExpoNotifications.NotificationPermissionsStatus): NotificationPermission {
-  if (granted) return 'granted';
+  if (status === ExpoNotifications.PermissionStatus.GRANTED) return 'granted';
   return canAskAgain ? 'requestable' : 'denied';
 }
 
@@ -95,8 +95,11 @@ export const phoneNotifications: Notifications = {
   },
 
   // Without the permission, expo-notifications sets an inexact alarm. It cannot report the state.
-  openExactAlarmSettings:
-    Platform.OS === 'android' && Platform.Version >= FIRST_API_LEVEL_WITH_EXACT_ALARM_PERMISSION
+  get openExactAlarmSettings() {
+    const needsPermission =
+      Platform.OS === 'android' && Platform.Version >= FIRST_API_LEVEL_WITH_EXACT_ALARM_PERMISSION;
+    return needsPermission
       ? () => Linking.sendIntent('android.settings.REQUEST_SCHEDULE_EXACT_ALARM')
-      : null,
+      : null;
+  },
 };
