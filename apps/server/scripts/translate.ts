@@ -5,13 +5,13 @@ import { parseArgs } from 'node:util';
 
 import { z } from 'zod';
 
+import { readTranslatorConfig } from '../src/config.js';
 import { createPipeline } from '../src/pipeline/create-pipeline.js';
 import { languageCodeSchema, sourceLanguageSchema } from '../src/pipeline/languages.js';
 import { PipelineError } from '../src/pipeline/pipeline-error.js';
 import type { Pipeline, PipelineOutput } from '../src/pipeline/pipeline.types.js';
 import { createTextExtractor } from '../src/pipeline/text-extraction/index.js';
 import { createTranslator } from '../src/pipeline/translators/index.js';
-import { readModelConfig } from './model-config.js';
 
 const USAGE = 'Usage: translate [--source auto|LANGUAGE] --target LANGUAGE FILE...';
 const MAX_THREAD_COUNT = 2;
@@ -64,7 +64,7 @@ async function translateFile(
 
 async function translateFiles(): Promise<void> {
   const commandArguments = parseArguments();
-  const translator = createTranslator(readModelConfig() ?? { type: 'glossary' });
+  const translator = createTranslator(readTranslatorConfig(process.env));
   const { CATALOG_DIRECTORY } = process.env;
   const catalogDirectory = CATALOG_DIRECTORY ? resolvePath(CATALOG_DIRECTORY) : null;
   const textExtractor = createTextExtractor({

@@ -1,6 +1,11 @@
 import { expect, test } from 'vitest';
 
-import { getTranslatorConfig, parseConfig, releaseConfigSchema } from './config.js';
+import {
+  getTranslatorConfig,
+  parseConfig,
+  readTranslatorConfig,
+  releaseConfigSchema,
+} from './config.js';
 
 const ENVIRONMENT = {
   DATABASE_URL: 'postgres://klarblatt@localhost/klarblatt',
@@ -12,7 +17,11 @@ const ENVIRONMENT = {
 };
 
 function parseEnvironment(variables = {}) {
-  return parseConfig(releaseConfigSchema, { ...ENVIRONMENT, ...variables });
+  return parseConfig(releaseConfigSchema, {
+    ...ENVIRONMENT,
+    TRANSLATOR_TYPE: 'glossary',
+    ...variables,
+  });
 }
 
 test.each(Object.keys(ENVIRONMENT))('names %s when it is empty', (name) => {
@@ -32,11 +41,12 @@ test.each([
 });
 
 test('requires a choice of translator', () => {
-  expect(() => getTranslatorConfig(parseEnvironment())).toThrow('TRANSLATOR_URL');
+  expect(() => parseEnvironment({ TRANSLATOR_TYPE: '' })).toThrow('TRANSLATOR_URL');
 });
 
 test('selects the model translator for TRANSLATOR_URL', () => {
   const config = parseEnvironment({
+    TRANSLATOR_TYPE: '',
     TRANSLATOR_URL: 'http://model.test/v1',
     TRANSLATOR_MODEL: 'm',
   });
@@ -46,4 +56,14 @@ test('selects the model translator for TRANSLATOR_URL', () => {
     url: 'http://model.test/v1',
     model: 'm',
   });
+});
+
+test('selects the glossary translator for a command without settings', () => {
+  expect(readTranslatorConfig({})).toEqual({ type: 'glossary' });
+});
+
+test('requires TRANSLATOR_MODEL with TRANSLATOR_URL', () => {
+  expect(() => readTranslatorConfig({ TRANSLATOR_URL: 'http://model.test/v1' })).toThrow(
+    'TRANSLATOR_MODEL',
+  );
 });

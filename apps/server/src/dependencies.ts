@@ -5,6 +5,7 @@ import type { Encryption } from './common/encryption.js';
 import type { FileStorage } from './common/file-storage.js';
 import type { Limits } from './common/limits.js';
 import type { Mailer } from './common/mailer.js';
+import type { Metrics } from './common/metrics.js';
 import type { ReceiptVerifier } from './modules/purchases/receipt-verifier.js';
 import type { Pipeline, TextExtractor } from './pipeline/pipeline.types.js';
 
@@ -12,6 +13,7 @@ import type { Pipeline, TextExtractor } from './pipeline/pipeline.types.js';
 export interface Dependencies {
   pool: Pool;
   logger: Logger;
+  metrics: Metrics;
   encryption: Encryption;
   fileStorage: FileStorage;
   mailer: Mailer;

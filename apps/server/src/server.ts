@@ -1,38 +1,44 @@
-import { once } from 'node:events';
-import { createServer, type RequestListener } from 'node:http';
-import type { AddressInfo } from 'node:net';
+import type { RequestListener } from 'node:http';
 
-import { StartupError, type RunningProcess } from './common/startup.js';
+import { startHttpServer, type ListenAddress } from './common/http/http-server.js';
+import type { RunningProcess } from './common/startup.js';
+import type { ServerRole } from './config.js';
 import type { Dependencies } from './dependencies.js';
+import { startSweepTimer } from './modules/system/sweep.service.js';
+import { createMonitoringApp } from './monitoring-app.js';
 import { createWorker } from './worker.js';
 
-export interface ServerOptions {
+export interface ServerOptions extends ListenAddress {
   app: RequestListener;
-  port: number;
-  /** Defaults to all interfaces. */
-  host?: string;
   workerConcurrency: number;
+  role?: ServerRole;
+  /** Without it, the process serves no metrics. */
+  metricsAddress?: ListenAddress;
 }
 
 export interface RunningServer extends RunningProcess {
-  port: number;
+  /** Undefined for the role `worker`. */
+  port: number | undefined;
+  metricsPort: number | undefined;
 }
 
-/** Starts the API and the worker. `stop` also closes the pool and the text extractor. */
+/** Starts the parts that `role` names. `stop` also closes the pool and the text extractor. */
 export async function startServer(
   dependencies: Dependencies,
-  { app, port, host, workerConcurrency }: ServerOptions,
+  { app, port, host, workerConcurrency, role = 'all', metricsAddress }: ServerOptions,
 ): Promise<RunningServer> {
-  const httpServer = createServer(app).listen(port, host);
-  await once(httpServer, 'listening').catch((cause: NodeJS.ErrnoException) => {
-    throw new StartupError(`Cannot listen on PORT ${port} (${cause.code}).`, { cause });
-  });
-  const worker = await createWorker(dependencies, workerConcurrency);
+  const api = role === 'worker' ? undefined : await startHttpServer(app, { port, host });
+  const monitoring =
+    metricsAddress && (await startHttpServer(createMonitoringApp(dependencies), metricsAddress));
+  const worker = role === 'api' ? undefined : await createWorker(dependencies, workerConcurrency);
+  // In every role, so that jobs are refunded even while no worker runs.
+  const sweep = startSweepTimer(dependencies);
 
   return {
-    port: (httpServer.address() as AddressInfo).port,
+    port: api?.port,
+    metricsPort: monitoring?.port,
     async stop() {
-      await Promise.all([once(httpServer.close(), 'close'), worker.stop()]);
+      await Promise.all([api, monitoring, worker, sweep].map((part) => part?.stop()));
       await Promise.all([dependencies.pool.end(), dependencies.textExtractor.close()]);
     },
   };

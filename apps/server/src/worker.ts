@@ -4,12 +4,12 @@ import type { JobPayloads } from './common/job-queue.repository.js';
 import type { RunningProcess } from './common/startup.js';
 import type { Dependencies } from './dependencies.js';
 import { consumePurchase } from './modules/purchases/purchases.service.js';
-import { runSweep } from './modules/system/sweep.service.js';
 import { runTranslationJob } from './modules/translations/jobs.service.js';
 
-const SWEEP_INTERVAL_MS = 15_000;
+/** The time that a running job gets to finish before a shutdown returns it to the queue. */
+const SHUTDOWN_TIMEOUT_MS = 5000;
 
-/** Starts running jobs and the sweep. Any number of workers may share one database. */
+/** Starts running jobs. Any number of workers may share one database. */
 export async function createWorker(
   dependencies: Dependencies,
   concurrency: number,
@@ -19,6 +19,7 @@ export async function createWorker(
     pgPool: pool,
     concurrency,
     noHandleSignals: true,
+    gracefulShutdownAbortTimeout: SHUTDOWN_TIMEOUT_MS,
     parsedCronItems: [],
     taskList: createTaskList(dependencies),
     logger: new JobLogger(() => (level, message) => {
@@ -26,16 +27,24 @@ export async function createWorker(
     }),
   });
 
-  // A timer, not a queued job: the sweep must also run while every job slot is blocked.
-  let lastSweep = Promise.resolve();
-  const sweepTimer = setInterval(() => {
-    lastSweep = lastSweep.then(() => runSweep(dependencies));
-  }, SWEEP_INTERVAL_MS);
+  // graphile-worker does not await its deletion of a finished job, so a dropped connection surfaces
+  // here. The entry then runs again after 4 hours, which is harmless: every task is idempotent.
+  const logRejection = (err: unknown): void => logger.error({ err }, 'Unhandled rejection');
+  process.on('unhandledRejection', logRejection);
+
+  let isStopping = false;
+  void runner.promise.then(() => {
+    if (isStopping) return;
+    // The process would otherwise pass its health check and take no jobs.
+    logger.fatal('The job runner stopped without a shutdown signal');
+    process.exit(1);
+  });
 
   return {
     async stop() {
-      clearInterval(sweepTimer);
-      await Promise.all([runner.stop(), lastSweep]);
+      isStopping = true;
+      await runner.stop();
+      process.off('unhandledRejection', logRejection);
     },
   };
 }

@@ -1,15 +1,3 @@
-import { randomUUID } from 'node:crypto';
-import { mkdtemp, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
-
-import {
-  addDefaultUser,
-  createDatabaseIfMissing,
-  DEFAULT_DATABASE_URL,
-  dropDatabase,
-  replaceDatabaseName,
-} from '../dev/database.js';
 import { DEV_ENCRYPTION_KEY, devReceiptVerifier } from '../dev/stand-ins.js';
 import { createPool, migrateDatabase } from '../src/common/database.js';
 import { createEncryption } from '../src/common/encryption.js';
@@ -17,10 +5,12 @@ import { createDiskStorage } from '../src/common/file-storage.js';
 import { DEFAULT_LIMITS } from '../src/common/limits.js';
 import { createLogger } from '../src/common/logger.js';
 import type { Mail } from '../src/common/mailer.js';
+import { createMetrics } from '../src/common/metrics.js';
 import type { Dependencies } from '../src/dependencies.js';
 import { createPipeline } from '../src/pipeline/create-pipeline.js';
 import { createTextExtractor } from '../src/pipeline/text-extraction/index.js';
 import type { Translator } from '../src/pipeline/translators/index.js';
+import { createTemporaryData } from './temporary-data.js';
 
 /** Small, because test files run in parallel on one PostgreSQL server. */
 const MAX_CONNECTIONS = 5;
@@ -30,13 +20,10 @@ export async function createTestEnvironment(
   translator: Translator,
   overrides: Partial<Dependencies> = {},
 ) {
-  const serverUrl = addDefaultUser(process.env.DATABASE_URL || DEFAULT_DATABASE_URL);
-  const databaseName = `klarblatt_test_${randomUUID().replaceAll('-', '')}`;
-  const databaseUrl = replaceDatabaseName(serverUrl, databaseName);
-  await createDatabaseIfMissing(databaseUrl);
+  const data = await createTemporaryData();
+  const { databaseUrl, storageDirectory } = data;
   await migrateDatabase(databaseUrl);
 
-  const storageDirectory = await mkdtemp(join(tmpdir(), 'klarblatt-storage-'));
   const sentMails: Mail[] = [];
   const logLines: string[] = [];
   const logger = createLogger('debug', { write: (line) => logLines.push(line) });
@@ -44,6 +31,7 @@ export async function createTestEnvironment(
   const dependencies: Dependencies = {
     pool: createPool(databaseUrl, logger, MAX_CONNECTIONS),
     logger,
+    metrics: createMetrics(),
     encryption: createEncryption([DEV_ENCRYPTION_KEY]),
     fileStorage: await createDiskStorage(storageDirectory),
     mailer: { sendMail: async (mail) => void sentMails.push(mail) },
@@ -54,14 +42,5 @@ export async function createTestEnvironment(
     ...overrides,
   };
 
-  return {
-    dependencies,
-    storageDirectory,
-    sentMails,
-    logLines,
-    async deleteData() {
-      await dropDatabase(databaseUrl);
-      await rm(storageDirectory, { recursive: true });
-    },
-  };
+  return { ...data, dependencies, sentMails, logLines };
 }

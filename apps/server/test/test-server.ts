@@ -23,6 +23,7 @@ export type TestAccount = ReturnType<typeof createAccountClient>;
 
 interface TestServerOptions extends Partial<Dependencies> {
   translator?: Translator;
+  role?: 'all' | 'api';
 }
 
 /** Starts a server for the current test. */
@@ -58,12 +59,13 @@ export function getOutcome({ status, body }: request.Response) {
   return status >= 400 ? `${status} ${body.code}` : String(status);
 }
 
-async function createTestServer({ translator, ...overrides }: TestServerOptions) {
+async function createTestServer({ translator, role, ...overrides }: TestServerOptions) {
   const environment = await createTestEnvironment(translator ?? createFakeTranslator(), overrides);
   const { dependencies } = environment;
   const app = createApp(dependencies);
   const server = await startServer(dependencies, {
     app,
+    role,
     port: 0,
     host: '127.0.0.1',
     workerConcurrency: 2,

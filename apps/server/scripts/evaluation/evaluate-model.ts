@@ -1,11 +1,11 @@
 import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 
+import { readTranslatorConfig } from '../../src/config.js';
 import { createPipeline } from '../../src/pipeline/create-pipeline.js';
 import { PipelineError } from '../../src/pipeline/pipeline-error.js';
 import { createModelClient } from '../../src/pipeline/translators/model-translator/model-client.js';
 import { createModelTranslator } from '../../src/pipeline/translators/model-translator/model-translator.js';
-import { readModelConfig } from '../model-config.js';
 import { listBasePaths } from './evaluation-files.js';
 import { createPlainTextExtractor } from './plain-text-extractor.js';
 
@@ -30,8 +30,8 @@ function formatCounts(names: string[]): string {
 
 /** Rewrites the German letters in plain German, and prints rejection rates and readability. */
 export async function evaluateModel(dataDirectory: string): Promise<void> {
-  const config = readModelConfig();
-  if (!config) {
+  const config = readTranslatorConfig(process.env);
+  if (config.type !== 'model') {
     console.log('Model: not measured, because TRANSLATOR_URL is not set');
     return;
   }

@@ -11,10 +11,12 @@ import { StartupError } from './startup.js';
 export type Database = Pool | PoolClient;
 
 const MIGRATIONS_DIRECTORY = fileURLToPath(new URL('../../migrations', import.meta.url));
+/** Any constant that all processes share. */
+const MIGRATION_LOCK_ID = 1;
 const STATEMENT_TIMEOUT_MS = 15_000;
 const CONNECTION_TIMEOUT_MS = 10_000;
 
-export function createPool(databaseUrl: string, logger: Logger, maxConnections = 10): Pool {
+export function createPool(databaseUrl: string, logger: Logger, maxConnections: number): Pool {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     max: maxConnections,
@@ -56,21 +58,23 @@ export async function connectClient(databaseUrl: string): Promise<pg.Client> {
   }
 }
 
+/** Processes that start together migrate one after another. Closing `client` releases the lock. */
 export async function migrateDatabase(databaseUrl: string): Promise<void> {
   const client = await connectClient(databaseUrl);
   try {
+    await client.query('SELECT pg_advisory_lock($1)', [MIGRATION_LOCK_ID]);
     await runMigrations({
       dbClient: client,
       dir: MIGRATIONS_DIRECTORY,
       direction: 'up',
       migrationsTable: 'migrations',
-      advisoryLockMode: 'wait',
+      noLock: true,
       log: () => {},
     });
+    await runJobQueueMigrations({ connectionString: databaseUrl });
   } finally {
     await client.end();
   }
-  await runJobQueueMigrations({ connectionString: databaseUrl });
 }
 
 export async function runInTransaction<TResult>(
@@ -78,16 +82,18 @@ export async function runInTransaction<TResult>(
   callback: (transaction: PoolClient) => Promise<TResult>,
 ): Promise<TResult> {
   const client = await pool.connect();
+  let rollbackError: Error | undefined;
   try {
     await client.query('BEGIN');
     const result = await callback(client);
     await client.query('COMMIT');
     return result;
   } catch (error) {
-    await client.query('ROLLBACK');
+    await client.query('ROLLBACK').catch((cause: Error) => (rollbackError = cause));
     throw error;
   } finally {
-    client.release();
+    // With an error, the pool discards the connection.
+    client.release(rollbackError);
   }
 }
 

@@ -1,5 +1,7 @@
-import { mkdir, readFile, rm, writeFile } from 'node:fs/promises';
+import { access, constants, mkdir, readFile, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
+
+import { StartupError } from './startup.js';
 
 /** Stores opaque bytes. Callers encrypt them, and generate each `key` as a UUID. */
 export interface FileStorage {
@@ -10,7 +12,13 @@ export interface FileStorage {
 }
 
 export async function createDiskStorage(directory: string): Promise<FileStorage> {
-  await mkdir(directory, { recursive: true, mode: 0o700 });
+  try {
+    await mkdir(directory, { recursive: true, mode: 0o700 });
+    await access(directory, constants.W_OK);
+  } catch (cause) {
+    const { message } = cause as Error;
+    throw new StartupError(`Cannot write to STORAGE_DIRECTORY (${message}).`, { cause });
+  }
   return {
     writeFile: (key, content) =>
       writeFile(join(directory, key), content, { mode: 0o600, flush: true }),

@@ -1,10 +1,12 @@
 import { extractEntities, loadCodeCatalog } from './entity-extraction/index.js';
 import { loadGlossary } from './glossary/index.js';
+import { LANGUAGE_CODES } from './languages.js';
 import { PipelineError } from './pipeline-error.js';
 import type { Pipeline, PipelineOutput, PipelineRequest, TextExtractor } from './pipeline.types.js';
 import { redactLines } from './redaction/index.js';
 import { translationResultSchema, type Section, type SourceLine } from './result.schema.js';
 import {
+  createTranslator,
   getLineIds,
   hasClinicalTerm,
   splitIntoSegments,
@@ -43,13 +45,16 @@ function findUnexplainedLineIds(
 
 export async function createPipeline({
   textExtractor,
-  translator,
+  translator: configuredTranslator,
   catalogDirectory,
 }: PipelineDependencies): Promise<Pipeline> {
   const catalog = await loadCodeCatalog(catalogDirectory);
   const glossary = loadGlossary();
 
-  async function translateDocument(request: PipelineRequest): Promise<PipelineOutput> {
+  async function translateDocument(
+    request: PipelineRequest,
+    translator: Translator,
+  ): Promise<PipelineOutput> {
     const { files, sourceLang, targetLang, signal, onProgress } = request;
     const { language, lines } = await textExtractor.extractText({
       files,
@@ -102,5 +107,18 @@ export async function createPipeline({
     return { result, redactedLines };
   }
 
-  return { translatorType: translator.type, translateDocument };
+  return {
+    translatorType: configuredTranslator.type,
+    translateDocument: (request) => translateDocument(request, configuredTranslator),
+    async warmUp(report): Promise<void> {
+      const translator = createTranslator({ type: 'glossary' });
+      const { signal } = new AbortController();
+      for (const targetLang of LANGUAGE_CODES) {
+        await translateDocument(
+          { files: [report], sourceLang: 'auto', targetLang, signal, onProgress: () => {} },
+          translator,
+        );
+      }
+    },
+  };
 }

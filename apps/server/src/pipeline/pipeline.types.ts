@@ -46,4 +46,6 @@ export interface Pipeline {
   translatorType: TranslatorType;
   /** Rejects with a `PipelineError` for every expected failure. */
   translateDocument(request: PipelineRequest): Promise<PipelineOutput>;
+  /** Runs `report` into every language, which loads the glossaries. It never calls a model. */
+  warmUp(report: Buffer): Promise<void>;
 }

@@ -51,14 +51,18 @@ function wrapText(text: string, lineLength: number): string[] {
   return text.replaceAll('\n', ' ').match(pattern) ?? [];
 }
 
-function describeLetter(font: FontName, fontSize: number, lineLength: number): PageDescription {
+export function describeLetter(
+  font: FontName,
+  fontSize: number,
+  lineLength: number,
+): PageDescription {
   return {
     font,
     blocks: [{ lines: wrapText(LETTER_TEXT, lineLength), fontSize, lineSpacing: 1.2 }],
   };
 }
 
-function describeTable(font: FontName, fontSize: number, hasGrid: boolean): PageDescription {
+export function describeTable(font: FontName, fontSize: number, hasGrid: boolean): PageDescription {
   const columnLefts = [60, 220, 300, 390];
   return { font, blocks: [{ lines: LAB_ROWS, columnLefts, fontSize, lineSpacing: 1.35, hasGrid }] };
 }

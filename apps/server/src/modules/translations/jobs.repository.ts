@@ -1,4 +1,4 @@
-import type { Database } from '../../common/database.js';
+import { queryOneRow, type Database } from '../../common/database.js';
 import type { Limits } from '../../common/limits.js';
 import type { LanguageCode, SourceLanguage } from '../../pipeline/languages.js';
 import type { JobErrorCode, JobErrorDetails } from './translations.schema.js';
@@ -14,6 +14,12 @@ export interface JobLanguages {
 export interface JobFailure {
   code: JobErrorCode;
   details: JobErrorDetails | null;
+}
+
+export interface QueueStatistics {
+  queuedCount: number;
+  processingCount: number;
+  queueAgeSeconds: number;
 }
 
 /** Returns null unless the job was queued. */
@@ -90,4 +96,15 @@ export async function listTimedOutJobIds(
     [timeoutSeconds.queued, timeoutSeconds.processing],
   );
   return rows.map(({ id }) => id);
+}
+
+export function getQueueStatistics(database: Database): Promise<QueueStatistics> {
+  return queryOneRow<QueueStatistics>(
+    database,
+    `SELECT count(*) FILTER (WHERE status = 'queued') AS "queuedCount",
+       count(*) FILTER (WHERE status = 'processing') AS "processingCount",
+       coalesce(date_part('epoch', now() - min(status_changed_at) FILTER (WHERE status = 'queued')), 0)
+         AS "queueAgeSeconds"
+     FROM translations WHERE status IN ('queued', 'processing') AND deleted_at IS NULL`,
+  );
 }

@@ -16,40 +16,56 @@ export async function runTranslationJob(
   { translationId }: JobPayloads['translate'],
   shutdownSignal: AbortSignal,
 ): Promise<void> {
-  const { pool, logger, limits } = dependencies;
+  const { pool, logger, metrics, limits } = dependencies;
   const languages = await jobsRepository.markProcessing(pool, translationId);
   if (!languages) return;
 
+  const recordDuration = metrics.jobDuration.startTimer();
   const timeoutSignal = AbortSignal.timeout(limits.timeoutSeconds.processing * 1000);
   const signal = AbortSignal.any([timeoutSignal, shutdownSignal]);
   try {
     await translateFiles(dependencies, translationId, languages, signal);
+    recordDuration({ outcome: 'done' });
   } catch (error) {
     if (shutdownSignal.aborted) {
       return runInTransaction(pool, (transaction) => requeueJob(transaction, translationId));
     }
+    recordDuration({ outcome: 'failed' });
     const failure = timeoutSignal.aborted ? TIMEOUT_FAILURE : describeFailure(error);
     logger.warn({ err: error, translationId, errorCode: failure.code }, 'Translation job failed');
-    await runInTransaction(pool, (transaction) => refundJob(transaction, translationId, failure));
+    await failJob(dependencies, translationId, failure);
   }
 }
 
-/** Does nothing unless the job is queued or processing. `failure` is null for a deletion. */
+/** Returns false unless the job was queued or processing. `failure` is null for a deletion. */
 export async function refundJob(
   transaction: Database,
   translationId: string,
   failure: JobFailure | null,
-): Promise<void> {
+): Promise<boolean> {
   const accountId = await jobsRepository.markRefunded(transaction, translationId, failure);
-  if (accountId === null) return;
+  if (accountId === null) return false;
   await ledgerRepository.insertTranslationEntry(transaction, 'refund', accountId, translationId);
+  return true;
 }
 
 /** Covers jobs whose worker was killed, and jobs that no worker took. */
-export async function refundTimedOutJobs({ pool, limits }: Dependencies): Promise<void> {
+export async function refundTimedOutJobs(dependencies: Dependencies): Promise<void> {
+  const { pool, limits } = dependencies;
   for (const id of await jobsRepository.listTimedOutJobIds(pool, limits.timeoutSeconds)) {
-    await runInTransaction(pool, (transaction) => refundJob(transaction, id, TIMEOUT_FAILURE));
+    await failJob(dependencies, id, TIMEOUT_FAILURE);
   }
+}
+
+async function failJob(
+  { pool, metrics }: Dependencies,
+  translationId: string,
+  failure: JobFailure,
+): Promise<void> {
+  const isRefunded = await runInTransaction(pool, (transaction) =>
+    refundJob(transaction, translationId, failure),
+  );
+  if (isRefunded) metrics.jobFailures.inc({ error_code: failure.code });
 }
 
 async function translateFiles(
