@@ -4,6 +4,7 @@ import { createRequire } from 'node:module';
 import { init } from '@embedpdf/pdfium';
 
 import { PipelineError } from '../../pipeline-error.js';
+import { exitAtMemoryLimit } from '../workers/memory-limit.js';
 
 export const TEXT_RENDER_MODE_INVISIBLE = 3;
 const FPDF_ERR_PASSWORD = 4;
@@ -11,13 +12,32 @@ const FPDF_ERR_SECURITY = 5;
 const FLAT_NORMALDISPLAY = 0;
 const FLATTEN_SUCCESS = 1;
 const MAX_OUTPUT_BYTE_COUNT = 32;
+/** Holds a 20 MB file and a decoded colour image at the pixel limit. */
+const MAX_HEAP_BYTE_COUNT = 384 * 1024 * 1024;
 
-const wasmFile = await readFile(
-  createRequire(import.meta.url).resolve('@embedpdf/pdfium/pdfium.wasm'),
+const wasmModule = await WebAssembly.compile(
+  await readFile(createRequire(import.meta.url).resolve('@embedpdf/pdfium/pdfium.wasm')),
 );
 
+/** Emscripten's instantiation hook. The heap would otherwise grow to 2 GB. */
+function instantiateWithHeapLimit(
+  imports: WebAssembly.Imports,
+  receiveInstance: (instance: WebAssembly.Instance) => void,
+): WebAssembly.Exports {
+  const resizeHeap = imports.env?.emscripten_resize_heap as (byteCount: number) => boolean;
+  const env = {
+    ...imports.env,
+    // `>>> 0` reads the 32-bit argument as unsigned.
+    emscripten_resize_heap: (byteCount: number) =>
+      byteCount >>> 0 > MAX_HEAP_BYTE_COUNT ? exitAtMemoryLimit() : resizeHeap(byteCount),
+  };
+  const instance = new WebAssembly.Instance(wasmModule, { ...imports, env });
+  receiveInstance(instance);
+  return instance.exports;
+}
+
 /** This thread's PDFium instance. Documents, pages and objects are pointers into its heap. */
-export const pdfium = await init({ wasmBinary: new Uint8Array(wasmFile).buffer });
+export const pdfium = await init({ instantiateWasm: instantiateWithHeapLimit });
 pdfium.PDFiumExt_Init();
 
 const { malloc, free } = pdfium.pdfium.wasmExports;

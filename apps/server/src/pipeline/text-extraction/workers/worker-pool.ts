@@ -4,6 +4,7 @@ import { MessageChannel } from 'node:worker_threads';
 import { Piscina } from 'piscina';
 
 import { PipelineError } from '../../pipeline-error.js';
+import { isMemoryLimitError } from './memory-limit.js';
 import type { TaskFunctions, TaskMessage, TaskOutcome } from './task-handler.js';
 
 /** WebAssembly memory never shrinks; only the end of a thread releases it. */
@@ -70,6 +71,9 @@ export function createWorkerPool<Tasks extends TaskFunctions>(
         { signal: taskSignal, transferList: [startPort] },
       );
     } catch (error) {
+      if (isMemoryLimitError(error)) {
+        throw new PipelineError('damaged_file', 'Parsing exceeded the memory limit');
+      }
       throw taskSignal.aborted ? taskSignal.reason : error;
     } finally {
       startListener.removeAllListeners('message').close();
