@@ -61,21 +61,27 @@ test('Taken logs nothing after a schedule change, and opens the doses', async ({
   await expect(getDoseGroup(meds, '08:00')).toContainText(/Due now.*10 mg/);
 });
 
-test('a dose taken in Berlin stays taken in Istanbul', async ({ meds }) => {
+// Chromium allows one time zone override, so this test replaces the configured one with its own.
+const travelTest = test.extend({
+  timezoneId: async ({ browserName: _browserName }, use) => use(undefined),
+});
+
+travelTest('a dose taken in Berlin stays taken in Istanbul', async ({ meds }) => {
+  const session = await meds.context().newCDPSession(meds);
+  async function restartInTimeZone(timezoneId) {
+    await session.send('Emulation.setTimezoneOverride', { timezoneId });
+    await meds.reload();
+  }
+  await restartInTimeZone('Europe/Berlin');
   await deliverMorningReminder(meds);
   await pressButton(getNotification(meds), 'Taken');
   await expect(meds.getByRole('tab', { name: 'Today · 1 of 1' })).toBeVisible();
-  const context = meds.context();
-  await meds.close();
 
-  const page = await context.newPage();
-  const session = await context.newCDPSession(page);
-  await session.send('Emulation.setTimezoneOverride', { timezoneId: 'Europe/Istanbul' });
-  await page.goto('/meds');
+  await restartInTimeZone('Europe/Istanbul');
 
-  await expect(page.getByRole('tab', { name: 'Today · 1 of 1' })).toBeVisible();
+  await expect(meds.getByRole('tab', { name: 'Today · 1 of 1' })).toBeVisible();
   await expect(async () => {
-    const [nextFireTime] = await waitForPendingNotifications(page, 14);
+    const [nextFireTime] = await waitForPendingNotifications(meds, 14);
     expect(nextFireTime).toBe('2027-01-12T05:00:00.000Z');
   }).toPass();
 });

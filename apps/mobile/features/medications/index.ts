@@ -11,6 +11,7 @@ export * from './doses/expand-doses';
 export * from './doses/use-intake-actions';
 export * from './form/edit-medication-screen';
 export * from './form/new-medication-screen';
+export * from './import';
 export * from './list/meds-screen';
 export * from './list/reminder-banner';
 export * from './medication-navigation';

@@ -17,15 +17,18 @@ export async function listIntakeLogs(
   medicationIds: string[],
   { startDate, endDate }: DateRange,
 ): Promise<IntakeLog[]> {
-  const rows = await executor.getAll<Omit<IntakeLog, 'isExtra'> & { isExtra: number }>(
-    `SELECT medication_id AS medicationId, local_date AS localDate, slot_id AS slotId, time, amount,
-            unit, strength, is_extra AS isExtra, state, logged_at AS loggedAt,
-            logged_by_name AS loggedByName
+  // A month has thousands of logs; one JSON value leaves SQLite faster than as many rows.
+  const [row] = await executor.getAll<{ logsJson: string }>(
+    `SELECT json_group_array(json_object(
+              'medicationId', medication_id, 'localDate', local_date, 'slotId', slot_id,
+              'time', time, 'amount', amount, 'unit', unit, 'strength', strength,
+              'isExtra', json(iif(is_extra, 'true', 'false')), 'state', state,
+              'loggedAt', logged_at, 'loggedByName', logged_by_name)) AS logsJson
      FROM intake_logs
      WHERE medication_id IN (SELECT value FROM json_each(?)) AND local_date BETWEEN ? AND ?`,
     [JSON.stringify(medicationIds), startDate, endDate],
   );
-  return rows.map((row) => ({ ...row, isExtra: row.isExtra === 1 }));
+  return JSON.parse(row?.logsJson ?? '[]') as IntakeLog[];
 }
 
 export async function listMedicationDoses(

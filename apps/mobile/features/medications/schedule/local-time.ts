@@ -22,11 +22,6 @@ export function listDates({ startDate, endDate }: DateRange): string[] {
   return Array.from({ length: dayCount }, (_, index) => shiftDate(startDate, index));
 }
 
-export function getWeekRange(localDate: string): DateRange {
-  const startDate = shiftDate(localDate, 1 - getWeekday(localDate));
-  return { startDate, endDate: shiftDate(startDate, 6) };
-}
-
 export function toMinuteOfDay(clockTime: string): number {
   return Number(clockTime.slice(0, 2)) * 60 + Number(clockTime.slice(3, 5));
 }
