@@ -14,7 +14,9 @@ import {
 } from '@/components/ui';
 import { useAppMutation, useLocalQuery } from '@/lib/query';
 
+import { AppointmentField } from './appointment-field';
 import {
+  attachQuestion,
   deleteQuestion,
   findQuestion,
   updateQuestion,
@@ -25,9 +27,13 @@ import { useQuestionForm, type QuestionFormValues } from './use-question-form';
 function EditQuestionForm({ question }: { question: Question }): ReactElement {
   const { t } = useTranslation(['visits', 'common']);
   const { control, handleSubmit, formState } = useQuestionForm(question);
+  const [appointmentId, setAppointmentId] = useState(question.appointmentId);
   const [isDeleting, setIsDeleting] = useState(false);
   const update = useAppMutation(({ database }, values: QuestionFormValues) =>
-    updateQuestion(database, question.id, values),
+    database.runTransaction(async (transaction) => {
+      await updateQuestion(transaction, question.id, values);
+      await attachQuestion(transaction, question.id, appointmentId);
+    }),
   );
   const deletion = useAppMutation(({ database }) => deleteQuestion(database, question.id));
 
@@ -61,6 +67,7 @@ function EditQuestionForm({ question }: { question: Question }): ReactElement {
     >
       <FormTextField control={control} name="text" label={t('questions.question')} multiline />
       <FormTextField control={control} name="answer" label={t('questions.answer')} multiline />
+      <AppointmentField question={question} value={appointmentId} onChange={setAppointmentId} />
       {isDeleting && (
         <ConfirmSheet
           title={t('questions.deleteTitle')}
@@ -72,7 +79,7 @@ function EditQuestionForm({ question }: { question: Question }): ReactElement {
         />
       )}
       <DiscardGuard
-        hasChanges={formState.isDirty}
+        hasChanges={formState.isDirty || appointmentId !== question.appointmentId}
         isSaved={update.isSuccess || deletion.isSuccess}
       />
     </Screen>

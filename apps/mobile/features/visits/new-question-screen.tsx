@@ -24,7 +24,7 @@ function getTermLabel(result: TranslationResult, glossaryIndex: number): string 
   return `${getTermTitle(item, result.targetLang)} (${item.term})`;
 }
 
-function NewQuestionForm({ profile, reportDetail }: QuestionContext): ReactElement {
+function NewQuestionForm({ profile, reportDetail, appointment }: QuestionContext): ReactElement {
   const { t } = useTranslation(['visits', 'common']);
   const { glossaryIndex } = useLocalSearchParams<{ glossaryIndex?: string }>();
   const term = reportDetail && getTermLabel(reportDetail.result, Number(glossaryIndex));
@@ -35,7 +35,12 @@ function NewQuestionForm({ profile, reportDetail }: QuestionContext): ReactEleme
   const addQuestion = useAddQuestion();
   const submitQuestion = handleSubmit(({ text }) =>
     addQuestion.mutate(
-      { profileId: profile.id, reportId: reportDetail?.report.id ?? null, text },
+      {
+        profileId: profile.id,
+        reportId: reportDetail?.report.id ?? null,
+        appointmentId: appointment?.id ?? null,
+        text,
+      },
       // A question about a term returns to the report, where the list is not visible.
       { onSuccess: () => term && showToast({ text: t('questions.added') }) },
     ),

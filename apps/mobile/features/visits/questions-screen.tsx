@@ -13,11 +13,13 @@ import {
   SectionHeader,
 } from '@/components/ui';
 
+import { AttachableQuestions } from './attachable-questions';
 import { QuestionContextLoader, type QuestionContext } from './question-context';
 import { QuestionRow } from './question-row';
 import { useQuestions } from './questions.queries';
 import type { Question } from './questions.repository';
 import { listSuggestions, SuggestedQuestions } from './suggested-questions';
+import { VisitSheetRow } from './visit-sheet/visit-sheet-row';
 
 interface QuestionGroupProps {
   title: string;
@@ -38,16 +40,22 @@ function QuestionGroup({ title, questions }: QuestionGroupProps): ReactElement |
   );
 }
 
-function QuestionList({ profile, reportDetail }: QuestionContext): ReactElement {
+function QuestionList({ profile, reportDetail, appointment }: QuestionContext): ReactElement {
   const { t } = useTranslation('visits');
   const questionsQuery = useQuestions(profile.id);
   const questions = questionsQuery.data;
   if (!questions) return <QueryFallback query={questionsQuery} />;
 
   const suggestions = reportDetail ? listSuggestions(reportDetail, questions) : [];
+  const listedQuestions = questions.filter(
+    ({ appointmentId }) => !appointment || appointmentId === appointment.id,
+  );
+  const attachableQuestions = questions.filter(
+    (question) => !question.isAsked && !listedQuestions.includes(question),
+  );
   return (
     <>
-      {questions.length === 0 && (
+      {listedQuestions.length + attachableQuestions.length === 0 && (
         <EmptyState
           icon="chatbubbles"
           title={t('questions.emptyTitle')}
@@ -55,21 +63,27 @@ function QuestionList({ profile, reportDetail }: QuestionContext): ReactElement 
         />
       )}
       <QuestionGroup
-        title={t('questions.open', { name: profile.displayName })}
-        questions={questions.filter(({ isAsked }) => !isAsked)}
+        title={appointment?.title ?? t('questions.open', { name: profile.displayName })}
+        questions={listedQuestions.filter(({ isAsked }) => !isAsked)}
       />
+      {appointment && (
+        <AttachableQuestions appointmentId={appointment.id} questions={attachableQuestions} />
+      )}
       {reportDetail && suggestions.length > 0 && (
         <SuggestedQuestions reportDetail={reportDetail} suggestions={suggestions} />
       )}
       <QuestionGroup
         title={t('questions.asked')}
-        questions={questions.filter(({ isAsked }) => isAsked).reverse()}
+        questions={listedQuestions.filter(({ isAsked }) => isAsked).reverse()}
       />
     </>
   );
 }
 
-/** With the route parameter `reportId`, shows that report's profile and suggested questions. */
+/**
+ * With the route parameter `reportId`, shows that report's profile and suggested questions.
+ * With `appointmentId`, shows that appointment's questions and offers the other open ones.
+ */
 export function QuestionsScreen(): ReactElement {
   const { t } = useTranslation('visits');
   return (
@@ -84,12 +98,18 @@ export function QuestionsScreen(): ReactElement {
               onPress={() =>
                 router.push({
                   pathname: '/questions/new',
-                  params: { reportId: context.reportDetail?.report.id },
+                  params: {
+                    reportId: context.reportDetail?.report.id,
+                    appointmentId: context.appointment?.id,
+                  },
                 })
               }
             />
           }
         >
+          <CardList>
+            <VisitSheetRow {...context} />
+          </CardList>
           <QuestionList {...context} />
         </Screen>
       )}

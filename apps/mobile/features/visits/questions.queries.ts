@@ -14,5 +14,7 @@ export function useQuestions(profileId: string): UseQueryResult<Question[]> {
 }
 
 export function useAddQuestion(): Mutation<void, NewQuestion> {
-  return useAppMutation(({ database }, question) => insertQuestion(database, question));
+  return useAppMutation(({ database }, question) =>
+    database.runTransaction((transaction) => insertQuestion(transaction, question)),
+  );
 }

@@ -1,9 +1,14 @@
+import {
+  deleteAppointment,
+  saveAppointment,
+} from '@/features/appointments/appointments.repository';
 import { insertProfile } from '@/features/profiles/profiles.repository';
 import { moveReportToProfile } from '@/features/reports/filing/filing.repository';
 import { deleteReport, insertReport } from '@/features/reports/reports.repository';
 import { createTestDatabase } from '@/test/database';
 
 import {
+  attachQuestion,
   insertQuestion,
   listQuestions,
   setQuestionAsked,
@@ -14,7 +19,12 @@ async function createQuestion() {
   const database = await createTestDatabase();
   const profileId = await insertProfile(database, { displayName: 'Anna' });
   await insertReport(database, { id: 'letter', profileId, sourceLang: 'de', targetLang: 'en' }, []);
-  await insertQuestion(database, { profileId, reportId: 'letter', text: 'May I fly?' });
+  await insertQuestion(database, {
+    profileId,
+    reportId: 'letter',
+    appointmentId: null,
+    text: 'May I fly?',
+  });
   const [question] = await listQuestions(database, profileId);
   return { database, profileId, question };
 }
@@ -59,4 +69,46 @@ test('moves a question with its report to another profile', async () => {
   await moveReportToProfile(database, 'letter', otherProfileId);
 
   expect(await listQuestions(database, otherProfileId)).toHaveLength(1);
+});
+
+describe('with an appointment', () => {
+  const APPOINTMENT = {
+    id: 'visit',
+    title: 'Cardiology',
+    startsAt: '2027-01-14T09:30:00.000Z',
+    durationMin: 30,
+    place: null,
+    remindMin: null,
+  };
+  let database;
+  let profileId;
+  let question;
+
+  beforeEach(async () => {
+    ({ database, profileId, question } = await createQuestion());
+    await saveAppointment(database, { ...APPOINTMENT, profileId });
+  });
+
+  test('writing an open question again attaches it', async () => {
+    await insertQuestion(database, { ...question, appointmentId: 'visit' });
+
+    expect(await listQuestions(database, profileId)).toMatchObject([{ appointmentId: 'visit' }]);
+  });
+
+  test('keeps a question when its appointment is deleted', async () => {
+    await attachQuestion(database, question.id, 'visit');
+
+    await deleteAppointment(database, 'visit');
+
+    expect(await listQuestions(database, profileId)).toMatchObject([{ appointmentId: null }]);
+  });
+
+  test('detaches a question when its appointment moves to another profile', async () => {
+    await attachQuestion(database, question.id, 'visit');
+    const otherProfileId = await insertProfile(database, { displayName: 'Ben' });
+
+    await saveAppointment(database, { ...APPOINTMENT, profileId: otherProfileId });
+
+    expect(await listQuestions(database, profileId)).toMatchObject([{ appointmentId: null }]);
+  });
 });

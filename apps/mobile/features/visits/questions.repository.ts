@@ -15,7 +15,7 @@ export interface Question {
   isAsked: boolean;
 }
 
-export type NewQuestion = Pick<Question, 'profileId' | 'reportId' | 'text'>;
+export type NewQuestion = Pick<Question, 'profileId' | 'reportId' | 'appointmentId' | 'text'>;
 
 async function selectQuestions(
   executor: SqlExecutor,
@@ -44,16 +44,21 @@ export async function findQuestion(
   return question ?? null;
 }
 
-/** Adds nothing while the profile has the same question open. */
+/** Where the profile has the same question open, attaches that one in place of adding a copy. */
 export async function insertQuestion(
   executor: SqlExecutor,
-  { profileId, reportId, text }: NewQuestion,
+  { profileId, reportId, appointmentId, text }: NewQuestion,
 ): Promise<void> {
+  const duplicateCount = await executor.run(
+    `UPDATE questions SET appointment_id = coalesce(?, appointment_id)
+     WHERE profile_id = ? AND text = ? AND NOT is_asked`,
+    [appointmentId, profileId, text],
+  );
+  if (duplicateCount > 0) return;
   await executor.run(
-    `INSERT INTO questions (id, profile_id, report_id, text, created_at)
-     SELECT ?1, ?2, ?3, ?4, ?5
-     WHERE NOT EXISTS (SELECT 1 FROM questions WHERE profile_id = ?2 AND text = ?4 AND NOT is_asked)`,
-    [randomUUID(), profileId, reportId, text, new Date().toISOString()],
+    `INSERT INTO questions (id, profile_id, report_id, appointment_id, text, created_at)
+     VALUES (?, ?, ?, ?, ?, ?)`,
+    [randomUUID(), profileId, reportId, appointmentId, text, new Date().toISOString()],
   );
 }
 
@@ -77,6 +82,18 @@ export async function setQuestionAsked(
 ): Promise<void> {
   await executor.run('UPDATE questions SET is_asked = ? WHERE id = ?', [
     Number(isAsked),
+    questionId,
+  ]);
+}
+
+/** An `appointmentId` of `null` detaches the question. */
+export async function attachQuestion(
+  executor: SqlExecutor,
+  questionId: string,
+  appointmentId: string | null,
+): Promise<void> {
+  await executor.run('UPDATE questions SET appointment_id = ? WHERE id = ?', [
+    appointmentId,
     questionId,
   ]);
 }

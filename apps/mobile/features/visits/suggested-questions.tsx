@@ -1,18 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import {
-  CardList,
-  Column,
-  ContentLanguage,
-  Icon,
-  Row,
-  SectionHeader,
-  Text,
-  Touchable,
-} from '@/components/ui';
+import { CardList, Column, ContentLanguage, SectionHeader } from '@/components/ui';
 import type { ReportDetail } from '@/features/reports';
 
+import { AddQuestionRow } from './add-question-row';
 import { useAddQuestion } from './questions.queries';
 import { MAX_QUESTION_LENGTH, type Question } from './questions.repository';
 
@@ -35,7 +27,7 @@ export function SuggestedQuestions({
   reportDetail: { report },
   suggestions,
 }: SuggestedQuestionsProps): ReactElement {
-  const { t } = useTranslation(['visits', 'common']);
+  const { t } = useTranslation('visits');
   const addQuestion = useAddQuestion();
   return (
     <Column gap={12}>
@@ -43,21 +35,18 @@ export function SuggestedQuestions({
       <ContentLanguage language={report.targetLang}>
         <CardList>
           {suggestions.map((text) => (
-            <Touchable
+            <AddQuestionRow
               key={text}
-              aria-label={`${t('common:add')}: ${text}`}
+              text={text}
               onPress={() =>
-                addQuestion.mutate({ profileId: report.profileId, reportId: report.id, text })
+                addQuestion.mutate({
+                  profileId: report.profileId,
+                  reportId: report.id,
+                  appointmentId: null,
+                  text,
+                })
               }
-              style={{ paddingVertical: 14 }}
-            >
-              <Row>
-                <Text variant="rowTitle" weight={500} style={{ flex: 1 }}>
-                  {text}
-                </Text>
-                <Icon name="add-circle" size={28} color="primary" />
-              </Row>
-            </Touchable>
+            />
           ))}
         </CardList>
       </ContentLanguage>

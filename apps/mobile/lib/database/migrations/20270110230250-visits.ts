@@ -19,4 +19,10 @@ WHEN old.profile_id <> new.profile_id
 BEGIN
   UPDATE questions SET profile_id = new.profile_id, appointment_id = NULL WHERE report_id = new.id;
 END;
+
+CREATE TRIGGER detach_questions_from_moved_appointment AFTER UPDATE OF profile_id ON appointments
+WHEN old.profile_id <> new.profile_id
+BEGIN
+  UPDATE questions SET appointment_id = NULL WHERE appointment_id = new.id;
+END;
 `;
