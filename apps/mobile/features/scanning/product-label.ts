@@ -7,8 +7,8 @@ const NUMBER = String.raw`\d+(?:[.,]\d+)?`;
 const UNIT = String.raw`(?:mg|[µμu]g|mcg|mikrogramm|g|ml|I\.? ?E\.?|E\.?|%)`;
 /** Matches `5 mg`, `5/25 mg`, `5 mg/12,5 mg`, `500 mg/ml` and `25 µg/h`. */
 const STRENGTH_PATTERN = new RegExp(
-  String.raw`(?:^|\s)((?:${NUMBER} ?/ ?)*${NUMBER} ?${UNIT}(?: ?/ ?(?:${NUMBER} ?)?(?:${UNIT}|h|dosis))*)(?!\p{L})`,
-  'iu',
+  String.raw`(?:^|\s)((?:${NUMBER} ?/ ?)*${NUMBER} ?${UNIT}(?: ?/ ?(?:${NUMBER} ?)?(?:${UNIT}|h|dosis))*)(?![a-zäöü])`,
+  'i',
 );
 
 /** Splits `Ramipril 5 mg Tabletten` into the text before the strength, and the strength. */

@@ -3,7 +3,7 @@ import { parseMedicationPlan } from '@/features/scanning/parse-medication-plan';
 import { createTestDatabase } from '@/test/database';
 import { createPlanPayload } from '@/test/medication-plans';
 
-import { insertMedication, listMedications } from '../medications.repository';
+import { insertMedication, listMedications, reviseMedication } from '../medications.repository';
 import { findProducts, importLines } from './import.service';
 import { toPlanLines } from './plan-lines';
 import { createPreview, DEFAULT_CLOCK_TIMES, getMissingInput } from './preview-rules';
@@ -192,6 +192,23 @@ describe('existing medications', () => {
     const medications = await importPlan(`<S><M ${RAMIPRIL_5_MG} m="1" i="abgesetzt"/></S>`);
 
     expect(medications).toMatchObject([{ slots: [], instructions: 'abgesetzt' }]);
+  });
+
+  test('removes a daily schedule when the same amounts gain an unknown attribute', async () => {
+    await importPlan(`<S><M ${RAMIPRIL_5_MG} m="1"/></S>`);
+
+    const medications = await importPlan(`<S><M ${RAMIPRIL_5_MG} m="1" iv="7"/></S>`);
+
+    expect(medications).toMatchObject([{ frequency: { type: 'unscheduled' } }]);
+  });
+
+  test('keeps the schedule that the user entered for an unchanged free-text line', async () => {
+    const sections = '<S><M a="A" t="alle drei Tage 1"/></S>';
+    const [{ id }] = await importPlan(sections);
+    const frequency = { type: 'interval', intervalDays: 3 };
+    await reviseMedication(database, id, { frequency, slots: [{ time: '09:00', amount: 1 }] }, NOW);
+
+    expect(await importPlan(sections)).toMatchObject([{ frequency }]);
   });
 
   test.each(['5 mg', null])(

@@ -90,10 +90,15 @@ function hasSameDosing(
     (unit === line.unit || [unit, line.unit].every((value) => COUNTING_UNITS.includes(value)));
   if (values.endDate !== null && values.endDate !== medication.endDate) return false;
   if (line.restriction !== null) {
-    // The user may have entered a schedule for this text since it was first imported.
-    const isSameDose = hasSameAmounts || values.doseText === medication.doseText;
+    // Equal amounts are not enough: a daily schedule must not survive a new restriction.
+    // A schedule that the user entered for this very text does.
+    const isSameCourse = line.restriction === 'time_limited' && medication.endDate !== null;
+    const isSameDose = (isSameCourse && hasSameAmounts) || values.doseText === medication.doseText;
+    const isSameText =
+      values.instructions === medication.instructions &&
+      (values.reason === null || values.reason === medication.reason);
     const isSameNeed = (line.restriction === 'as_needed') === (frequency.type === 'as_needed');
-    return isSameDose && isSameNeed && values.instructions === medication.instructions;
+    return isSameDose && isSameNeed && isSameText;
   }
   if (frequency.type === 'unscheduled' && values.frequency.type === 'unscheduled') {
     return values.doseText === medication.doseText;

@@ -24,7 +24,7 @@ interface PreviewRowProps extends LineProps {
 }
 
 export function PreviewRow({ lineNumber, quote, ...lineProps }: PreviewRowProps): ReactElement {
-  const { t } = useTranslation('medicationImport');
+  const { t } = useTranslation(['medicationImport', 'medications']);
   const { formatUnit } = useMedicationText();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const { previewLine, onEdit } = lineProps;
@@ -33,14 +33,14 @@ export function PreviewRow({ lineNumber, quote, ...lineProps }: PreviewRowProps)
   const title = line.name
     ? getMedicationTitle(line.name, line.strength)
     : t('line.unnamed', { number: lineNumber });
+  const unitText =
+    line.unit === line.form
+      ? t(`medications:forms.${line.form}`)
+      : line.unit && formatUnit(line.unit);
   // A quote already contains the instructions.
-  const details = joinTexts(
-    line.unit && formatUnit(line.unit),
-    line.reason,
-    !quote && line.instructions,
-  );
+  const details = joinTexts(unitText, line.reason, !quote && line.instructions);
   return (
-    <Column gap={4} style={styles.row} testID="import-line">
+    <Column gap={8} style={styles.row} testID="import-line">
       <Row gap={0} align="flex-start">
         <Touchable
           role="checkbox"
@@ -108,5 +108,5 @@ const styles = StyleSheet.create({
   checkbox: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 12 },
   title: { flexShrink: 1 },
   editButton: { width: MIN_TARGET_SIZE, alignItems: 'flex-end', justifyContent: 'center' },
-  details: { paddingStart: 38 },
+  details: { paddingStart: 36 },
 });
