@@ -1,0 +1,1 @@
+export { FromReportScreen as default } from '@/features/medications';

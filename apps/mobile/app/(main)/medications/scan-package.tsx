@@ -1,0 +1,1 @@
+export { ScanPackageScreen as default } from '@/features/medications';

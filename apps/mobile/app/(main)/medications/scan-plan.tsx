@@ -1,0 +1,1 @@
+export { ScanPlanScreen as default } from '@/features/medications';
