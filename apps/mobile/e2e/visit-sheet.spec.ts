@@ -58,5 +58,5 @@ test("an appointment's sheet has its own questions and the medications", async (
   expect(text).toContain('Meine Fragen · My questions');
   expect(text).toContain('May I swim?');
   expect(text).not.toContain('May I fly?');
-  expect(text).toMatch(/Ramipril.+1 Tablette.+1 tablet/);
+  expect(text).toMatch(/Ramipril 5 mg Jeden Tag.+Tablette Every day.+tablet/);
 });

@@ -1,14 +1,14 @@
 import type { VisitSheet } from './visit-sheet.service';
 
-/** The text lines of one A4 page beside the headings and footer, measured with `visit-document`. */
-const PAGE_LINE_COUNT = 33;
+/** The text lines of one A4 page beside the headings and footer, less a margin for wrapping. */
+const PAGE_LINE_COUNT = 29;
 const FULL_LINE_LENGTH = 90;
 const NAME_COLUMN_LENGTH = 28;
 const MIN_LAB_VALUE_COUNT = 6;
 const LAB_COLUMN_COUNT = 2;
 /** A lab value has its result on one line, and its range and date on a smaller one. */
 const LINES_PER_LAB_ROW = 2;
-/** A medication's schedule and instructions usually wrap once. */
+/** A medication's schedule has one line per language. */
 const MIN_MEDICATION_LINE_COUNT = 2;
 
 function countLines(text: string, lineLength: number): number {

@@ -22,6 +22,7 @@ import {
 } from '@/features/reports';
 import { toClockTime } from '@/lib/dates';
 import { createFormatter, i18n, type Formatter, type LanguageCode } from '@/lib/i18n';
+import { PALETTES } from '@/lib/theme';
 
 import { getLabValueLimit } from './page-budget';
 import type { VisitSheet } from './visit-sheet.service';
@@ -36,11 +37,11 @@ const STYLES = markup`<style>
   th, td { padding-block: 2pt; }
   footer { margin-top: 8pt; padding-top: 5pt; }
   ol { margin: 0; padding-inline-start: 16pt; }
-  li { padding: 2pt 0 12pt; border-bottom: 0.5pt dotted; break-inside: avoid; }
+  li { padding: 4pt 0 11pt; border-bottom: 0.5pt dotted ${PALETTES.light.standard.controlBorder}; break-inside: avoid; }
   .caption { font-size: 8pt; }
   .notice { margin: 8pt 0 0; padding: 6pt 10pt; }
   .medications { table-layout: fixed; }
-  .labs { display: grid; grid-template-columns: 1fr 1fr; column-gap: 14pt; }
+  .labs { display: grid; grid-template-columns: 1fr 1fr; column-gap: 26pt; }
   .labs td:last-child { padding-inline-end: 0; text-align: end; }
 </style>`;
 
@@ -133,6 +134,9 @@ function renderMedications(locales: Locale[], { medications, today }: VisitSheet
 }
 
 function renderLabValue(locales: Locale[], labValue: LabValue): Markup {
+  const [germanName, translatedName = germanName] = locales.map(({ language }) =>
+    getParameterName(labValue, language),
+  );
   const range = formatRange(labValue, GERMAN_FORMATTER);
   const status = getLabStatus(labValue);
   const flag =
@@ -140,10 +144,10 @@ function renderLabValue(locales: Locale[], labValue: LabValue): Markup {
   return markup`
     <table><tr>
       <td>
-        <strong><bdi>${getParameterName(labValue, 'de')}</bdi></strong><br>
+        <strong><bdi>${germanName}</bdi></strong><br>
         <span class="caption">
           <bdi dir="ltr">${GERMAN_FORMATTER.formatDate(labValue.takenAt)}</bdi>
-          ${locales.slice(1).map(({ language }) => markup` · <bdi>${getParameterName(labValue, language)}</bdi>`)}
+          ${translatedName !== germanName && markup` · <bdi>${translatedName}</bdi>`}
         </span>
       </td>
       <td>
