@@ -72,3 +72,21 @@ test('shows all reports after the selected folder is deleted', async ({ home }) 
 
   await expect(getReportRow(home)).toBeVisible();
 });
+
+test('moves a report to another profile', async ({ home }) => {
+  await pressButton(home, 'Profile: Anna');
+  await pressButton(home.getByRole('dialog'), /^Add/);
+  await home.getByRole('textbox', { name: 'Name' }).fill('Ben');
+  await pressButton(home, 'Save');
+  await expect(getButton(home, 'Profile: Ben')).toBeVisible();
+  await openImportedReport(home);
+
+  await selectReportAction(home, 'Move to another profile');
+  await home.getByRole('radio', { name: 'Anna' }).click();
+
+  await pressButton(home, 'Back');
+  await pressButton(home, 'Profile: Ben');
+  await home.getByRole('radio', { name: 'Anna' }).click();
+  await expect(getButton(home, 'Profile: Anna')).toBeVisible();
+  await expect(getReportRow(home)).toBeVisible();
+});

@@ -24,6 +24,13 @@ export const LETTER_PAGES = [
   ],
 ];
 
+/** Passes the app's type check, and is refused by the server. */
+export const DAMAGED_PDF = {
+  name: 'damaged.pdf',
+  mimeType: 'application/pdf',
+  buffer: Buffer.from('%PDF-1.7'),
+};
+
 async function renderPages(page, pages, exportFile) {
   const context = await page
     .context()

@@ -62,11 +62,11 @@ export async function searchReportIds(
   query: string,
 ): Promise<string[]> {
   const words = splitSearchWords(query).slice(0, MAX_SEARCH_WORD_COUNT);
-  const conditions = words.map(() => `AND instr(user_text || ' ' || result_text, ?) > 0`);
+  const conditions = words.map(() => 'AND (instr(user_text, ?) OR instr(result_text, ?))');
   const rows = await executor.getAll<{ id: string }>(
     `SELECT id FROM reports JOIN report_search_texts ON report_id = id
      WHERE profile_id = ? ${conditions.join(' ')}`,
-    [profileId, ...words],
+    [profileId, ...words.flatMap((word) => [word, word])],
   );
   return rows.map(({ id }) => id);
 }

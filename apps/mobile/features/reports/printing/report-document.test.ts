@@ -27,7 +27,7 @@ test('lays out Arabic from right to left, and its German quotes from left to rig
   const html = await renderReport({ targetLang: 'ar', summary: '> Ramipril 1-0-0\nدواء' });
 
   expect(html).toContain('<body lang="ar" dir="rtl">');
-  expect(html).toContain('<blockquote lang="de" dir="ltr">Ramipril 1-0-0</blockquote>');
+  expect(html).toContain('<bdi lang="de" dir="ltr">Ramipril 1-0-0</bdi>');
 });
 
 test('embeds the Arabic font for an Arabic note in an English document', async () => {

@@ -18,7 +18,7 @@ const DIGITAL_SOURCE_TYPES: Record<Schemas['TranslatorType'], string> = {
 };
 
 function renderQuote(result: TranslationResult, text: string): Markup {
-  return markup`<blockquote ${createLanguageAttributes(result.sourceLang)}>${text}</blockquote>`;
+  return markup`<blockquote><bdi ${createLanguageAttributes(result.sourceLang)}>${text}</bdi></blockquote>`;
 }
 
 function renderText(result: TranslationResult, text: string): Markup[] {
