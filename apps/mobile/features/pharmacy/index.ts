@@ -1,2 +1,6 @@
-export { addPharmacyQuantity, findPharmacyItem } from './pharmacy.repository';
+export { EditPharmacyItemScreen } from './form/edit-item-screen';
+export { NewPharmacyItemScreen, ScanPharmacyItemScreen } from './form/new-item-screen';
+export { PharmacyScreen } from './list/pharmacy-screen';
+export { usePharmacySummary } from './pharmacy.queries';
+export { addPharmacyQuantity, findPharmacyItem, insertPharmacyItem } from './pharmacy.repository';
 export type { PharmacyItem } from './pharmacy.types';

@@ -31,6 +31,5 @@ export interface PharmacyItem extends PharmacyItemInput {
 
 /** An item of the list: one on this phone or, with `ownerName`, one that a member shared. */
 export interface StockEntry extends PharmacyItem {
-  supplyDayCount: number | null;
   ownerName?: string;
 }

@@ -1,0 +1,1 @@
+export { EditPharmacyItemScreen as default } from '@/features/pharmacy';

@@ -1,0 +1,1 @@
+export { NewPharmacyItemScreen as default } from '@/features/pharmacy';

@@ -1,0 +1,1 @@
+export { ScanPharmacyItemScreen as default } from '@/features/pharmacy';
