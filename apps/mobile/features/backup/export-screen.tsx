@@ -18,7 +18,7 @@ import {
 import { ArchiveErrorBanner } from './archive-error-banner';
 import { useExportAllData, useLastExportText } from './backup.queries';
 
-const MIN_PASSWORD_LENGTH = 8;
+const MIN_PASSWORD_LENGTH = 10;
 
 export function ExportScreen(): ReactElement {
   const { t } = useTranslation(['backup', 'common']);

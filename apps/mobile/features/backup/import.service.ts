@@ -42,7 +42,11 @@ export async function importArchive(
 
   return database.runTransaction(async (transaction) => {
     await transaction.run('PRAGMA defer_foreign_keys = ON');
-    await mergeRestoredReports(transaction, getRecords(tables, 'reports'));
+    await mergeRestoredReports(
+      transaction,
+      getRecords(tables, 'reports'),
+      getRecords(tables, 'report_search_texts'),
+    );
     // The archive already holds the triggers' effects, such as the stock after each dose.
     const insertedRowCount = await runWithoutTriggers(transaction, async () => {
       let rowCount = 0;

@@ -7,43 +7,64 @@ function getValues(record: TableRecord, columnNames: string[]): SqlValue[] {
   return columnNames.map((name) => record[name] ?? null);
 }
 
+/** A report that signing in restored has its translation's id, which the archive's may not have. */
+async function findRestoredReportId(
+  executor: SqlExecutor,
+  archivedReport: TableRecord,
+): Promise<string | undefined> {
+  const [row] = await executor.getAll<{ id: string }>(
+    `SELECT id FROM reports
+     WHERE translation_id = ?1
+       AND (id = ?1 AND id = ?2 OR NOT EXISTS (SELECT 1 FROM reports WHERE id = ?2))`,
+    getValues(archivedReport, ['translation_id', 'id']),
+  );
+  return row?.id;
+}
+
 /**
- * Signing in restores a report under another id than the archive has for the same translation.
- * Gives such a report the archive's id, profile, folder and title, and keeps both notes.
- * Foreign keys must be deferred.
+ * Gives each restored report the archive's id and profile, and its folder and title unless the
+ * user has chosen others. Keeps both notes. Foreign keys must be deferred.
  */
 export async function mergeRestoredReports(
   transaction: SqlExecutor,
   archivedReports: TableRecord[],
+  archivedSearchTexts: TableRecord[],
 ): Promise<void> {
+  const userTextsById = new Map(archivedSearchTexts.map((row) => [row.report_id, row.user_text]));
   const references = [
     ...(await listReferences(transaction, 'reports')),
     { tableName: 'shared_records', columnName: 'record_id' },
   ];
   for (const report of archivedReports) {
-    const [restoredReport] = await transaction.getAll<{ id: string }>(
-      'SELECT id FROM reports WHERE translation_id = ? AND NOT EXISTS (SELECT 1 FROM reports WHERE id = ?)',
-      getValues(report, ['translation_id', 'id']),
-    );
-    if (!restoredReport) continue;
+    const restoredId = await findRestoredReportId(transaction, report);
+    if (!restoredId) continue;
+    const archivedId = report.id ?? null;
     for (const { tableName, columnName } of references) {
       await transaction.run(
-        `UPDATE "${tableName}" SET "${columnName}" = ? WHERE "${columnName}" = ?`,
-        [report.id ?? null, restoredReport.id],
+        `UPDATE "${tableName}" SET "${columnName}" = ?1 WHERE "${columnName}" = ?2 AND ?1 <> ?2`,
+        [archivedId, restoredId],
       );
     }
     await transaction.run(
       `UPDATE reports
-       SET id = ?1, profile_id = ?2, title = coalesce(?4, title), created_at = ?6,
-           folder_id = coalesce(?3, CASE profile_id WHEN ?2 THEN folder_id END),
+       SET id = ?1, profile_id = ?2, created_at = ?6,
+           folder_id = coalesce(CASE profile_id WHEN ?2 THEN folder_id END, ?3),
+           title = CASE title
+             WHEN (SELECT json_extract(json, '$.title') FROM report_results WHERE report_id = ?1)
+             THEN coalesce(?4, title) ELSE title END,
            note = CASE WHEN instr(note, ?5) THEN note
                        WHEN instr(?5, note) THEN ?5
                        ELSE ?5 || char(10, 10) || note END
        WHERE id = ?7`,
       [
         ...getValues(report, ['id', 'profile_id', 'folder_id', 'title', 'note', 'created_at']),
-        restoredReport.id,
+        restoredId,
       ],
+    );
+    await transaction.run(
+      `UPDATE report_search_texts SET user_text = user_text || ' ' || ?1
+       WHERE report_id = ?2 AND NOT instr(user_text, ?1)`,
+      [userTextsById.get(archivedId) ?? '', archivedId],
     );
   }
 }

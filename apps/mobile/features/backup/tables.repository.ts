@@ -1,10 +1,16 @@
 import type { SqlExecutor, SqlValue } from '@/lib/database';
 
 /** These describe one installation. Every other table is exported. */
-export const EXCLUDED_TABLE_NAMES = ['migrations', 'outbox_entries', 'sqlite_sequence'];
+const EXCLUDED_TABLE_NAMES = ['migrations', 'outbox_entries', 'sqlite_sequence'];
 
 /** Keys of `stored_values` that describe one installation, or cache the server's answers. */
-const EXCLUDED_VALUE_KEYS = ['account', 'capabilities', 'last-export-date'];
+const EXCLUDED_VALUE_KEYS = [
+  'account',
+  'capabilities',
+  'has_opened_exact_alarm_settings',
+  'last-export-date',
+  'reminder_snoozes',
+];
 
 const MAX_PARAMETERS_PER_INSERT = 5_000;
 

@@ -1,5 +1,3 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
-
 import { scheduleAccountDeletion } from '@/features/account';
 import type { Dependencies } from '@/lib/dependencies';
 import { selectProfile } from '@/store/active-profile';
@@ -22,7 +20,6 @@ export async function eraseAllData(dependencies: Dependencies): Promise<void> {
   selectProfile(null);
   selectSharedProfile(null);
   updatePreferences(DEFAULT_PREFERENCES);
-  await AsyncStorage.clear();
   for (const notificationId of await device.notifications.listPendingIds()) {
     await device.notifications.cancel(notificationId);
   }

@@ -1,4 +1,4 @@
-import { scryptAsync } from '@noble/hashes/scrypt';
+import { deriveKey as computeScrypt } from '@stablelib/scrypt';
 import {
   aesDecryptAsync,
   aesEncryptAsync,
@@ -17,15 +17,20 @@ const ENCRYPTION_VERSION = 1;
 const SALT_BYTES = 16;
 const HEADER_BYTES = SIGNATURE.length + 1 + SALT_BYTES;
 const NONCE_AND_TAG_BYTES = 12 + 16;
-const SCRYPT_OPTIONS = { N: 2 ** 15, r: 8, p: 1, dkLen: 32 };
+const KEY_BYTES = 32;
+// Hermes interprets scrypt, so this cost already takes seconds on a phone.
+const SCRYPT_COST = { N: 2 ** 14, r: 8, p: 1 };
 
 /** The native cipher copies its input, so it gets one chunk at a time. */
 export const CHUNK_BYTES = 4 * 1024 ** 2;
 
 async function deriveKey(password: string, salt: Uint8Array): Promise<AESEncryptionKey> {
+  // The derivation blocks the thread, so the busy state has to render first.
+  await new Promise((resolve) => setTimeout(resolve, 0));
   // Keyboards differ in how they compose accented letters, and some append a space.
   const passwordBytes = strToU8(password.normalize('NFKC').trim());
-  return AESEncryptionKey.import(await scryptAsync(passwordBytes, salt, SCRYPT_OPTIONS));
+  const { N, r, p } = SCRYPT_COST;
+  return AESEncryptionKey.import(computeScrypt(passwordBytes, salt, N, r, p, KEY_BYTES));
 }
 
 /** Authenticating a chunk's position detects reordered and missing chunks. */

@@ -1,4 +1,3 @@
-import { bytesToHex } from '@noble/hashes/utils';
 import { CryptoDigestAlgorithm, digest } from 'expo-crypto';
 import { strToU8, unzipSync, Zip, ZipPassThrough } from 'fflate';
 import { z } from 'zod';
@@ -24,7 +23,7 @@ export type ArchiveEntries = Map<string, Uint8Array>;
 
 async function computeSha256(bytes: Uint8Array): Promise<string> {
   const hash = await digest(CryptoDigestAlgorithm.SHA256, bytes as Uint8Array<ArrayBuffer>);
-  return bytesToHex(new Uint8Array(hash));
+  return Array.from(new Uint8Array(hash), (byte) => byte.toString(16).padStart(2, '0')).join('');
 }
 
 /** Stores `entries` uncompressed: pages, which make up most bytes, are compressed already. */

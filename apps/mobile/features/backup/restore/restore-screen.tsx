@@ -14,13 +14,11 @@ import {
   ScreenHeader,
   Text,
 } from '@/components/ui';
-import { useProfiles, type Profile } from '@/features/profiles';
+import { createNameSchema, useProfiles, type Profile } from '@/features/profiles';
 
 import { ReportGroupCard, type RestoreFormValues } from './report-group-card';
 import { useQueueRestore, useReportGroups } from './restore.queries';
 import type { ReportGroup } from './restore.service';
-
-const MAX_NAME_LENGTH = 40;
 
 function ExportOnlyBanner({ hasProfile }: { hasProfile: boolean }): ReactElement {
   const { t } = useTranslation('backup');
@@ -40,21 +38,14 @@ interface RestoreFormProps {
 }
 
 function RestoreForm({ groups, profiles }: RestoreFormProps): ReactElement {
-  const { t } = useTranslation(['backup', 'profiles', 'common']);
+  const { t } = useTranslation('backup');
+  const { t: translateProfileText } = useTranslation(['profiles', 'common']);
   const queueRestore = useQueueRestore();
   const hasProfile = profiles.length > 0;
-  const choiceSchema = z
-    .object({
-      profileId: z.string().nullable(),
-      displayName: z
-        .string()
-        .trim()
-        .max(MAX_NAME_LENGTH, t('common:tooLong', { limit: MAX_NAME_LENGTH })),
-    })
-    .refine(({ profileId, displayName }) => profileId !== null || displayName !== '', {
-      path: ['displayName'],
-      error: t('profiles:form.nameRequired'),
-    });
+  const choiceSchema = z.union([
+    z.object({ profileId: z.string(), displayName: z.string() }),
+    z.object({ profileId: z.null(), displayName: createNameSchema(translateProfileText) }),
+  ]);
   const { control, handleSubmit } = useForm<RestoreFormValues>({
     resolver: zodResolver(z.object({ choices: z.array(choiceSchema) })),
     defaultValues: {

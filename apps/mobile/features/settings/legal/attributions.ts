@@ -51,7 +51,7 @@ export const SOFTWARE_CREDITS = [
       'expo-text-extractor',
       'fast-xml-parser',
       'fflate',
-      'noble-hashes',
+      'StableLib',
       'base64-js',
     ],
   },
