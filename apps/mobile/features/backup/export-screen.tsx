@@ -10,6 +10,7 @@ import {
   CardList,
   EmptyState,
   FormTextField,
+  navigateBack,
   Screen,
   ScreenHeader,
   SwitchRow,
@@ -51,7 +52,12 @@ export function ExportScreen(): ReactElement {
     return (
       <Screen
         header={<ScreenHeader title={t('export.title')} />}
-        footer={<Button variant="secondary" label={t('export.again')} onPress={exportData.reset} />}
+        footer={
+          <>
+            <Button label={t('common:done')} onPress={navigateBack} />
+            <Button variant="secondary" label={t('export.again')} onPress={exportData.reset} />
+          </>
+        }
       >
         <EmptyState
           icon="checkmark-circle"

@@ -37,11 +37,6 @@ export function DeleteScreen(): ReactElement {
     >
       <OfflineBanner text={t('delete.offline')} />
       {isSessionRevoked && <Banner tone="warning" text={t('delete.signedOut')} />}
-      <Banner
-        icon="archive"
-        text={lastExportText}
-        action={{ label: t('backup:export.title'), onPress: () => router.push('/settings/export') }}
-      />
       <EmptyState icon="trash" tone="danger" title={t('delete.headline')} text={t('delete.text')}>
         <CardList>
           <ListRow
@@ -66,6 +61,11 @@ export function DeleteScreen(): ReactElement {
           )}
         </CardList>
       </EmptyState>
+      <Banner
+        icon="archive"
+        text={lastExportText}
+        action={{ label: t('backup:export.title'), onPress: () => router.push('/settings/export') }}
+      />
       {isConfirming && (
         <ConfirmSheet
           title={t('delete.confirmTitle')}
