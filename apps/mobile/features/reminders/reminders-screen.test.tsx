@@ -5,6 +5,9 @@ import { createTestDependencies, renderWithDependencies } from '@/test/dependenc
 
 import { RemindersScreen } from './reminders-screen';
 
+// A finished mutation leaves a garbage collection timer, which would keep Jest running.
+jest.useFakeTimers();
+
 test('explains exact alarms on Android until the user has opened their settings', async () => {
   const notifications = { getPermission: async () => 'granted', openExactAlarmSettings: jest.fn() };
   renderWithDependencies(

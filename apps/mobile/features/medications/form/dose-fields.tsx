@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { useController, useFieldArray, useWatch } from 'react-hook-form';
+import { useController, useFieldArray, useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import {
@@ -106,8 +106,9 @@ export function DoseFields({ form }: MedicationFieldsProps): ReactElement {
   const { t } = useTranslation('medications');
   const type = useWatch({ control: form.control, name: 'frequencyType' });
   const hasSlots = type !== null && hasClockTimes({ type });
-  // Text that came with an import stays visible while the user turns it into clock times.
-  const hasDoseText = !hasSlots || Boolean(form.formState.defaultValues?.doseText);
+  // Existing text stays visible while the user turns it into clock times.
+  const { defaultValues, dirtyFields } = useFormState({ control: form.control });
+  const hasDoseText = !hasSlots || Boolean(defaultValues?.doseText || dirtyFields.doseText);
   return (
     <>
       {hasDoseText && (
