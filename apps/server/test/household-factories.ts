@@ -47,6 +47,11 @@ export const INTAKE_EVENT = {
   type: 'intake',
   localDate: '2027-01-10',
   slotId: 'morning',
+  time: '08:00',
+  amount: 1,
+  unit: 'tablet',
+  strength: '5 mg',
+  isExtra: false,
   state: 'taken',
   loggedAt: '2027-01-10T07:05:00Z',
 };

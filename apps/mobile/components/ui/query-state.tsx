@@ -9,19 +9,22 @@ import { EmptyState } from './empty-state';
 import { Screen, ScreenHeader } from './screen';
 import { SkeletonList } from './skeleton';
 
+export function OfflineState(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <EmptyState
+      icon="cloud-offline"
+      tone="warning"
+      title={t('needsConnection')}
+      text={getErrorCodeText('network_unavailable')}
+    />
+  );
+}
+
 /** What a query without data shows: a skeleton, the offline state, or its error with a retry. */
 export function QueryFallback({ query }: { query: UseQueryResult }): ReactElement {
   const { t } = useTranslation();
-  if (query.isPaused) {
-    return (
-      <EmptyState
-        icon="cloud-offline"
-        tone="warning"
-        title={t('needsConnection')}
-        text={getErrorCodeText('network_unavailable')}
-      />
-    );
-  }
+  if (query.isPaused) return <OfflineState />;
   if (!query.isError) return <SkeletonList />;
   return (
     <EmptyState

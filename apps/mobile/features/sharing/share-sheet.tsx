@@ -3,8 +3,17 @@ import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Banner, Button, ConfirmSheet, QueryFallback, Sheet, Text } from '@/components/ui';
+import {
+  Banner,
+  Button,
+  ConfirmSheet,
+  OfflineState,
+  QueryFallback,
+  Sheet,
+  Text,
+} from '@/components/ui';
 import { ConsentSheet, useHasConsent } from '@/features/account';
+import { useIsOnline } from '@/lib/query';
 
 import { canEditCategory, listReaders } from './sharing-rules';
 import { useHouseholdState } from './sharing.queries';
@@ -31,6 +40,7 @@ export function getReadersText(
 export function ShareSheet({ category, onConfirm, onClose }: ShareSheetProps): ReactElement {
   const { t } = useTranslation('sharing');
   const householdQuery = useHouseholdState();
+  const isOnline = useIsOnline();
   const hasConsent = useHasConsent();
   const household = householdQuery.data?.household;
 
@@ -39,6 +49,13 @@ export function ShareSheet({ category, onConfirm, onClose }: ShareSheetProps): R
     router.push('/household/invite');
   }
 
+  if (!isOnline) {
+    return (
+      <Sheet title={t('switch.title')} onClose={onClose}>
+        <OfflineState />
+      </Sheet>
+    );
+  }
   if (household === null) {
     return (
       <Sheet

@@ -21,6 +21,7 @@ import {
   useSharedItems,
   type Household,
 } from '@/features/sharing';
+import { useIsOnline } from '@/lib/query';
 
 import { AccessList } from './access-list';
 import { MemberCard, MemberRow } from './member-card';
@@ -105,7 +106,9 @@ function OtherPhoneBanner({ householdId }: { householdId: string }): ReactElemen
 export function MembersSection(): ReactElement {
   const { t } = useTranslation('household');
   const householdQuery = useHouseholdState();
+  const isOnline = useIsOnline();
   const household = householdQuery.data?.household;
+  if (!isOnline) return <Banner tone="warning" icon="cloud-offline" text={t('offline')} />;
   if (household === undefined) return <QueryFallback query={householdQuery} />;
   if (household === null) return <SharingIntroduction />;
 

@@ -3,7 +3,9 @@ import { z } from 'zod';
 import { createLabelSchema, timestampSchema } from '../../common/schemas.js';
 import { extractedLabValueSchema, translationResultSchema } from '../../pipeline/result.schema.js';
 
-const optionalTextSchema = z.string().max(500).nullish();
+const MAX_TEXT_LENGTH = 2_000;
+
+const optionalTextSchema = z.string().max(MAX_TEXT_LENGTH).nullish();
 const optionalDateSchema = z.iso.date().nullish();
 const slotIdSchema = z.string().min(1).max(64);
 const appliedEventCountSchema = z
@@ -16,22 +18,54 @@ export const reportPayloadSchema = z
   .object({ title: createLabelSchema(200), result: translationResultSchema })
   .meta({ id: 'ReportPayload' });
 
+const clockTimeSchema = z.iso.time({ precision: -1 });
+const nullableTextSchema = z.string().max(MAX_TEXT_LENGTH).nullable();
+
+const frequencySchema = z.discriminatedUnion('type', [
+  z.object({ type: z.literal('daily') }),
+  z.object({ type: z.literal('weekdays'), weekdays: z.array(z.int().min(1).max(7)) }),
+  z.object({ type: z.literal('interval'), intervalDays: z.int().positive() }),
+  z.object({ type: z.literal('as_needed') }),
+  z.object({ type: z.literal('unscheduled') }),
+]);
+
+const scheduleRevisionSchema = z.object({
+  validFrom: z.iso.datetime({ local: true, precision: -1 }),
+  strength: nullableTextSchema,
+  unit: nullableTextSchema,
+  doseText: nullableTextSchema,
+  frequency: frequencySchema,
+  slots: z.array(z.object({ id: slotIdSchema, time: clockTimeSchema, amount: z.number() })),
+  startDate: z.iso.date(),
+  endDate: z.iso.date().nullable(),
+  isStopped: z.boolean(),
+});
+
+/** A log copies the values of its dose, so that it outlives a change of the schedule. */
+const intakeShape = {
+  localDate: z.iso.date(),
+  slotId: slotIdSchema,
+  time: clockTimeSchema,
+  amount: z.number().positive(),
+  unit: nullableTextSchema,
+  strength: nullableTextSchema,
+  isExtra: z.boolean(),
+  state: z.enum(['taken', 'skipped']),
+  loggedAt: timestampSchema,
+};
+
 export const medicationPayloadSchema = z
   .object({
     name: createLabelSchema(200),
-    strength: optionalTextSchema,
     form: optionalTextSchema,
-    pzn: optionalTextSchema,
-    dose: optionalTextSchema,
+    colorIndex: z.int().nonnegative().optional(),
+    reason: optionalTextSchema,
     instructions: optionalTextSchema,
-    slots: z
-      .array(
-        z.object({ id: slotIdSchema, time: z.iso.time({ precision: -1 }), amount: z.number() }),
-      )
-      .optional(),
-    weekdays: z.array(z.int().min(1).max(7)).optional(),
-    startDate: optionalDateSchema,
-    endDate: optionalDateSchema,
+    revisions: z.array(scheduleRevisionSchema).optional().meta({ description: 'Oldest first.' }),
+    recentIntakes: z
+      .array(z.object({ ...intakeShape, loggedByName: nullableTextSchema }))
+      .optional()
+      .meta({ description: '`loggedByName` is null where the owner logged the dose.' }),
     appliedEventCount: appliedEventCountSchema,
   })
   .meta({ id: 'MedicationPayload' });
@@ -63,13 +97,7 @@ export const pharmacyPayloadSchema = z
   .meta({ id: 'PharmacyPayload' });
 
 export const intakeEventSchema = z
-  .object({
-    type: z.literal('intake'),
-    localDate: z.iso.date(),
-    slotId: slotIdSchema,
-    state: z.enum(['taken', 'skipped']),
-    loggedAt: timestampSchema,
-  })
+  .object({ type: z.literal('intake'), ...intakeShape })
   .meta({ id: 'IntakeEvent' });
 
 export const stockChangeEventSchema = z
