@@ -96,10 +96,11 @@ export const pharmacyPayloadSchema = z
   })
   .meta({ id: 'PharmacyPayload' });
 
-export const intakeEventSchema = z
-  .object({ type: z.literal('intake'), ...intakeShape })
-  .meta({ id: 'IntakeEvent' });
+// The events have no `id`: a union of named schemas gets an OpenAPI discriminator, which
+// openapi-typescript mistypes inside `allOf`.
+export const intakeEventSchema = z.object({ type: z.literal('intake'), ...intakeShape });
 
-export const stockChangeEventSchema = z
-  .object({ type: z.literal('stock_change'), quantityDelta: z.number() })
-  .meta({ id: 'StockChangeEvent' });
+export const stockChangeEventSchema = z.object({
+  type: z.literal('stock_change'),
+  quantityDelta: z.number(),
+});
