@@ -1,1 +1,1 @@
-export { MissingRecordScreen as default } from '@/components/ui';
+export { HouseholdScreen as default } from '@/features/household';
