@@ -3,7 +3,19 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Avatar, Badge, CardList, Column, Icon, ListRow, Row, ScrollContent, SectionHeader, Text, Touchable } from '@/components/ui';
+import {
+  Avatar,
+  Badge,
+  CardList,
+  Column,
+  Icon,
+  ListRow,
+  Row,
+  ScrollContent,
+  SectionHeader,
+  Text,
+  Touchable,
+} from '@/components/ui';
 import { usePharmacySummary } from '@/features/pharmacy';
 import { useProfiles } from '@/features/profiles';
 import { RADII, usePalette } from '@/lib/theme';
@@ -21,14 +33,22 @@ function ProfileGrid(): ReactElement {
       {profiles.map(({ id, displayName, colorIndex }) => (
         <Touchable key={id} onPress={() => router.push(`/profiles/${id}`)} style={styles.profile}>
           <Avatar name={displayName} colorIndex={colorIndex} size={AVATAR_SIZE} />
-          <Text variant="label" weight={700} isCentered numberOfLines={2} style={styles.name}>{displayName}</Text>
+          <Text variant="label" weight={700} isCentered numberOfLines={2} style={styles.name}>
+            {displayName}
+          </Text>
         </Touchable>
       ))}
-      <Touchable aria-label={t('profiles:add')} onPress={() => router.push('/profiles/new')} style={styles.profile}>
+      <Touchable
+        aria-label={t('profiles:add')}
+        onPress={() => router.push('/profiles/new')}
+        style={styles.profile}
+      >
         <Column align="center" justify="center" style={[styles.addCircle, { backgroundColor }]}>
           <Icon name="add" size={26} />
         </Column>
-        <Text variant="label" weight={700} isCentered style={styles.name}>{t('add')}</Text>
+        <Text variant="label" weight={700} isCentered style={styles.name}>
+          {t('add')}
+        </Text>
       </Touchable>
     </Row>
   );
@@ -44,7 +64,15 @@ function PharmacyCard(): ReactElement {
         tone="warning"
         title={t('sharing:categories.pharmacy')}
         subtitle={t('pharmacy.itemCount', { count: itemCount })}
-        trailing={expiredCount > 0 ? <Badge tone="danger" icon="alert-circle" label={t('pharmacy.expired', { quantity: expiredCount })} /> : undefined}
+        trailing={
+          expiredCount > 0 ? (
+            <Badge
+              tone="danger"
+              icon="alert-circle"
+              label={t('pharmacy.expired', { quantity: expiredCount })}
+            />
+          ) : undefined
+        }
         onPress={() => router.push('/pharmacy')}
       />
     </CardList>

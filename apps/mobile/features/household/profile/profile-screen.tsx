@@ -2,10 +2,29 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Avatar, Banner, Button, Card, CardList, Column, ListRow, MissingRecordScreen, Overline, Row, Screen, ScreenHeader, Text } from '@/components/ui';
+import {
+  Avatar,
+  Banner,
+  Button,
+  Card,
+  CardList,
+  Column,
+  ListRow,
+  MissingRecordScreen,
+  Overline,
+  Row,
+  Screen,
+  ScreenHeader,
+  Text,
+} from '@/components/ui';
 import { AppointmentRow, useUpcomingAppointments } from '@/features/appointments';
 import { LabValueRow, useLatestLabValues } from '@/features/labs';
-import { isMedicationCurrent, MedicationRow, openMedication, useMedications } from '@/features/medications';
+import {
+  isMedicationCurrent,
+  MedicationRow,
+  openMedication,
+  useMedications,
+} from '@/features/medications';
 import { DeleteProfileSheet, useProfile, type Profile } from '@/features/profiles';
 import { ReportRow, useReports } from '@/features/reports';
 import { toLocalDate } from '@/lib/dates';
@@ -23,9 +42,19 @@ function ProfileBand({ profile }: { profile: Profile }): ReactElement {
     <Row gap={16} style={{ backgroundColor, borderRadius: RADII.hero, padding: 20 }}>
       <Avatar name={profile.displayName} colorIndex={profile.colorIndex} size={72} />
       <Column isFlexible gap={2}>
-        <Text role="heading" variant="headline">{profile.displayName}</Text>
-        {profile.birthYear !== null && <Text color="secondary">{`${t('fields.birthYear')}: ${profile.birthYear}`}</Text>}
-        <Button variant="text" icon="create-outline" label={t('edit')} onPress={() => router.push(`/profiles/${profile.id}/edit`)} style={{ alignSelf: 'flex-start', marginBottom: -10 }} />
+        <Text role="heading" variant="headline">
+          {profile.displayName}
+        </Text>
+        {profile.birthYear !== null && (
+          <Text color="secondary">{`${t('fields.birthYear')}: ${profile.birthYear}`}</Text>
+        )}
+        <Button
+          variant="text"
+          icon="create-outline"
+          label={t('edit')}
+          onPress={() => router.push(`/profiles/${profile.id}/edit`)}
+          style={{ alignSelf: 'flex-start', marginBottom: -10 }}
+        />
       </Column>
     </Row>
   );
@@ -69,18 +98,42 @@ function ProfileOverview({ profile }: { profile: Profile }): ReactElement {
       <CardList>
         <ListRow icon="chatbubbles" title={t('profile.questions')} onPress={openQuestions} />
       </CardList>
-      <RecordPreview title={t('sharing:categories.appointments')} query={useUpcomingAppointments(profile.id)} renderRow={(appointment) => <AppointmentRow appointment={appointment} />} onShowAll={() => openTab('/calendar')} />
+      <RecordPreview
+        title={t('sharing:categories.appointments')}
+        query={useUpcomingAppointments(profile.id)}
+        renderRow={(appointment) => <AppointmentRow appointment={appointment} />}
+        onShowAll={() => openTab('/calendar')}
+      />
       <RecordPreview
         title={t('sharing:categories.meds')}
         query={useMedications(profile.id)}
         filterItem={(medication) => isMedicationCurrent(medication, today)}
         rowLimit={Infinity}
-        renderRow={(medication) => <MedicationRow medication={medication} onPress={() => openMedication(medication.id)} />}
+        renderRow={(medication) => (
+          <MedicationRow medication={medication} onPress={() => openMedication(medication.id)} />
+        )}
         onShowAll={() => openTab('/meds')}
       />
-      <RecordPreview title={t('sharing:categories.labs')} query={useLatestLabValues(profile.id)} renderRow={(labValue) => <LabValueRow labValue={labValue} />} onShowAll={() => openTab('/labs')} />
-      <RecordPreview title={t('sharing:categories.reports')} query={useReports(profile.id)} filterItem={({ status }) => status === 'done'} renderRow={(report) => <ReportRow report={report} />} onShowAll={() => openTab('/')} />
-      <Button variant="danger" icon="trash-outline" label={t('profiles:delete.action')} onPress={() => setIsDeleting(true)} style={{ marginTop: 8 }} />
+      <RecordPreview
+        title={t('sharing:categories.labs')}
+        query={useLatestLabValues(profile.id)}
+        renderRow={(labValue) => <LabValueRow labValue={labValue} />}
+        onShowAll={() => openTab('/labs')}
+      />
+      <RecordPreview
+        title={t('sharing:categories.reports')}
+        query={useReports(profile.id)}
+        filterItem={({ status }) => status === 'done'}
+        renderRow={(report) => <ReportRow report={report} />}
+        onShowAll={() => openTab('/')}
+      />
+      <Button
+        variant="danger"
+        icon="trash-outline"
+        label={t('profiles:delete.action')}
+        onPress={() => setIsDeleting(true)}
+        style={{ marginTop: 8 }}
+      />
       {isDeleting && <DeleteProfileSheet profile={profile} onClose={() => setIsDeleting(false)} />}
     </Screen>
   );

@@ -16,13 +16,30 @@ interface RecordPreviewProps<Item> {
 }
 
 /** The first records of one kind, with a link to their tab. */
-export function RecordPreview<Item extends { id: string }>({ title, query, filterItem = () => true, rowLimit = DEFAULT_ROW_LIMIT, renderRow, onShowAll }: RecordPreviewProps<Item>): ReactElement {
+export function RecordPreview<Item extends { id: string }>({
+  title,
+  query,
+  filterItem = () => true,
+  rowLimit = DEFAULT_ROW_LIMIT,
+  renderRow,
+  onShowAll,
+}: RecordPreviewProps<Item>): ReactElement {
   const { t } = useTranslation(['household', 'common']);
   const items = query.data?.filter(filterItem).slice(0, rowLimit);
   const label = t(items?.length ? 'profile.showAll' : 'common:add');
   return (
     <Column gap={4}>
-      <SectionHeader title={title} trailing={<Button variant="text" label={label} accessibilityLabel={`${label}: ${title}`} onPress={onShowAll} />} />
+      <SectionHeader
+        title={title}
+        trailing={
+          <Button
+            variant="text"
+            label={label}
+            accessibilityLabel={`${label}: ${title}`}
+            onPress={onShowAll}
+          />
+        }
+      />
       {!items && <QueryFallback query={query} />}
       {items?.length === 0 && <Text color="secondary">{t('profile.nothingYet')}</Text>}
       {items && items.length > 0 && (

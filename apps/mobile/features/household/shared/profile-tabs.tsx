@@ -15,13 +15,20 @@ interface SharedTabProps<Selected extends Category> {
   renderShared: (items: SharedItem<Selected>[], profileId: string) => ReactElement;
 }
 
-function SharedTab<Selected extends Category>({ category, profileId, renderShared }: SharedTabProps<Selected> & { profileId: string }): ReactElement {
+function SharedTab<Selected extends Category>({
+  category,
+  profileId,
+  renderShared,
+}: SharedTabProps<Selected> & { profileId: string }): ReactElement {
   const items = useSharedItems(category).filter((item: SharedItem) => item.profileId === profileId);
   return items.length > 0 ? renderShared(items, profileId) : <SharedItemsFallback />;
 }
 
 /** Shows `children` for a profile on this phone, and the shared items for another member's. */
-function ProfileTab<Selected extends Category>({ children, ...props }: SharedTabProps<Selected> & { children: ReactElement }): ReactElement {
+function ProfileTab<Selected extends Category>({
+  children,
+  ...props
+}: SharedTabProps<Selected> & { children: ReactElement }): ReactElement {
   const profileId = useSharedProfileStore((state) => state.profileId);
   return profileId ? <SharedTab key={profileId} profileId={profileId} {...props} /> : children;
 }
@@ -44,7 +51,10 @@ export function MedsTab(): ReactElement {
 
 export function LabsTab(): ReactElement {
   return (
-    <ProfileTab category="labs" renderShared={(_items, profileId) => <SharedLabsTab profileId={profileId} />}>
+    <ProfileTab
+      category="labs"
+      renderShared={(_items, profileId) => <SharedLabsTab profileId={profileId} />}
+    >
       <LabsScreen />
     </ProfileTab>
   );

@@ -26,7 +26,18 @@ export function SharedDoseSheet({ item, dose, now, onClose }: SharedDoseSheetPro
 
   function logDose(state: IntakeState): void {
     const { localDate, slotId, time, amount, unit, strength, isExtra } = dose;
-    const event = { type: 'intake', localDate, slotId, time, amount, unit, strength, isExtra, state, loggedAt: new Date().toISOString() } as const;
+    const event = {
+      type: 'intake',
+      localDate,
+      slotId,
+      time,
+      amount,
+      unit,
+      strength,
+      isExtra,
+      state,
+      loggedAt: new Date().toISOString(),
+    } as const;
     appendEvent.mutate({ itemId: item.id, event }, { onSuccess: onClose });
   }
 
@@ -38,8 +49,22 @@ export function SharedDoseSheet({ item, dose, now, onClose }: SharedDoseSheetPro
       onClose={onClose}
       footer={
         <>
-          {dose.intake?.state !== 'taken' && <Button icon="checkmark" label={t('states.taken')} isLoading={appendEvent.isPending} onPress={() => logDose('taken')} />}
-          {!dose.intake && !dose.isExtra && <Button variant="secondary" label={t('dose.skip')} isDisabled={appendEvent.isPending} onPress={() => logDose('skipped')} />}
+          {dose.intake?.state !== 'taken' && (
+            <Button
+              icon="checkmark"
+              label={t('states.taken')}
+              isLoading={appendEvent.isPending}
+              onPress={() => logDose('taken')}
+            />
+          )}
+          {!dose.intake && !dose.isExtra && (
+            <Button
+              variant="secondary"
+              label={t('dose.skip')}
+              isDisabled={appendEvent.isPending}
+              onPress={() => logDose('skipped')}
+            />
+          )}
         </>
       }
     >

@@ -22,7 +22,11 @@ export function SharedItemsFallback(): ReactElement {
   return (
     <ScrollContent>
       <FallbackMessage />
-      <Button variant="text" label={t('shared.backToOwn')} onPress={() => selectSharedProfile(null)} />
+      <Button
+        variant="text"
+        label={t('shared.backToOwn')}
+        onPress={() => selectSharedProfile(null)}
+      />
     </ScrollContent>
   );
 }

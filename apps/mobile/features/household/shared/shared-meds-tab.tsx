@@ -2,8 +2,29 @@ import { randomUUID } from 'expo-crypto';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Banner, Button, CardList, Column, ScrollContent, SectionHeader, Sheet, Text } from '@/components/ui';
-import { expandDoses, groupDosesByTime, listDates, MedicationRow, MedicationSummary, serializeDoseKey, shiftDate, useCurrentTime, WeekStrip, type Dose, type Medication } from '@/features/medications';
+import {
+  Banner,
+  Button,
+  CardList,
+  Column,
+  ScrollContent,
+  SectionHeader,
+  Sheet,
+  Text,
+} from '@/components/ui';
+import {
+  expandDoses,
+  groupDosesByTime,
+  listDates,
+  MedicationRow,
+  MedicationSummary,
+  serializeDoseKey,
+  shiftDate,
+  useCurrentTime,
+  WeekStrip,
+  type Dose,
+  type Medication,
+} from '@/features/medications';
 import { useCanEditCategory, useHouseholdState, type SharedItem } from '@/features/sharing';
 import { toClockTime, toLocalDate } from '@/lib/dates';
 
@@ -15,7 +36,18 @@ import { listSharedLogs, toMedication } from './shared-medications';
 
 function createExtraDose(medication: Medication, now: Date): Dose {
   const { id: medicationId, unit, strength, slots } = medication;
-  return { medicationId, medication, localDate: toLocalDate(now), time: toClockTime(now), slotId: randomUUID(), amount: slots[0]?.amount ?? 1, unit, strength, isExtra: true, intake: null };
+  return {
+    medicationId,
+    medication,
+    localDate: toLocalDate(now),
+    time: toClockTime(now),
+    slotId: randomUUID(),
+    amount: slots[0]?.amount ?? 1,
+    unit,
+    strength,
+    isExtra: true,
+    intake: null,
+  };
 }
 
 export function SharedMedsTab({ items }: { items: SharedItem<'meds'>[] }): ReactElement {
@@ -44,15 +76,29 @@ export function SharedMedsTab({ items }: { items: SharedItem<'meds'>[] }): React
 
   return (
     <ScrollContent>
-      <WeekStrip dates={listDates(week)} doses={doses} selectedDate={selectedDate} onSelect={(date) => setPastDate(date === today ? null : date)} />
+      <WeekStrip
+        dates={listDates(week)}
+        doses={doses}
+        selectedDate={selectedDate}
+        onSelect={(date) => setPastDate(date === today ? null : date)}
+      />
       {items[0] && <OwnerSyncBanner item={items[0]} />}
-      {groups.length === 0 && <Banner tone="neutral" icon="calendar-clear-outline" text={t('noDoses')} />}
+      {groups.length === 0 && (
+        <Banner tone="neutral" icon="calendar-clear-outline" text={t('noDoses')} />
+      )}
       {groups.map(({ time, doses: groupDoses }) => (
         <Column key={time} gap={8}>
-          <Text role="heading" variant="headline">{time}</Text>
+          <Text role="heading" variant="headline">
+            {time}
+          </Text>
           <CardList>
             {groupDoses.map((dose) => (
-              <SharedDoseRow key={serializeDoseKey(dose)} dose={dose} now={now} onPress={canEdit ? () => selectDose(dose) : undefined} />
+              <SharedDoseRow
+                key={serializeDoseKey(dose)}
+                dose={dose}
+                now={now}
+                onPress={canEdit ? () => selectDose(dose) : undefined}
+              />
             ))}
           </CardList>
         </Column>
@@ -60,20 +106,41 @@ export function SharedMedsTab({ items }: { items: SharedItem<'meds'>[] }): React
       <SectionHeader title={t('all')} />
       <CardList>
         {medications.map((medication) => (
-          <MedicationRow key={medication.id} medication={medication} onPress={() => setOpenMedication(medication)} />
+          <MedicationRow
+            key={medication.id}
+            medication={medication}
+            onPress={() => setOpenMedication(medication)}
+          />
         ))}
       </CardList>
       {openMedication && (
         <Sheet
           title={t('detail.title')}
           onClose={() => setOpenMedication(null)}
-          footer={canEdit && openMedication.frequency.type === 'as_needed' && <Button icon="add" label={t('dose.log')} onPress={() => selectDose(createExtraDose(openMedication, new Date()))} />}
+          footer={
+            canEdit &&
+            openMedication.frequency.type === 'as_needed' && (
+              <Button
+                icon="add"
+                label={t('dose.log')}
+                onPress={() => selectDose(createExtraDose(openMedication, new Date()))}
+              />
+            )
+          }
         >
           <MedicationSummary medication={openMedication} today={today} />
         </Sheet>
       )}
       {selectedDose && selectedItem && (
-        <SharedDoseSheet item={selectedItem} dose={doses.find((dose) => serializeDoseKey(dose) === serializeDoseKey(selectedDose)) ?? selectedDose} now={now} onClose={() => setSelectedDose(null)} />
+        <SharedDoseSheet
+          item={selectedItem}
+          dose={
+            doses.find((dose) => serializeDoseKey(dose) === serializeDoseKey(selectedDose)) ??
+            selectedDose
+          }
+          now={now}
+          onClose={() => setSelectedDose(null)}
+        />
       )}
     </ScrollContent>
   );

@@ -2,9 +2,23 @@ import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { CardList, ListRow, MissingRecordScreen, Row, Screen, ScreenHeader, ScrollContent, SectionHeader } from '@/components/ui';
+import {
+  CardList,
+  ListRow,
+  MissingRecordScreen,
+  Row,
+  Screen,
+  ScreenHeader,
+  ScrollContent,
+  SectionHeader,
+} from '@/components/ui';
 import { KIND_APPEARANCES, ReportContent } from '@/features/reports';
-import { SharedBadge, useHouseholdState, useSharedItems, type SharedItem } from '@/features/sharing';
+import {
+  SharedBadge,
+  useHouseholdState,
+  useSharedItems,
+  type SharedItem,
+} from '@/features/sharing';
 import { useFormatter } from '@/lib/i18n';
 
 export function SharedReportsTab({ items }: { items: SharedItem<'reports'>[] }): ReactElement {

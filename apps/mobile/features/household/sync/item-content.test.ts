@@ -13,7 +13,16 @@ test("leaves a report's private note out of its shared copy", async () => {
   await saveResult(database, 'report', result);
   await database.run("UPDATE reports SET note = 'Private note'");
 
-  const content = await readItemContent(database, { category: 'reports', recordId: 'report' }, new Date());
+  const content = await readItemContent(
+    database,
+    { category: 'reports', recordId: 'report' },
+    new Date(),
+  );
 
-  expect(content).toEqual({ category: 'reports', profileId, profileName: 'Anna', payload: { title: result.title, result } });
+  expect(content).toEqual({
+    category: 'reports',
+    profileId,
+    profileName: 'Anna',
+    payload: { title: result.title, result },
+  });
 });

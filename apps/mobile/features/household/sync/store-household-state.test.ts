@@ -8,8 +8,22 @@ import { createTestDatabase } from '@/test/database';
 import { storeHouseholdState } from './store-household-state';
 
 const DAY = { startDate: '2027-01-10', endDate: '2027-01-10' };
-const DOSE = { localDate: '2027-01-10', slotId: 'morning', time: '08:00', amount: 1, unit: 'tablet', strength: null, isExtra: false };
-const createIntakeEvent = (authorName, state = 'taken') => ({ ...DOSE, type: 'intake', state, loggedAt: '2027-01-10T07:05:00Z', authorName });
+const DOSE = {
+  localDate: '2027-01-10',
+  slotId: 'morning',
+  time: '08:00',
+  amount: 1,
+  unit: 'tablet',
+  strength: null,
+  isExtra: false,
+};
+const createIntakeEvent = (authorName, state = 'taken') => ({
+  ...DOSE,
+  type: 'intake',
+  state,
+  loggedAt: '2027-01-10T07:05:00Z',
+  authorName,
+});
 
 async function shareRecord(database, category, recordId) {
   await setRecordShared(database, category, recordId, true);
@@ -18,7 +32,8 @@ async function shareRecord(database, category, recordId) {
   await database.run('DELETE FROM outbox_entries');
   const priorRecords = await listSharedRecords(database);
   return {
-    receiveEvents: (events) => storeHouseholdState(database, { items: [{ id: itemId, events }], priorRecords }),
+    receiveEvents: (events) =>
+      storeHouseholdState(database, { items: [{ id: itemId, events }], priorRecords }),
     receiveNoItems: () => storeHouseholdState(database, { items: [], priorRecords }),
     listQueuedKinds: async () => (await listEntries(database)).map(({ kind }) => kind),
   };
@@ -27,8 +42,17 @@ async function shareRecord(database, category, recordId) {
 async function shareMedication() {
   const database = await createTestDatabase();
   const profileId = await insertProfile(database, { displayName: 'Mehmet' });
-  const medicationId = await insertMedication(database, { profileId, name: 'Ramipril', source: 'manual' }, new Date(2027, 0, 1));
-  return { database, medicationId, listLogs: () => listIntakeLogs(database, [medicationId], DAY), ...(await shareRecord(database, 'meds', medicationId)) };
+  const medicationId = await insertMedication(
+    database,
+    { profileId, name: 'Ramipril', source: 'manual' },
+    new Date(2027, 0, 1),
+  );
+  return {
+    database,
+    medicationId,
+    listLogs: () => listIntakeLogs(database, [medicationId], DAY),
+    ...(await shareRecord(database, 'meds', medicationId)),
+  };
 }
 
 test('counts a dose that two members logged once, for the first', async () => {
@@ -59,7 +83,15 @@ test('does not restore a log that the owner undid', async () => {
 
 test('applies a stock change once', async () => {
   const database = await createTestDatabase();
-  const itemId = await insertPharmacyItem(database, { name: 'Plaster', pzn: null, quantity: 10, unit: 'piece', expiry: null, location: null, medicationId: null });
+  const itemId = await insertPharmacyItem(database, {
+    name: 'Plaster',
+    pzn: null,
+    quantity: 10,
+    unit: 'piece',
+    expiry: null,
+    location: null,
+    medicationId: null,
+  });
   const { receiveEvents } = await shareRecord(database, 'pharmacy', itemId);
 
   await receiveEvents([{ type: 'stock_change', quantityDelta: -3 }]);
@@ -79,7 +111,11 @@ test('unlinks a record whose item the server no longer has', async () => {
 test('queues a shared medication when its owner logs a dose', async () => {
   const { database, medicationId, listQueuedKinds } = await shareMedication();
 
-  await logDose(database, { ...DOSE, medicationId }, { state: 'taken', loggedAt: '2027-01-10T07:00:00Z', loggedByName: null });
+  await logDose(
+    database,
+    { ...DOSE, medicationId },
+    { state: 'taken', loggedAt: '2027-01-10T07:00:00Z', loggedByName: null },
+  );
 
   expect(await listQueuedKinds()).toEqual(['put_shared_item']);
 });
