@@ -36,8 +36,11 @@ export async function createTestDependencies({ routes = {}, api = {}, device = {
 export function renderWithDependencies(element, dependencies) {
   const queryClient = createQueryClient(() => undefined);
   // A finite garbage collection time leaves timers that keep Jest running.
-  queryClient.setQueryDefaults([], { gcTime: Infinity });
-  queryClient.setMutationDefaults([], { gcTime: Infinity });
+  const { queries, mutations } = queryClient.getDefaultOptions();
+  queryClient.setDefaultOptions({
+    queries: { ...queries, gcTime: Infinity },
+    mutations: { ...mutations, gcTime: Infinity },
+  });
   dependencies.database.subscribe(() => invalidateLocalQueries(queryClient));
   return render(
     <SafeAreaProvider initialMetrics={SAFE_AREA_METRICS}>

@@ -1,12 +1,11 @@
 import {
-  Fragment,
   useId,
   useLayoutEffect,
   type PropsWithChildren,
   type ReactElement,
   type ReactNode,
 } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { create } from 'zustand';
 
 const usePortalStore = create<{ nodesById: Record<string, ReactNode> }>(() => ({ nodesById: {} }));
@@ -35,7 +34,7 @@ export function Portal({ children }: PropsWithChildren): null {
   return null;
 }
 
-/** Hides `children` from screen readers while a portal covers them. */
+/** Hides from screen readers whatever the topmost portal covers. */
 export function PortalHost({ children }: PropsWithChildren): ReactElement {
   const entries = Object.entries(usePortalStore((state) => state.nodesById));
   return (
@@ -43,8 +42,14 @@ export function PortalHost({ children }: PropsWithChildren): ReactElement {
       <View aria-hidden={entries.length > 0} style={{ flex: 1 }}>
         {children}
       </View>
-      {entries.map(([portalId, node]) => (
-        <Fragment key={portalId}>{node}</Fragment>
+      {entries.map(([portalId, node], entryIndex) => (
+        <View
+          key={portalId}
+          aria-hidden={entryIndex < entries.length - 1}
+          style={StyleSheet.absoluteFill}
+        >
+          {node}
+        </View>
       ))}
     </>
   );

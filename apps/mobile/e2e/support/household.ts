@@ -1,3 +1,4 @@
+import { addMedication, openMedication } from './medications';
 import {
   test as phoneTest,
   completeFirstLaunch,
@@ -7,11 +8,18 @@ import {
   pressButton,
 } from './phone';
 
-/** `relative` is a second phone after first launch, with the profile Emre. */
+const START_TIME = new Date('2027-01-11T07:10:00+01:00');
+
+/** `relative` is a second phone with the profile Emre. Both start on 11 January 2027 at 07:10. */
 export const test = phoneTest.extend({
+  page: async ({ page }, use) => {
+    await page.clock.install({ time: START_TIME });
+    await use(page);
+  },
   relative: async ({ browser }, use) => {
     const context = await browser.newContext();
     const page = await context.newPage();
+    await page.clock.install({ time: START_TIME });
     await launchApp(page);
     await completeFirstLaunch(page, 'Emre');
     await use(page);
@@ -52,6 +60,15 @@ export async function turnOnSharing(page, { isFirst = true } = {}) {
   await page.getByRole('switch', { name: /Share with household/ }).click();
   if (isFirst) await pressButton(page, 'I agree');
   await pressButton(page, 'Share');
+}
+
+/** Adds Ramipril at 08:00 and shares it as the phone's first shared item. */
+export async function shareMedication(page) {
+  await openTab(page, 'Meds');
+  await addMedication(page);
+  await openMedication(page, 'Ramipril');
+  await Promise.all([waitForItemUpload(page), turnOnSharing(page)]);
+  await pressButton(page, 'Back');
 }
 
 /** Restarts the app, so that it loads the household, and selects Anna's shared profile. */

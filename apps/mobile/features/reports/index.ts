@@ -8,6 +8,7 @@ export { ImportScreen } from './import/import-screen';
 export { downloadTranslation } from './import/import.service';
 export { REPORT_OUTBOX_HANDLERS } from './jobs/outbox-handlers';
 export { useJobPolling } from './jobs/use-job-polling';
+export { KIND_APPEARANCES, ReportRow } from './list/report-row';
 export { ReportsScreen } from './list/reports-screen';
 export { ChangePagesScreen } from './new-translation/change-pages-screen';
 export { NewTranslationScreen } from './new-translation/new-translation-screen';
@@ -21,4 +22,4 @@ export {
 } from './printing/printable-document';
 export type { Report, TranslationResult } from './report.types';
 export { useReportDetail, useReports, type ReportDetail } from './reports.queries';
-export { insertReport, saveResult } from './reports.repository';
+export { findReport, findResult, insertReport, saveResult } from './reports.repository';
