@@ -14,6 +14,7 @@ export * from './form/new-medication-screen';
 export * from './import';
 export * from './list/meds-screen';
 export * from './list/reminder-banner';
+export * from './list/week-strip';
 export * from './medication-navigation';
 export * from './medication-row';
 export * from './medication-text';

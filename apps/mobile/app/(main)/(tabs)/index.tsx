@@ -1,1 +1,1 @@
-export { ReportsScreen as default } from '@/features/reports';
+export { ReportsTab as default } from '@/features/household';

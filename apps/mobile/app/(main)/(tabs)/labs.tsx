@@ -1,1 +1,1 @@
-export { LabsScreen as default } from '@/features/labs';
+export { LabsTab as default } from '@/features/household';

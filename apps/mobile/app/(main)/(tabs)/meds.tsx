@@ -1,1 +1,1 @@
-export { MedsScreen as default } from '@/features/medications';
+export { MedsTab as default } from '@/features/household';

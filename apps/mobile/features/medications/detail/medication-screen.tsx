@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import {
   Button,
+  CardList,
   Column,
   ConfirmSheet,
   IconButton,
@@ -16,6 +17,7 @@ import {
   showToast,
   type MenuAction,
 } from '@/components/ui';
+import { RecordShareSwitch } from '@/features/sharing';
 import { toLocalDate } from '@/lib/dates';
 
 import { ExtraDoseSheet } from '../doses/extra-dose-sheet';
@@ -92,6 +94,9 @@ function MedicationDetail({ medication }: { medication: Medication }): ReactElem
           />
         )}
       </Row>
+      <CardList>
+        <RecordShareSwitch category="meds" recordId={medication.id} />
+      </CardList>
     </Column>
   );
 
