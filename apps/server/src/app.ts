@@ -3,16 +3,14 @@ import helmet from 'helmet';
 
 import { ApiError } from './common/errors.js';
 import { handleError } from './common/http/error-handler.js';
-import { createRequestLogger } from './common/http/request-logger.js';
-import { createRequestTimer } from './common/http/request-timer.js';
+import { createRequestRecorder } from './common/http/request-recorder.js';
 import type { Dependencies } from './dependencies.js';
 import { createRouter } from './router.js';
 
 export function createApp(dependencies: Dependencies): Express {
   return express()
     .disable('etag')
-    .use(createRequestLogger(dependencies.logger))
-    .use(createRequestTimer(dependencies.metrics))
+    .use(createRequestRecorder(dependencies))
     .use(helmet())
     .use(createRouter(dependencies))
     .use((request) => {

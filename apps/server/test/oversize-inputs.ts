@@ -37,16 +37,6 @@ export const OVERSIZE_INPUTS: OversizeInput[] = [
       );
     },
   },
-  {
-    name: 'PDF that expands to 2 GB behind two filters',
-    errorCode: 'damaged_file',
-    createContent() {
-      const content = deflateSync(deflateSpaces(2048));
-      return createPdfWithContent((context) => [
-        context.stream(content, { Filter: ['FlateDecode', 'FlateDecode'] }),
-      ]);
-    },
-  },
   { name: 'PDF of 10,000 pages', errorCode: 'too_many_pages', createContent: createLongPdf },
   {
     name: 'Upload of 200 MB',
@@ -67,6 +57,16 @@ export const OVERSIZE_INPUTS: OversizeInput[] = [
     name: 'Archive nested 100 deep',
     errorCode: 'unsupported_file_type',
     createContent: createNestedArchive,
+  },
+  {
+    name: 'PDF that expands to 2 GB behind two filters',
+    errorCode: 'damaged_file',
+    createContent() {
+      const content = deflateSync(deflateSpaces(2048));
+      return createPdfWithContent((context) => [
+        context.stream(content, { Filter: ['FlateDecode', 'FlateDecode'] }),
+      ]);
+    },
   },
 ];
 

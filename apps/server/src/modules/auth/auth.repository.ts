@@ -1,3 +1,6 @@
+import type { Pool } from 'pg';
+
+import { defineBatchedQuery } from '../../common/batched-query.repository.js';
 import { queryOneRow, type Database } from '../../common/database.js';
 
 export interface Session {
@@ -33,16 +36,20 @@ export async function insertAccessToken(
   );
 }
 
+const selectSession = defineBatchedQuery<[tokenHash: Buffer], Session>(
+  'selectSession',
+  `SELECT call_number, ${SESSION_COLUMNS}
+   FROM unnest($1::bytea[]) WITH ORDINALITY AS call (token_hash, call_number)
+   JOIN access_tokens USING (token_hash)
+   JOIN sessions ON sessions.id = session_id
+   WHERE expires_at > now()`,
+);
+
 export async function findSessionByAccessToken(
-  database: Database,
+  pool: Pool,
   tokenHash: Buffer,
 ): Promise<Session | null> {
-  const { rows } = await database.query<Session>(
-    `SELECT ${SESSION_COLUMNS} FROM access_tokens JOIN sessions ON sessions.id = session_id
-     WHERE token_hash = $1 AND expires_at > now()`,
-    [tokenHash],
-  );
-  return rows[0] ?? null;
+  return (await selectSession(pool, tokenHash))[0] ?? null;
 }
 
 export async function findSessionByRefreshToken(

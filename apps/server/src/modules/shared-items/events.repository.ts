@@ -7,14 +7,13 @@ export interface EventRow {
   authorAccountId: string | null;
   authorName: string | null;
   encryptedContent: Buffer;
-  createdAt: string;
 }
 
 /** Keeps the first event with a given id. */
 export async function insertEvent(
   database: Database,
   householdId: string,
-  event: Omit<EventRow, 'createdAt'>,
+  event: EventRow,
 ): Promise<void> {
   const { itemId, id, authorAccountId, authorName, encryptedContent } = event;
   await database.query(
@@ -23,21 +22,6 @@ export async function insertEvent(
      VALUES ($1, $2, $3, $4, $5, $6) ON CONFLICT DO NOTHING`,
     [householdId, itemId, id, authorAccountId, authorName, encryptedContent],
   );
-}
-
-export async function listEvents(
-  database: Database,
-  householdId: string,
-  itemIds: string[],
-): Promise<EventRow[]> {
-  const { rows } = await database.query<EventRow>(
-    `SELECT id, item_id AS "itemId", author_account_id AS "authorAccountId",
-       author_name AS "authorName", encrypted_content AS "encryptedContent",
-       created_at AS "createdAt"
-     FROM item_events WHERE household_id = $1 AND item_id = ANY($2) ORDER BY created_at`,
-    [householdId, itemIds],
-  );
-  return rows;
 }
 
 export async function deleteEvents(database: Database, item: ItemKey): Promise<void> {

@@ -11,7 +11,7 @@ import {
   createItemNotFoundError,
 } from './item-access.js';
 import * as itemsRepository from './shared-items.repository.js';
-import type { ItemEvent, ItemEventContent } from './shared-items.schema.js';
+import type { ItemEventContent } from './shared-items.schema.js';
 
 const CATEGORY_BY_EVENT_TYPE: Record<ItemEventContent['type'], Category> = {
   intake: 'meds',
@@ -46,23 +46,4 @@ export function putEvent(
       encryptedContent: dependencies.encryption.encryptJson(content, eventId),
     });
   });
-}
-
-/** The caller must already have checked that `itemIds` are readable. */
-export async function listEventsByItemId(
-  { pool, encryption }: Dependencies,
-  { householdId, accountId }: HouseholdScope,
-  itemIds: string[],
-): Promise<Map<string, ItemEvent[]>> {
-  const eventsByItemId = new Map<string, ItemEvent[]>(itemIds.map((id) => [id, []]));
-  for (const row of await eventsRepository.listEvents(pool, householdId, itemIds)) {
-    eventsByItemId.get(row.itemId)?.push({
-      ...encryption.decryptJson<ItemEventContent>(row.encryptedContent, row.id),
-      id: row.id,
-      authorName: row.authorName,
-      isOwn: row.authorAccountId === accountId,
-      createdAt: row.createdAt,
-    });
-  }
-  return eventsByItemId;
 }

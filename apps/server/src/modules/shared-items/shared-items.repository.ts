@@ -18,44 +18,25 @@ export interface TombstoneRow extends Omit<ItemRow, 'category' | 'encryptedConte
   encryptedContent: null;
 }
 
-export interface VisibleItemRow extends ItemRow {
-  ownerName: string;
-  ownerSyncedAt: string;
-  updatedAt: string;
-}
-
-const ITEM_COLUMNS = `
-  item.household_id AS "householdId", item.id, owner_member_id AS "ownerMemberId", category,
-  version, encrypted_content AS "encryptedContent"`;
-
 export async function findItem(
   database: Database,
   { householdId, id }: ItemKey,
 ): Promise<ItemRow | TombstoneRow | null> {
   const { rows } = await database.query<ItemRow | TombstoneRow>(
-    `SELECT ${ITEM_COLUMNS} FROM shared_items AS item WHERE household_id = $1 AND id = $2`,
+    `SELECT household_id AS "householdId", id, owner_member_id AS "ownerMemberId", category, version,
+       encrypted_content AS "encryptedContent"
+     FROM shared_items WHERE household_id = $1 AND id = $2`,
     [householdId, id],
   );
   return rows[0] ?? null;
 }
 
-/** The member's own items, and those of the categories that the member may read. */
-export async function listVisibleItems(
-  database: Database,
-  memberId: string,
-): Promise<VisibleItemRow[]> {
-  const { rows } = await database.query<VisibleItemRow>(
-    `SELECT ${ITEM_COLUMNS}, owner.display_name AS "ownerName",
-       owner.synced_at AS "ownerSyncedAt", updated_at AS "updatedAt"
-     FROM members AS reader
-     JOIN shared_items AS item ON item.household_id = reader.household_id
-     JOIN members AS owner ON owner.id = owner_member_id
-     WHERE reader.id = $1 AND category IS NOT NULL
-       AND (owner.id = reader.id OR category = ANY(reader.permissions))
-     ORDER BY updated_at, item.id`,
+export async function listOwnedItemIds(database: Database, memberId: string): Promise<string[]> {
+  const { rows } = await database.query<{ id: string }>(
+    'SELECT id FROM shared_items WHERE owner_member_id = $1 AND category IS NOT NULL',
     [memberId],
   );
-  return rows;
+  return rows.map(({ id }) => id);
 }
 
 export async function saveItem(database: Database, item: ItemRow | TombstoneRow): Promise<void> {

@@ -12,20 +12,31 @@ import {
   type HouseholdScope,
 } from '../households/membership.service.js';
 import * as eventsRepository from './events.repository.js';
-import { listEventsByItemId } from './events.service.js';
 import { assertCanEdit, assertNotDeleted, assertOwner } from './item-access.js';
 import * as itemsRepository from './shared-items.repository.js';
 import type { ItemRow } from './shared-items.repository.js';
-import type { PutSharedItemRequest, SharedItem, SharedItemContent } from './shared-items.schema.js';
+import type {
+  ItemEvent,
+  ItemEventContent,
+  PutSharedItemRequest,
+  SharedItem,
+  SharedItemContent,
+} from './shared-items.schema.js';
+import {
+  listVisibleItems,
+  type VisibleEventRow,
+  type VisibleItemRow,
+} from './visible-items.repository.js';
 
 /** Counts as a sync of the caller: the app sends its outbox before it lists items. */
 export async function listItems(
   dependencies: Dependencies,
   scope: HouseholdScope,
 ): Promise<SharedItem[]> {
-  const reader = await getMembership(dependencies.pool, scope);
-  await householdsRepository.markSynced(dependencies.pool, reader.id);
-  return readVisibleItems(dependencies, scope.accountId, reader);
+  const rows = await listVisibleItems(dependencies.pool, scope.accountId, scope.householdId);
+  // Rejects for a stranger, whom the query alone cannot tell from a member without items.
+  if (rows.length === 0) await getMembership(dependencies.pool, scope);
+  return rows.map((row) => decryptItem(dependencies, row));
 }
 
 export async function listOwnItems(
@@ -33,7 +44,8 @@ export async function listOwnItems(
   accountId: string,
 ): Promise<SharedItem[]> {
   const reader = await householdsRepository.findMembership(dependencies.pool, accountId);
-  const items = reader ? await readVisibleItems(dependencies, accountId, reader) : [];
+  if (!reader) return [];
+  const items = await listItems(dependencies, { accountId, householdId: reader.householdId });
   return items.filter(({ isOwn }) => isOwn);
 }
 
@@ -96,33 +108,37 @@ export async function unshareAllItems(transaction: Database, accountId: string):
   await householdsRepository.lockHouseholdOfAccount(transaction, accountId);
   const owner = await householdsRepository.findMembership(transaction, accountId);
   if (!owner) return;
-  for (const item of await itemsRepository.listVisibleItems(transaction, owner.id)) {
-    if (item.ownerMemberId === owner.id) await replaceWithTombstone(transaction, owner, item.id);
+  for (const id of await itemsRepository.listOwnedItemIds(transaction, owner.id)) {
+    await replaceWithTombstone(transaction, owner, id);
   }
 }
 
-async function readVisibleItems(
-  dependencies: Dependencies,
-  accountId: string,
-  reader: Membership,
-): Promise<SharedItem[]> {
-  const rows = await itemsRepository.listVisibleItems(dependencies.pool, reader.id);
-  const eventsByItemId = await listEventsByItemId(
-    dependencies,
-    { accountId, householdId: reader.householdId },
-    rows.map(({ id }) => id),
-  );
-  return rows.map((row) => ({
+function decryptItem(dependencies: Dependencies, row: VisibleItemRow): SharedItem {
+  const { id, version, isOwn, ownerMemberId, ownerName, ownerSyncedAt, updatedAt } = row;
+  const events = row.events.map((event) => decryptEvent(dependencies, event));
+  return {
+    id,
+    version,
+    isOwn,
+    ownerMemberId,
+    ownerName,
+    ownerSyncedAt,
+    updatedAt,
+    events,
     ...decryptContent(dependencies, row),
-    id: row.id,
-    version: row.version,
-    isOwn: row.ownerMemberId === reader.id,
-    ownerMemberId: row.ownerMemberId,
-    ownerName: row.ownerName,
-    ownerSyncedAt: row.ownerSyncedAt,
-    updatedAt: row.updatedAt,
-    events: eventsByItemId.get(row.id) ?? [],
-  }));
+  };
+}
+
+function decryptEvent({ encryption }: Dependencies, row: VisibleEventRow): ItemEvent {
+  const { id, authorName, isOwn, createdAt } = row;
+  const ciphertext = Buffer.from(row.base64Content, 'base64');
+  return {
+    id,
+    authorName,
+    isOwn,
+    createdAt,
+    ...encryption.decryptJson<ItemEventContent>(ciphertext, id),
+  };
 }
 
 async function replaceWithTombstone(
@@ -141,7 +157,10 @@ async function replaceWithTombstone(
   });
 }
 
-function decryptContent({ encryption }: Dependencies, item: ItemRow): SharedItemContent {
+function decryptContent(
+  { encryption }: Dependencies,
+  item: Pick<ItemRow, 'id' | 'encryptedContent'>,
+): SharedItemContent {
   return encryption.decryptJson<SharedItemContent>(item.encryptedContent, item.id);
 }
 

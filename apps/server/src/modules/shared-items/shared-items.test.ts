@@ -112,6 +112,19 @@ describe('items', () => {
     expect(await admin.listItems()).toEqual([]);
   });
 
+  test('gives members who list at the same time only their own categories', async () => {
+    const { admin, addMember } = await createHousehold(server);
+    const members = [
+      await addMember({ permissions: ['meds'] }),
+      await addMember({ permissions: ['labs'] }),
+    ];
+    const itemIds = [await admin.shareItem('meds'), await admin.shareItem('labs')];
+
+    const listings = await Promise.all(members.map((member) => member.listItems()));
+
+    expect(listings).toMatchObject([[{ id: itemIds[0] }], [{ id: itemIds[1] }]]);
+  });
+
   test('advances ownerSyncedAt when the owner lists items', async () => {
     const { admin, addMember } = await createHousehold(server);
     const member = await addMember({ permissions: ['meds'] });

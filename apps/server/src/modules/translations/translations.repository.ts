@@ -1,3 +1,6 @@
+import type { Pool } from 'pg';
+
+import { defineBatchedQuery } from '../../common/batched-query.repository.js';
 import { queryOneRow, type Database } from '../../common/database.js';
 import type { JobErrorCode, SubmitTranslationRequest, Translation } from './translations.schema.js';
 
@@ -15,15 +18,15 @@ const TRANSLATION_COLUMNS = `
   deleted_at IS NOT NULL AS "isDeleted",
   (SELECT count(*) FROM translation_files WHERE translation_id = translations.id) AS "fileCount"`;
 
-export async function findTranslation(
-  database: Database,
-  id: string,
-): Promise<TranslationRow | null> {
-  const { rows } = await database.query<TranslationRow>(
-    `SELECT ${TRANSLATION_COLUMNS} FROM translations WHERE id = $1`,
-    [id],
-  );
-  return rows[0] ?? null;
+const selectTranslation = defineBatchedQuery<[id: string], TranslationRow>(
+  'selectTranslation',
+  `SELECT call_number, ${TRANSLATION_COLUMNS}
+   FROM unnest($1::uuid[]) WITH ORDINALITY AS call (id, call_number)
+   JOIN translations USING (id)`,
+);
+
+export async function findTranslation(pool: Pool, id: string): Promise<TranslationRow | null> {
+  return (await selectTranslation(pool, id))[0] ?? null;
 }
 
 export async function listTranslations(
