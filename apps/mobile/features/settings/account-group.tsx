@@ -49,6 +49,7 @@ export function AccountGroup(): ReactElement {
   const lastExportText = useLastExportText();
   const linkedEmail = isRevoked ? null : account?.linkedEmail;
   const otherDeviceCount = linkedEmail && account ? account.sessionCount - 1 : 0;
+  const mayHaveServerReports = !isRevoked && Boolean(account?.consentVersion);
   const unlinkedText = t(isRevoked ? 'account:recovery.title' : 'emailHint');
   return (
     <SettingsGroup title={t('groups.account')}>
@@ -60,13 +61,13 @@ export function AccountGroup(): ReactElement {
         onPress={() => router.push('/settings/email')}
       />
       {otherDeviceCount > 0 && <OtherDevicesRow deviceCount={otherDeviceCount} />}
-      {linkedEmail ? (
+      {mayHaveServerReports && (
         <ListRow
           icon="cloud-download"
           title={t('backup:restore.title')}
           onPress={() => router.push('/settings/restore')}
         />
-      ) : null}
+      )}
       <ListRow
         icon="archive"
         title={t('backup:export.title')}

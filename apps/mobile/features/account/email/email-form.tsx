@@ -41,7 +41,9 @@ export function EmailForm({ purpose, onVerified }: EmailFormProps): ReactElement
   });
   const submitForm = handleSubmit(({ email }) => {
     verifyCode.reset();
-    sendCode.mutate(email, { onSuccess: () => setRecipient(email) });
+    // A user who only went back a step can still use the code that was sent.
+    if (sendCode.isSuccess && sendCode.variables === email) setRecipient(email);
+    else sendCode.mutate(email, { onSuccess: () => setRecipient(email) });
   });
 
   function finishVerification(result: { isExistingAccount: boolean }): void {
