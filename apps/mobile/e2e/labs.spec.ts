@@ -1,6 +1,7 @@
 import { createPdf } from './support/documents';
 import { addLabValue, fillField } from './support/labs';
-import { expect, getButton, openTab, pressButton, test } from './support/phone';
+import { test } from './support/medications';
+import { expect, getButton, openTab, pressButton } from './support/phone';
 import { openTranslatedReport } from './support/reports';
 
 const HBA1C = { name: 'HbA1c', value: '5,4', unit: '%', range: '4-6', date: '2025-03-01' };

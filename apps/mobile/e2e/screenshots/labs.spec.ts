@@ -1,5 +1,6 @@
 import { addLabValue, fillField } from '../support/labs';
-import { expect, getButton, openTab, pressButton, test } from '../support/phone';
+import { test } from '../support/medications';
+import { expect, getButton, openTab, pressButton } from '../support/phone';
 import { openTranslatedReport } from '../support/reports';
 import { captureScreen } from '../support/screenshots';
 

@@ -4,7 +4,7 @@ import { normalizeDigits } from '@/lib/text-normalization';
 
 import type { Comparator, LabReading, LabResult, ReferenceRange } from './lab.types';
 
-export const MAX_FRACTION_DIGITS = 6;
+const MAX_FRACTION_DIGITS = 6;
 
 const COMPARATOR_PATTERN = /^(?:<=|>=|[<>≤≥])/;
 const COMPARATORS: Record<string, Comparator> = {
@@ -79,12 +79,14 @@ export function parseRange(
   return { refLow: low.value, refHigh: high.value };
 }
 
+/** Has no digit grouping, which could be read as the decimal separator of a foreign report. */
+export function formatLabNumber(value: number, { decimalSeparator }: Formatter): string {
+  return String(Number(value.toFixed(MAX_FRACTION_DIGITS))).replace('.', decimalSeparator);
+}
+
 /** Returns an empty string for a range without bounds. `parseRange` reads the output back. */
-export function formatRange(
-  { refLow, refHigh }: ReferenceRange,
-  { formatNumber }: Pick<Formatter, 'formatNumber'>,
-): string {
-  const formatBound = (bound: number): string => formatNumber(bound, MAX_FRACTION_DIGITS);
+export function formatRange({ refLow, refHigh }: ReferenceRange, formatter: Formatter): string {
+  const formatBound = (bound: number): string => formatLabNumber(bound, formatter);
   if (refLow === null) return refHigh === null ? '' : `< ${formatBound(refHigh)}`;
   if (refHigh === null) return `> ${formatBound(refLow)}`;
   return `${formatBound(refLow)}${refLow < 0 ? ' – ' : '–'}${formatBound(refHigh)}`;

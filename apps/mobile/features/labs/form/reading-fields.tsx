@@ -2,11 +2,19 @@ import type { ReactElement } from 'react';
 import { Controller, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Chip, ChipScroller, Column, DateTimeField, FormTextField, Row } from '@/components/ui';
+import {
+  Chip,
+  ChipScroller,
+  Column,
+  DateTimeField,
+  FormTextField,
+  Row,
+  TextField,
+} from '@/components/ui';
 import { isolateLeftToRight, useFormatter, useLanguage } from '@/lib/i18n';
 
-import { formatRange, MAX_FRACTION_DIGITS, parseRange } from '../lab-text';
-import { listSuggestions, type Suggestion } from './suggestions';
+import { formatLabNumber, formatRange, parseRange } from '../lab-text';
+import { findNamedSeries, listSuggestions, type Suggestion } from './suggestions';
 import type { ReadingForm } from './use-reading-form';
 
 interface ReadingFieldsProps {
@@ -31,35 +39,52 @@ export function ReadingFields({
   });
   const suggestions = latestValues ? listSuggestions(parameter, latestValues, language) : [];
 
-  // Numbers are shown back without grouping, so that `20.000` reads as either 20 or 20000.
-  const formatPlainNumber = (value: number): string =>
-    String(Number(value.toFixed(MAX_FRACTION_DIGITS))).replace('.', formatter.decimalSeparator);
+  function continueNamedSeries(): void {
+    const series = findNamedSeries(parameter, latestValues ?? [], language);
+    if (series && form.getValues('unit') === '' && rangeText === '') {
+      form.applySuggestion({ ...series, parameter: parameter.trim() });
+    }
+  }
+
+  function selectSuggestion(suggestion: Suggestion): void {
+    form.applySuggestion(suggestion);
+    setFocus('result');
+  }
 
   function getResultHint(): string {
     const result = form.readResult(resultText);
     if ('error' in result) return t('form.resultHint');
     if (result.value === null) return t('form.readAsText');
-    const text = `${result.comparator ?? ''}${formatPlainNumber(result.value)}`;
+    const text = `${result.comparator ?? ''}${formatLabNumber(result.value, formatter)}`;
     return t('form.readAs', { text: isolateLeftToRight(text) });
   }
 
   function getRangeHint(): string {
     const range = parseRange(rangeText, formatter.decimalSeparator);
-    const text = 'error' in range ? '' : formatRange(range, { formatNumber: formatPlainNumber });
+    const text = 'error' in range ? '' : formatRange(range, formatter);
     return text ? t('form.readAs', { text: isolateLeftToRight(text) }) : t('form.rangeHint');
   }
 
   return (
     <>
       <Column gap={8}>
-        <FormTextField
+        <Controller
           control={control}
           name="parameter"
-          label={t('form.name')}
-          icon="flask-outline"
-          autoFocus={autoFocusField === 'parameter'}
-          returnKeyType="next"
-          onSubmitEditing={() => setFocus('result')}
+          render={({ field, fieldState }) => (
+            <TextField
+              ref={field.ref}
+              value={field.value}
+              onChangeText={field.onChange}
+              onBlur={continueNamedSeries}
+              error={fieldState.error?.message}
+              label={t('form.name')}
+              icon="flask-outline"
+              autoFocus={autoFocusField === 'parameter'}
+              returnKeyType="next"
+              onSubmitEditing={() => setFocus('result')}
+            />
+          )}
         />
         {suggestions.length > 0 && (
           <ChipScroller>
@@ -67,7 +92,7 @@ export function ReadingFields({
               <Chip
                 key={index}
                 label={[suggestion.parameter, suggestion.unit].filter(Boolean).join(' · ')}
-                onPress={() => form.applySuggestion(suggestion)}
+                onPress={() => selectSuggestion(suggestion)}
               />
             ))}
           </ChipScroller>

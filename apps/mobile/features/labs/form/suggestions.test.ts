@@ -1,6 +1,6 @@
 import { createLabReading } from '@/test/lab-reading';
 
-import { listSuggestions } from './suggestions';
+import { findNamedSeries, listSuggestions } from './suggestions';
 
 test('finds Hämoglobin without its diacritic', () => {
   expect(listSuggestions('hamoglobin', [], 'de')[0].parameter).toBe('Hämoglobin');
@@ -21,4 +21,9 @@ test('suggests an own series first, with its last unit and range', () => {
     refLow: 70,
     refHigh: 100,
   });
+});
+
+test('continues no series by name where the analyte has two units', () => {
+  const latestValues = ['mg/dl', 'mmol/l'].map((unit) => createLabReading({ unit }));
+  expect(findNamedSeries('Glucose', latestValues, 'en')).toBeNull();
 });

@@ -1,6 +1,6 @@
 import type { LanguageCode } from '@/lib/i18n';
 
-import { getParameterName, listSearchNames } from '../analytes/analyte-lookup';
+import { findAnalyteId, getParameterName, listSearchNames } from '../analytes/analyte-lookup';
 import { loadAnalytes } from '../analytes/load-analytes';
 import type { LabReading } from '../lab.types';
 import { normalizeName } from '../series';
@@ -52,4 +52,19 @@ export function listSuggestions(
       ...suggestion,
       parameter: getParameterName(suggestion, language),
     }));
+}
+
+/** The series that `name` denotes; `null` if there is none, or one in each of several units. */
+export function findNamedSeries(
+  name: string,
+  latestValues: Suggestion[],
+  language: LanguageCode,
+): Suggestion | null {
+  const analyteId = findAnalyteId(name, language);
+  const [series = null, ...otherSeries] = latestValues.filter(
+    (labValue) =>
+      labValue.analyteId === analyteId &&
+      (analyteId !== null || normalizeName(labValue.parameter) === normalizeName(name)),
+  );
+  return otherSeries.length === 0 ? series : null;
 }

@@ -87,7 +87,6 @@ export function useReadingForm(initial: Partial<LabReading> = {}): ReadingForm {
     form.setValue('parameter', suggestion.parameter, options);
     form.setValue('unit', suggestion.unit ?? '', options);
     form.setValue('range', formatRange(suggestion, formatter), options);
-    form.setFocus('result');
   }
 
   return { ...form, readResult, applySuggestion };

@@ -91,7 +91,10 @@ export function createChartLayout(labValues: LabValue[], plotWidth: number): Cha
 
   const times = samples.map(({ time }) => time);
   const values = samples.map(({ value }) => value);
-  const domainValues = [...values, ...listBounds(samples)];
+  const hasOpenLowerBound = samples.some(
+    ({ labValue }) => labValue.refLow === null && labValue.refHigh !== null,
+  );
+  const domainValues = [...values, ...listBounds(samples), ...(hasOpenLowerBound ? [0] : [])];
   const [minValue, maxValue] = [Math.min(...domainValues), Math.max(...domainValues)];
   const padding = (maxValue - minValue) * DOMAIN_PADDING_RATIO;
   const scaleY = createScale([minValue - padding, maxValue + padding], [PLOT_BOTTOM, PLOT_TOP]);

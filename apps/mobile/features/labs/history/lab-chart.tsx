@@ -10,7 +10,7 @@ import { useFormatter } from '@/lib/i18n';
 import { usePalette } from '@/lib/theme';
 
 import { isOutsideRange } from '../lab-status';
-import { formatResult, MAX_FRACTION_DIGITS } from '../lab-text';
+import { formatLabNumber, formatResult } from '../lab-text';
 import type { LabValue } from '../lab.types';
 import {
   CHART_HEIGHT,
@@ -103,7 +103,8 @@ function Plot({ layout, width, selectedId }: PlotProps): ReactElement {
 /** A line chart on a time axis. A tap selects the nearest point. */
 export function LabChart({ labValues, selectedId, onSelect }: LabChartProps): ReactElement {
   const { t } = useTranslation('labs');
-  const { formatDate, formatNumber } = useFormatter();
+  const formatter = useFormatter();
+  const { formatDate } = formatter;
   const [plotWidth, setPlotWidth] = useState(0);
   const layout = useMemo(() => createChartLayout(labValues, plotWidth), [labValues, plotWidth]);
   const first = layout.points[0]?.labValue;
@@ -115,7 +116,7 @@ export function LabChart({ labValues, selectedId, onSelect }: LabChartProps): Re
       ? 'dayMonth'
       : 'shortMonthYear';
   const valueLabels = layout.valueTicks.map(({ value, y }) => ({
-    text: formatNumber(value, MAX_FRACTION_DIGITS),
+    text: formatLabNumber(value, formatter),
     y,
   }));
   const axisWidth =

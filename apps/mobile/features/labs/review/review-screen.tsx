@@ -18,6 +18,7 @@ import {
   showToast,
 } from '@/components/ui';
 import { useReportDetail, type ReportDetail } from '@/features/reports';
+import { toLocalDate } from '@/lib/dates';
 
 import { useInsertLabValues } from '../labs.queries';
 import { EditRowSheet } from './edit-row-sheet';
@@ -37,6 +38,9 @@ function ReviewList({ detail }: { detail: ReportDetail }): ReactElement {
 
   function saveValues(): void {
     if (!newValues) return showToast({ text: t('review.dateMissing'), isError: true });
+    if (newValues.some(({ takenAt }) => takenAt > toLocalDate(new Date()))) {
+      return showToast({ text: t('form.futureDate'), isError: true });
+    }
     insertion.mutate(newValues, {
       onSuccess: () =>
         showToast({
