@@ -9,6 +9,7 @@ export interface Encryption {
   decrypt(ciphertext: Buffer, recordId: string): Buffer;
   encryptJson(value: unknown, recordId: string): Buffer;
   decryptJson<TValue>(ciphertext: Buffer, recordId: string): TValue;
+  usesFirstKey(ciphertext: Buffer): boolean;
   /** HMAC under the first key, for values that are too short for an unkeyed hash. */
   computeHmac(text: string): Buffer;
 }
@@ -55,6 +56,7 @@ export function createEncryption(masterKeys: Buffer[]): Encryption {
     decrypt,
     encryptJson: (value, recordId) => encrypt(Buffer.from(JSON.stringify(value)), recordId),
     decryptJson: (ciphertext, recordId) => JSON.parse(decrypt(ciphertext, recordId).toString()),
+    usesFirstKey: (ciphertext) => activeKey.id.equals(ciphertext.subarray(0, KEY_ID_LENGTH)),
     computeHmac: (text) => createHmac('sha256', activeKey.hmacKey).update(text).digest(),
   };
 }

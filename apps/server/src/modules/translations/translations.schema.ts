@@ -74,7 +74,6 @@ const submitRequestSchema = z
   .meta({ id: 'SubmitTranslationRequest' });
 
 export type Translation = z.infer<typeof translationSchema>;
-export type TranslationStatus = z.infer<typeof translationStatusSchema>;
 export type JobErrorCode = z.infer<typeof jobErrorCodeSchema>;
 export type JobErrorDetails = z.infer<typeof jobErrorDetailsSchema>;
 export type UploadRequest = z.infer<typeof uploadRequestSchema>;

@@ -1,2 +1,2 @@
-export { createTextExtractor, type TextExtractorOptions } from './text-extractor.js';
+export { createTextExtractor } from './text-extractor.js';
 export { MAX_PAGE_COUNT } from './files/file-limits.js';

@@ -5,7 +5,7 @@ function countMatches(text: string, pattern: RegExp): number {
   return text.match(pattern)?.length ?? 0;
 }
 
-export function hasRightToLeftLetter(text: string): boolean {
+function hasRightToLeftLetter(text: string): boolean {
   return countMatches(text, RIGHT_TO_LEFT_LETTERS) > 0;
 }
 
