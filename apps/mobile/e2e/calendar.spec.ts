@@ -6,7 +6,14 @@ import {
   pickOption,
   saveAppointment,
 } from './support/appointments';
-import { addMedication, getDoseGroup, test } from './support/medications';
+import {
+  addMedication,
+  advanceClock,
+  getDoseGroup,
+  getNotification,
+  test,
+  waitForPendingNotifications,
+} from './support/medications';
 import { expect, getButton, openTab, pressButton } from './support/phone';
 
 const CARDIOLOGY = {
@@ -97,4 +104,14 @@ test('the next month shows the doses of its days', async ({ meds }) => {
   await pressButton(meds, 'Next month');
 
   await expect(getDay(meds, '28 February, Medications')).toBeVisible();
+});
+
+test("an appointment's reminder opens it", async ({ home }) => {
+  await addAppointment(home, CARDIOLOGY);
+  await waitForPendingNotifications(home, 1);
+
+  await advanceClock(home, '2027-01-14T08:30');
+  await pressButton(getNotification(home), /Anna · Appointment/);
+
+  await expect(home.getByRole('heading', { name: 'Cardiology' })).toBeVisible();
 });

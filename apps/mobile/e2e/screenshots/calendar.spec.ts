@@ -31,6 +31,7 @@ test('calendar', async ({ meds }) => {
   await saveAppointment(meds);
 
   await getDay(meds, '14 January').click();
+  await expect(meds.getByText('was saved')).toBeHidden();
   await expect(getButton(meds, /Cardiology/)).toBeVisible();
   await captureScreen(meds, 'calendar-month');
   await pressButton(meds, /Cardiology/);

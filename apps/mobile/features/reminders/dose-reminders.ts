@@ -6,12 +6,14 @@ import {
   joinTexts,
   listDoses,
   logDose,
+  serializeDoseKey,
   shiftDate,
   type Dose,
   type DoseGroup,
   type IntakeState,
 } from '@/features/medications';
 import { listProfiles, type Profile } from '@/features/profiles';
+import { listSharedRecords } from '@/features/sharing';
 import type { Database, SqlExecutor } from '@/lib/database';
 import { toLocalDate } from '@/lib/dates';
 import type { NotificationCategory } from '@/lib/device';
@@ -72,14 +74,17 @@ function toCandidate(
   profile: Profile,
   group: DoseGroup,
   describeDoses: DoseDescriber,
+  sharedRecordIds: Set<string>,
 ): ReminderCandidate {
   const { localDate, time } = group;
   const unloggedDoses = group.doses.filter(({ intake }) => !intake);
+  const isShared = unloggedDoses.some(({ medicationId }) => sharedRecordIds.has(medicationId));
+  const description = describeDoses(unloggedDoses);
   return {
     id: `dose_${profile.id}_${localDate}_${time}`,
     fireAt: getDoseInstant(group).getTime(),
     title: joinTexts(profile.displayName, time),
-    body: describeDoses(unloggedDoses),
+    body: isShared ? `${i18n.t('reminders:dose.shared')}\n${description}` : description,
     categoryId: DOSE_CATEGORY_ID,
     subject: {
       type: 'dose',
@@ -100,11 +105,16 @@ export async function listDoseCandidates(
   const today = toLocalDate(now);
   const range = { startDate: shiftDate(today, -1), endDate: shiftDate(today, CANDIDATE_DAY_COUNT) };
   const describeDoses = createDoseDescriber();
+  const sharedRecordIds = new Set(
+    (await listSharedRecords(executor)).map(({ recordId }) => recordId),
+  );
   const candidates: ReminderCandidate[] = [];
   for (const profile of await listProfiles(executor)) {
     const doses = (await listDoses(executor, profile.id, range)).filter(hasReminder);
     candidates.push(
-      ...groupDosesByTime(doses).map((group) => toCandidate(profile, group, describeDoses)),
+      ...groupDosesByTime(doses).map((group) =>
+        toCandidate(profile, group, describeDoses, sharedRecordIds),
+      ),
     );
   }
   return candidates;
@@ -112,6 +122,7 @@ export async function listDoseCandidates(
 
 /**
  * Logs the doses that a notification named and that have no log yet, and returns them.
+ * `memberDoseKeys` are doses whose log by a household member has not reached this phone yet.
  * Logs nothing and returns `null` if the doses of that time have changed since it was scheduled.
  */
 export function logReminderDoses(
@@ -119,13 +130,16 @@ export function logReminderDoses(
   { profileId, localDate, time, doseVersions }: DoseReminderSubject,
   state: IntakeState,
   now: Date,
+  memberDoseKeys: string[] = [],
 ): Promise<Dose[] | null> {
   return database.runTransaction(async (transaction) => {
     const range = { startDate: localDate, endDate: localDate };
     const doses = (await listDoses(transaction, profileId, range)).filter(
       (dose) => dose.time === time && hasReminder(dose),
     );
-    const unloggedDoses = doses.filter(({ intake }) => !intake);
+    const unloggedDoses = doses.filter(
+      (dose) => !dose.intake && !memberDoseKeys.includes(serializeDoseKey(dose)),
+    );
     const isUnchanged =
       doseVersions.every((version) => doses.map(getDoseVersion).includes(version)) &&
       unloggedDoses.every((dose) => doseVersions.includes(getDoseVersion(dose)));

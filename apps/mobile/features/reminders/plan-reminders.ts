@@ -7,6 +7,11 @@ import type { ReminderCandidate, Snoozes } from './reminder.types';
 export const HORIZON_DAYS = 14;
 /** iOS keeps 64 pending notifications; one is reserved for the test reminder. */
 export const MAX_REMINDER_COUNT = 63;
+/**
+ * The next appointments are scheduled at any distance, since a user without medications may not
+ * open the app for months. This count leaves room for four dose times a day over the horizon.
+ */
+const RESERVED_APPOINTMENT_COUNT = 7;
 
 export interface ReminderPlan {
   /** Sorted by `fireAt`. */
@@ -19,13 +24,25 @@ export interface ReminderPlan {
 interface PlanOptions {
   now: Date;
   snoozes: Snoozes;
-  /** Appended to the last request when the horizon or the limit omits a later reminder. */
+  /** Appended to the last request before the first reminder that the horizon or limit omits. */
   renewalText: string;
 }
 
 function toRequest(candidate: ReminderCandidate): NotificationRequest {
   const { id, fireAt, title, body, categoryId, subject } = candidate;
   return { id, fireAt, title, body, categoryId, payload: JSON.stringify(subject) };
+}
+
+/** `candidates` must be sorted by `fireAt`. */
+function selectCandidates(candidates: ReminderCandidate[], now: Date): Set<ReminderCandidate> {
+  const horizon = addDays(now, HORIZON_DAYS).getTime();
+  const candidatesByPriority = new Set([
+    ...candidates
+      .filter(({ subject }) => subject.type === 'appointment')
+      .slice(0, RESERVED_APPOINTMENT_COUNT),
+    ...candidates.filter(({ fireAt }) => fireAt <= horizon),
+  ]);
+  return new Set([...candidatesByPriority].slice(0, MAX_REMINDER_COUNT));
 }
 
 export function planReminders(
@@ -38,15 +55,15 @@ export function planReminders(
     .sort((first, second) => first.fireAt - second.fireAt);
   const futureCandidates = unresolvedCandidates.filter(({ fireAt }) => fireAt > now.getTime());
 
-  const horizon = addDays(now, HORIZON_DAYS).getTime();
+  const selectedCandidates = selectCandidates(futureCandidates, now);
   const requests = futureCandidates
-    .filter(({ fireAt }) => fireAt <= horizon)
-    .slice(0, MAX_REMINDER_COUNT)
+    .filter((candidate) => selectedCandidates.has(candidate))
     .map(toRequest);
-  const lastRequest = requests[requests.length - 1];
-  if (lastRequest && requests.length < futureCandidates.length) {
-    lastRequest.body = `${lastRequest.body}\n${renewalText}`;
-  }
+  const firstOmittedIndex = futureCandidates.findIndex(
+    (candidate) => !selectedCandidates.has(candidate),
+  );
+  const renewalRequest = requests[firstOmittedIndex - 1];
+  if (renewalRequest) renewalRequest.body = `${renewalRequest.body}\n${renewalText}`;
 
   return {
     requests,

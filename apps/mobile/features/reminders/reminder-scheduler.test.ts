@@ -1,3 +1,9 @@
+import {
+  deleteAppointment,
+  saveAppointment,
+} from '@/features/appointments/appointments.repository';
+import { serializeDoseKey } from '@/features/medications/doses/dose-rules';
+import { setRecordShared } from '@/features/sharing/shared-records.repository';
 import { DEFAULT_PREFERENCES, updatePreferences } from '@/store/preferences';
 import { createTestDependencies } from '@/test/dependencies';
 import { createSlots, createTestPatient } from '@/test/medications';
@@ -252,5 +258,110 @@ describe('responses', () => {
     await synchronize();
 
     expect(listFireTimes(await synchronize())).toEqual([`${TODAY}T07:15`]);
+  });
+});
+
+describe('appointments', () => {
+  function addAppointment(localTime, fields = {}) {
+    return saveAppointment(database, {
+      id: localTime,
+      profileId: patient.profileId,
+      title: 'Cardiology',
+      startsAt: new Date(localTime).toISOString(),
+      durationMin: 30,
+      place: 'Heart centre',
+      remindMin: 60,
+      ...fields,
+    });
+  }
+
+  test('the text names the day and the time but neither title nor place', async () => {
+    await addAppointment('2027-01-14T10:30');
+
+    const [request] = await synchronize();
+
+    expect(request.body).toBe('Thursday 14 January at 10:30');
+    expect(JSON.stringify(request)).not.toMatch(/Cardiology|Heart/);
+  });
+
+  test('a reminder beyond the horizon of the doses is scheduled', async () => {
+    await addAppointment('2027-06-14T10:30');
+
+    expect(listFireTimes(await synchronize())).toEqual(['2027-06-14T07:30']);
+  });
+
+  test('14 days of four dose times and 3 appointments all fit', async () => {
+    await patient.addMedication(MORNING, {
+      slots: createSlots('08:00', '12:00', '18:00', '22:00'),
+    });
+    for (const day of [12, 15, 20]) await addAppointment(`2027-01-${day}T10:30`);
+
+    expect(await synchronize()).toHaveLength(59);
+  });
+
+  describe('when the doses exceed the limit', () => {
+    beforeEach(async () => {
+      await patient.addMedication(MORNING, {
+        slots: createSlots('08:00', '10:00', '12:00', '14:00', '16:00', '18:00'),
+      });
+      await addAppointment('2027-01-24T10:30');
+    });
+
+    test('an appointment keeps its reminder within the limit', async () => {
+      const requests = await synchronize();
+
+      expect(requests).toHaveLength(63);
+      expect(requests.at(-1).title).toBe('Anna · Appointment');
+    });
+
+    test('the last dose reminder asks to open the app', async () => {
+      expect((await synchronize()).at(-2).body).toContain('Open Klarblatt');
+    });
+  });
+
+  test('a reminder that moves into the past is cancelled', async () => {
+    await addAppointment('2027-01-14T10:30', { id: 'visit' });
+    await synchronize();
+
+    await addAppointment(`${TODAY}T07:30`, { id: 'visit' });
+
+    expect(await synchronize()).toEqual([]);
+  });
+
+  test('deleting an appointment cancels its reminder', async () => {
+    await addAppointment('2027-01-14T10:30', { id: 'visit' });
+    await synchronize();
+
+    await deleteAppointment(database, 'visit');
+
+    expect(await synchronize()).toEqual([]);
+  });
+});
+
+describe('a shared medication', () => {
+  let request;
+
+  beforeEach(async () => {
+    const medicationId = await patient.addMedication(MORNING, { endDate: TODAY });
+    await setRecordShared(database, 'meds', medicationId, true);
+    [request] = await synchronize();
+  });
+
+  test('has a reminder that says to check the app first', () => {
+    expect(request.body).toMatch(/^Please check the app first/);
+  });
+
+  test('gets no log from Taken when a member has logged the dose', async () => {
+    const memberDoseKeys = (await patient.listDoses(TODAY)).map(serializeDoseKey);
+
+    await logReminderDoses(
+      database,
+      JSON.parse(request.payload),
+      'taken',
+      new Date(),
+      memberDoseKeys,
+    );
+
+    expect(await database.getAll('SELECT * FROM intake_logs')).toEqual([]);
   });
 });

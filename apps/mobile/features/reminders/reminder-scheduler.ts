@@ -3,6 +3,7 @@ import type { Notifications } from '@/lib/device';
 import { i18n } from '@/lib/i18n';
 import { createSerializer } from '@/lib/serializer';
 
+import { listAppointmentCandidates } from './appointment-reminders';
 import { getDoseCategory, listDoseCandidates } from './dose-reminders';
 import { MAX_REMINDER_COUNT, planReminders, type ReminderPlan } from './plan-reminders';
 import type { ReminderSubject } from './reminder.types';
@@ -12,7 +13,7 @@ const TEST_REMINDER_ID = 'test';
 const TEST_REMINDER_DELAY_MS = 5_000;
 const EMPTY_PLAN: ReminderPlan = { requests: [], overdueIds: [], resolvedIds: [] };
 
-const CANDIDATE_SOURCES = [listDoseCandidates];
+const CANDIDATE_SOURCES = [listDoseCandidates, listAppointmentCandidates];
 
 export interface ReminderScheduler {
   /** Makes the pending notifications match the database. Calls made during a run share one rerun. */

@@ -1,7 +1,8 @@
 import type { NotificationRequest } from '@/lib/device';
 
 /** What a notification refers to. Serialized as its payload. */
-export type ReminderSubject = DoseReminderSubject | { type: 'test' };
+export type ReminderSubject =
+  DoseReminderSubject | { type: 'appointment'; appointmentId: string } | { type: 'test' };
 
 export interface DoseReminderSubject {
   type: 'dose';

@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -13,12 +14,14 @@ import { selectProfile } from '@/store/active-profile';
 import { logReminderDoses } from './dose-reminders';
 import type { DoseReminderSubject, ReminderSubject } from './reminder.types';
 import { snoozeReminder } from './snoozes.repository';
+import { useFetchMemberDoseKeys } from './use-member-dose-keys';
 
 /** Carries out taps on notifications and on their action buttons. */
 export function useReminderResponses(): void {
   const { t } = useTranslation('reminders');
   const { database, device } = useDependencies();
   const { confirmLogs } = useIntakeActions();
+  const fetchMemberDoseKeys = useFetchMemberDoseKeys();
   // The screens that a response opens are mounted only once a profile is loaded.
   const hasProfile = Boolean(useProfiles().data?.length);
 
@@ -36,8 +39,11 @@ export function useReminderResponses(): void {
     openDoses(subject.localDate, toLocalDate(now));
     if (actionId !== 'taken' && actionId !== 'skipped') return;
 
-    const loggedDoses = await logReminderDoses(database, subject, actionId, now);
+    const memberDoseKeys = await fetchMemberDoseKeys(subject);
+    const loggedDoses = await logReminderDoses(database, subject, actionId, now, memberDoseKeys);
     if (loggedDoses === null) showToast({ text: t('dose.changed'), isError: true });
+    else if (memberDoseKeys.length > 0 && loggedDoses.length < subject.doseVersions.length)
+      showToast({ text: t('dose.alreadyLogged'), isError: true });
     else if (loggedDoses.length > 0) confirmLogs(loggedDoses, actionId);
   }
 
@@ -45,6 +51,7 @@ export function useReminderResponses(): void {
     async (_dependencies, response: NotificationResponse) => {
       const subject = JSON.parse(response.payload) as ReminderSubject;
       if (subject.type === 'dose') await handleDoseResponse(subject, response);
+      if (subject.type === 'appointment') router.navigate(`/appointments/${subject.appointmentId}`);
       // Android keeps a notification after a tap on one of its actions.
       await device.notifications.dismiss(response.notificationId);
     },
