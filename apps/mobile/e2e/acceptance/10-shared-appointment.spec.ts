@@ -23,6 +23,6 @@ test('shows a member the shared appointment and no medications', async ({ home, 
   await openTab(relative, 'Agenda');
   await expect(getButton(relative, /Cardiology/)).toBeVisible();
   await openTab(relative, 'Meds');
-  await expect(relative.getByText('Nothing shared here')).toBeVisible();
+  await expect(relative.getByRole('heading', { name: 'Nothing shared here' })).toBeVisible();
   await expect(relative.getByText(/Ramipril/)).toHaveCount(0);
 });
