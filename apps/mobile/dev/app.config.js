@@ -5,6 +5,9 @@ const config = JSON.parse(JSON.stringify(releaseConfig).replaceAll('"./', '"../'
 
 module.exports = {
   ...config,
+  // A development build installs beside the release, and cannot open its data.
+  ios: { ...config.ios, bundleIdentifier: `${config.ios.bundleIdentifier}.dev` },
+  android: { ...config.android, package: `${config.android.package}.dev` },
   platforms: [...config.platforms, 'web'],
   web: { output: 'single', favicon: config.icon },
   extra: { apiPort: process.env.PORT ?? '4000' },
