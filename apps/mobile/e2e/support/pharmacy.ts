@@ -2,7 +2,8 @@ import { fillField } from './labs';
 import { expect, getButton, openTab, pressButton } from './phone';
 
 export async function openPharmacy(page) {
-  await page.goto('/pharmacy');
+  await openTab(page, 'Household');
+  await pressButton(page, /^Home pharmacy/);
 }
 
 export async function addPharmacyItem(

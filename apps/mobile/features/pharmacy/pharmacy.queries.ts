@@ -57,8 +57,7 @@ export function useLinkableMedications(): LinkableMedication[] | undefined {
 function toSharedEntry(item: SharedItem<'pharmacy'>): StockEntry {
   const { name, unit, pzn = null, expiry = null, location = null } = item.payload;
   const quantity = listPendingEvents(item).reduce(
-    (sum, event) =>
-      'quantityDelta' in event ? addQuantity(sum, Number(event.quantityDelta)) : sum,
+    (sum, event) => (event.type === 'stock_change' ? addQuantity(sum, event.quantityDelta) : sum),
     item.payload.quantity,
   );
   const { id, ownerName } = item;

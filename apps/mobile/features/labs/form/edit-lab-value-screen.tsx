@@ -1,11 +1,10 @@
 import { router, useLocalSearchParams } from 'expo-router';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
   Button,
   CardList,
-  ConfirmSheet,
   DiscardGuard,
   ListRow,
   MissingRecordScreen,
@@ -16,13 +15,13 @@ import { RecordShareSwitch } from '@/features/sharing';
 
 import type { LabValue } from '../lab.types';
 import { useDeleteLabValue, useLabValue, useUpdateLabValue } from '../labs.queries';
+import { DeleteButton } from './delete-button';
 import { ReadingFields } from './reading-fields';
 import { useReadingForm } from './use-reading-form';
 
 function EditLabValueForm({ labValue }: { labValue: LabValue }): ReactElement {
   const { t } = useTranslation(['labs', 'common']);
   const form = useReadingForm(labValue);
-  const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
   const update = useUpdateLabValue(labValue.id);
   const deletion = useDeleteLabValue(labValue.id);
   const submitForm = form.handleSubmit((reading) => update.mutate(reading));
@@ -43,23 +42,11 @@ function EditLabValueForm({ labValue }: { labValue: LabValue }): ReactElement {
         )}
         <RecordShareSwitch category="labs" recordId={labValue.id} />
       </CardList>
-      <Button
-        variant="danger"
-        icon="trash"
-        label={t('common:delete')}
-        onPress={() => setIsConfirmingDeletion(true)}
+      <DeleteButton
+        title={t('deletion.title')}
+        message={t('deletion.message')}
+        deletion={deletion}
       />
-      {isConfirmingDeletion && (
-        <ConfirmSheet
-          title={t('deletion.title')}
-          message={t('deletion.message')}
-          confirmLabel={t('common:delete')}
-          isDestructive
-          isLoading={deletion.isPending}
-          onConfirm={() => deletion.mutate()}
-          onClose={() => setIsConfirmingDeletion(false)}
-        />
-      )}
       <DiscardGuard
         hasChanges={form.formState.isDirty}
         isSaved={update.isSuccess || deletion.isSuccess}

@@ -1,16 +1,16 @@
 import { useLocalSearchParams } from 'expo-router';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
   Button,
   CardList,
-  ConfirmSheet,
   DiscardGuard,
   MissingRecordScreen,
   Screen,
   ScreenHeader,
 } from '@/components/ui';
+import { DeleteButton } from '@/features/labs';
 import { RecordShareSwitch } from '@/features/sharing';
 
 import { useDeletePharmacyItem, usePharmacyItem, useUpdatePharmacyItem } from '../pharmacy.queries';
@@ -22,7 +22,6 @@ function EditItemForm({ item }: { item: PharmacyItem }): ReactElement {
   const { t } = useTranslation(['pharmacy', 'common']);
   const form = useItemForm(item);
   const { isDirty, dirtyFields } = form.formState;
-  const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
   const update = useUpdatePharmacyItem(item.id);
   const deletion = useDeletePharmacyItem(item.id);
   const submitForm = form.handleSubmit(({ quantity, ...changes }) =>
@@ -37,23 +36,11 @@ function EditItemForm({ item }: { item: PharmacyItem }): ReactElement {
       <CardList>
         <RecordShareSwitch category="pharmacy" recordId={item.id} />
       </CardList>
-      <Button
-        variant="danger"
-        icon="trash"
-        label={t('common:delete')}
-        onPress={() => setIsConfirmingDeletion(true)}
+      <DeleteButton
+        title={t('deletion.title')}
+        message={t('deletion.message', { name: item.name })}
+        deletion={deletion}
       />
-      {isConfirmingDeletion && (
-        <ConfirmSheet
-          title={t('deletion.title')}
-          message={t('deletion.message', { name: item.name })}
-          confirmLabel={t('common:delete')}
-          isDestructive
-          isLoading={deletion.isPending}
-          onConfirm={() => deletion.mutate()}
-          onClose={() => setIsConfirmingDeletion(false)}
-        />
-      )}
       <DiscardGuard hasChanges={isDirty} isSaved={update.isSuccess || deletion.isSuccess} />
     </Screen>
   );
