@@ -1,23 +1,41 @@
 import '@expo/metro-runtime';
 
 import Constants from 'expo-constants';
+import { Fragment, type ComponentType, type PropsWithChildren } from 'react';
 import { Platform } from 'react-native';
 
+import type { DeviceServices } from '@/lib/device';
 import { createPhoneServices } from '@/lib/device/phone';
 import { registerApp } from '@/shell/register-app';
 
 import { createBrowserServices } from './browser';
 import { BrowserFrame } from './browser/browser-frame';
+import { exposeTestHooks } from './browser/test-hooks';
+import { DemoLoader } from './demo/demo-loader';
 import { createFakeBilling } from './fake-billing';
 
 const apiPort = String(Constants.expoConfig?.extra?.apiPort);
+const isDemoCommand = Constants.expoConfig?.extra?.isDemo === true;
+
+function registerDevApp(
+  device: DeviceServices,
+  isDemo: boolean,
+  Frame: ComponentType<PropsWithChildren> = Fragment,
+): void {
+  registerApp(device, ({ children }) => (
+    <Frame>{isDemo ? <DemoLoader device={device}>{children}</DemoLoader> : children}</Frame>
+  ));
+}
 
 if (Platform.OS === 'web') {
   // End-to-end tests select their server with `dev.apiUrl`.
   const apiUrl = localStorage.getItem('dev.apiUrl') ?? `http://${location.hostname}:${apiPort}`;
-  registerApp(createBrowserServices(apiUrl, createFakeBilling()), BrowserFrame);
+  const isDemo = isDemoCommand || localStorage.getItem('dev.demo') !== null;
+  exposeTestHooks();
+  registerDevApp(createBrowserServices(apiUrl, createFakeBilling()), isDemo, BrowserFrame);
 } else {
   // The API runs on the machine that serves the bundle.
   const [bundlerHost] = String(Constants.expoConfig?.hostUri).split(':');
-  registerApp(createPhoneServices(`http://${bundlerHost}:${apiPort}`, createFakeBilling()));
+  const apiUrl = `http://${bundlerHost}:${apiPort}`;
+  registerDevApp(createPhoneServices(apiUrl, createFakeBilling()), isDemoCommand);
 }

@@ -12,7 +12,7 @@ import { Touchable, type TouchableProps } from './touchable';
 
 export interface ListRowProps extends Pick<
   TouchableProps,
-  'role' | 'aria-checked' | 'aria-label' | 'disabled'
+  'role' | 'aria-checked' | 'aria-label' | 'disabled' | 'testID'
 > {
   title: string;
   subtitle?: string | null;

@@ -29,6 +29,7 @@ export function ReportRow({ report }: { report: Report }): ReactElement {
   const languagePairLabel = useLanguagePairLabel(report);
   return (
     <ListRow
+      testID="report-row"
       {...KIND_APPEARANCES[report.documentKind ?? 'other']}
       title={report.title ?? ''}
       titleLanguage={report.targetLang}
