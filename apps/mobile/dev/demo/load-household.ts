@@ -51,7 +51,7 @@ export async function loadDemoHousehold(dependencies: Dependencies, now: Date): 
   await storedConsentVersion.set(database, CONSENT_VERSION);
   await sendConsent(dependencies);
   await buyPackage(dependencies, 'credits_5');
-  await addRelative(dependencies);
+  await addRelative(dependencies, now);
   const profileId = await database.runTransaction((transaction) => insertRecords(transaction, now));
   await queueReports(database, profileId, now);
 }

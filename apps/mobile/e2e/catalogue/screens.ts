@@ -2,10 +2,13 @@ import { createPhoto, DAMAGED_PDF, LETTER_PAGES } from '../support/documents';
 import { createEmailAddress } from '../support/settings';
 import {
   chooseFiles,
+  denyPermission,
   fill,
   goOffline,
+  navigate,
   press,
   pressTestId,
+  restartApp,
   waitForRole,
   waitForText,
 } from './steps';
@@ -30,6 +33,7 @@ const openAppointment = [press('calendar:agenda', 'tab'), press(/Dr\. Aydin/)];
 const openQuestions = [openLetter, press('reports:detail.questions')];
 const openLabReview = [openLetter, press('reports:findings.extractLabValues')];
 const openGlucose = press(/130|١٣٠|۱۳۰/);
+const openSharedProfile = [press('profiles:switcher.label'), press(/^Zeynep/, 'radio')];
 
 export const FIRST_LAUNCH_STEPS = [
   ...openFirstProfile,
@@ -66,7 +70,13 @@ export const SCREENS_BY_PHONE = {
     'credits-offline': ['/credits', goOffline, waitForText('credits:offline')],
     'settings-restore': ['/settings/restore'],
     'not-found': ['/missing'],
-    consent: ['/reports/new', ...addPhotos, press('reports:new.submit'), waitForRole('dialog')],
+    consent: [
+      '/reports/new',
+      goOffline,
+      ...addPhotos,
+      press('reports:new.submit'),
+      waitForRole('dialog'),
+    ],
   },
   demo: {
     reports: ['/'],
@@ -102,8 +112,21 @@ export const SCREENS_BY_PHONE = {
     'meds-add-details': ['/medications/new', ...toDoseStep, nextStep],
     'meds-from-report': ['/', openLetter, press('reports:findings.addMedications')],
     reminders: ['/reminders'],
+    'reminders-denied': [
+      '/',
+      denyPermission('dev.notificationPermission'),
+      restartApp,
+      navigate('/reminders'),
+    ],
     'scan-plan': ['/medications/scan-plan'],
     'scan-plan-preview': ['/medications/scan-plan', press(/^Plan with 4 lines/)],
+    'scan-plan-rejected': ['/medications/scan-plan', press(/^Not a plan/)],
+    'scan-plan-next-page': ['/medications/scan-plan', press(/^Page 1 of 2/)],
+    'scan-denied': [
+      '/meds',
+      denyPermission('dev.cameraPermission'),
+      navigate('/medications/scan-package'),
+    ],
     'scan-package': ['/medications/scan-package'],
     'scan-package-pzn': ['/medications/scan-package', press('scanning:pzn.enter')],
 
@@ -115,13 +138,14 @@ export const SCREENS_BY_PHONE = {
     'appointment-new': ['/appointments/new'],
     questions: ['/', ...openQuestions],
     'question-new': ['/questions/new'],
-    'question-edit': ['/questions', press('visits:questions.noteAnswer')],
+    'question-edit': ['/questions', press(/Ferritin/)],
 
     labs: ['/labs'],
     'lab-history': ['/labs', openGlucose],
     'lab-edit': ['/labs', openGlucose, waitForText('labs:history.manual'), press(/92|٩٢|۹۲/)],
     'lab-new': ['/labs/new'],
     'lab-review': ['/', ...openLabReview],
+    'lab-review-edit': ['/', ...openLabReview, press('labs:review.edit')],
 
     pharmacy: ['/pharmacy'],
     'pharmacy-item': ['/pharmacy', press(/Ramipril/)],
@@ -134,6 +158,8 @@ export const SCREENS_BY_PHONE = {
       press('household:invite.create'),
       waitForText('household:invite.codeValidity'),
     ],
+    'shared-reports-empty': ['/', ...openSharedProfile],
+    'shared-meds': ['/meds', ...openSharedProfile],
     profile: ['/household', press(/^Anna$/)],
     'profile-edit': ['/household', press(/^Anna$/), press('profiles:edit')],
     'profile-new': ['/profiles/new'],
@@ -160,6 +186,7 @@ export const SCREENS_BY_PHONE = {
       press('reports:new.submit'),
       waitForRole('button', 'reports:job.changePages'),
     ],
+    'change-pages': ['/', press('reports:job.changePages')],
     'reports-waiting': [
       '/reports/new',
       ...addPhotos,

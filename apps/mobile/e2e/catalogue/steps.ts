@@ -75,3 +75,20 @@ export function chooseFiles(name, createFiles) {
 export function goOffline({ page }) {
   return page.context().setOffline(true);
 }
+
+/** `storageKey` is a setting of the preview's stand-ins. It is removed before the next screen. */
+export function denyPermission(storageKey) {
+  return ({ page }) => page.evaluate((key) => localStorage.setItem(key, 'denied'), storageKey);
+}
+
+export function navigate(route) {
+  return ({ page }) => page.evaluate((href) => globalThis.testHooks.navigate(href), route);
+}
+
+export async function restartApp({ page, fontScale }) {
+  await page.evaluate((scale) => {
+    document.querySelectorAll('button').forEach((button) => (button.dataset.isStale = 'true'));
+    globalThis.testHooks.restartApp(scale);
+  }, fontScale);
+  await page.waitForFunction(() => document.querySelector('button:not([data-is-stale])'));
+}

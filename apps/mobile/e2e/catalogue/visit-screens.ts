@@ -1,7 +1,7 @@
 import { expect, launchApp, test } from '../support/phone';
 import { applyFontScale } from './font-scale';
 import { FIRST_LAUNCH_STEPS, SCREENS_BY_PHONE } from './screens';
-import { findControl } from './steps';
+import { findControl, navigate, restartApp } from './steps';
 
 const START_TIME = new Date('2027-01-11T18:05:00+01:00');
 const DEMO_REPORT_COUNT = 3;
@@ -39,8 +39,8 @@ function waitForIdleDocument(durationMs) {
   });
 }
 
-async function waitUntilRendered(phone, fontScale) {
-  const { page } = phone;
+async function waitUntilRendered(phone) {
+  const { page, fontScale } = phone;
   const skeleton = findControl(phone, 'progressbar', 'common:loading');
   await expect(async () => {
     await page.evaluate(waitForIdleDocument, IDLE_DURATION_MS);
@@ -69,17 +69,14 @@ async function startPhone(phone, phoneKind, preferences) {
   }
 }
 
-async function openScreen(phone, [route, ...steps], fontScale) {
-  const { page } = phone;
-  await page.context().setOffline(false);
-  await page.evaluate((scale) => {
-    document.querySelectorAll('button').forEach((button) => (button.dataset.isStale = 'true'));
-    globalThis.testHooks.restartApp(scale);
-  }, fontScale);
-  await page.waitForFunction(() => document.querySelector('button:not([data-is-stale])'));
-  await page.evaluate((href) => globalThis.testHooks.navigate(href), route);
-  for (const step of steps) await step(phone);
-  await waitUntilRendered(phone, fontScale);
+async function openScreen(phone, [route, ...steps]) {
+  await phone.page.context().setOffline(false);
+  await phone.page.evaluate(() => {
+    localStorage.removeItem('dev.cameraPermission');
+    localStorage.removeItem('dev.notificationPermission');
+  });
+  for (const step of [restartApp, navigate(route), ...steps]) await step(phone);
+  await waitUntilRendered(phone);
 }
 
 /** Defines tests that open each screen in a variant, and call `onScreen(page, screenName)` there. */
@@ -91,13 +88,13 @@ export function visitScreens(variantName, onScreen) {
 
     test(`${variantName}: ${phoneKind} phone`, async ({ page }) => {
       test.setTimeout(TEST_TIMEOUT_MS);
-      const phone = { page, language: preferences.language ?? 'en' };
+      const phone = { page, fontScale, language: preferences.language ?? 'en' };
       if (viewport) await page.setViewportSize(viewport);
       await startPhone(phone, phoneKind, preferences);
       page.setDefaultTimeout(15_000);
       for (const [name, entry] of entries) {
         // One unreachable screen must not hide the results of the others.
-        const error = await openScreen(phone, entry, fontScale).catch((cause) => cause.message);
+        const error = await openScreen(phone, entry).catch((cause) => cause.message);
         expect.soft(error, `${name} opens`).toBeUndefined();
         if (!error) await onScreen(page, name);
       }
