@@ -115,3 +115,16 @@ test("an appointment's reminder opens it", async ({ home }) => {
 
   await expect(home.getByRole('heading', { name: 'Cardiology' })).toBeVisible();
 });
+
+test('a log is undone from the toast above the open sheet', async ({ meds }) => {
+  await addMedication(meds);
+  await openTab(meds, 'Calendar');
+  await pressButton(meds, /08:00 · 1 dose/);
+  await pressButton(meds.getByRole('dialog'), /^Ramipril/);
+  await pressButton(meds, 'Taken');
+  await expect(getDoseGroup(meds.getByRole('dialog'), '08:00')).toContainText('Taken');
+
+  await pressButton(meds.getByRole('status'), 'Undo');
+
+  await expect(getDoseGroup(meds.getByRole('dialog'), '08:00')).not.toContainText('Taken');
+});

@@ -98,3 +98,10 @@ test("schedules only the report's medication whose frequency the user chose", as
   await expect(getDoseGroup(home, '08:00')).toContainText('Ramipril');
   await expect(getDoseGroup(home, '08:00')).not.toContainText('Apixaban');
 });
+
+test('warns that a strength from the PZN table can differ', async ({ meds }) => {
+  await openPackageScanner(meds);
+  await pressButton(meds, 'Ramipril, DataMatrix');
+
+  await expect(meds.getByText(/come from a product list/)).toBeVisible();
+});

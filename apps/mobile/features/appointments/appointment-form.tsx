@@ -5,9 +5,10 @@ import { useTranslation } from 'react-i18next';
 import {
   Button,
   CardList,
-  DateTimeField,
   DiscardGuard,
+  FormDateTimeField,
   FormTextField,
+  OptionField,
   Screen,
   ScreenHeader,
 } from '@/components/ui';
@@ -17,7 +18,6 @@ import { ShareSwitch } from '@/features/sharing';
 import { getDurationLabel, getReminderLabel } from './appointment-labels';
 import { getReminderInstant } from './appointment-rules';
 import { useSaveAppointment } from './appointments.queries';
-import { OptionField } from './option-field';
 import { toStartsAt, useAppointmentForm, type AppointmentFormValues } from './use-appointment-form';
 
 const DURATION_MINUTES = [15, 30, 45, 60, 90, 120, 180, 240, 480];
@@ -66,6 +66,7 @@ export function AppointmentForm({ title, defaultValues }: AppointmentFormProps):
         name="title"
         label={t('title')}
         placeholder={t('titleExample')}
+        autoFocus={defaultValues.title === ''}
       />
       {profiles.length > 1 && (
         <OptionField
@@ -76,18 +77,13 @@ export function AppointmentForm({ title, defaultValues }: AppointmentFormProps):
           onChange={(value) => setValue('profileId', value, CHANGE_OPTIONS)}
         />
       )}
-      <DateTimeField
-        mode="date"
-        label={t('date')}
-        value={localDate}
-        onChange={(value) => setValue('localDate', value, CHANGE_OPTIONS)}
-      />
-      <DateTimeField
+      <FormDateTimeField control={control} name="localDate" mode="date" label={t('date')} />
+      <FormDateTimeField
+        control={control}
+        name="time"
         mode="time"
         label={t('time')}
         hint={isInPast ? t('inPast') : undefined}
-        value={time}
-        onChange={(value) => setValue('time', value, CHANGE_OPTIONS)}
       />
       <OptionField
         label={t('duration')}

@@ -1,12 +1,11 @@
 import { router, useLocalSearchParams } from 'expo-router';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
   Button,
   CardList,
-  ConfirmSheet,
-  IconButton,
+  DeleteButton,
   ListRow,
   MissingRecordScreen,
   navigateBack,
@@ -34,11 +33,9 @@ function OwnAppointmentScreen({ appointment }: { appointment: Appointment }): Re
   const { id, profileId, remindMin } = appointment;
   const profile = useProfiles().data?.find((candidate) => candidate.id === profileId);
   const deleteAppointment = useDeleteAppointment(id);
-  const [isDeleting, setIsDeleting] = useState(false);
 
-  function confirmDeletion(): void {
+  function deleteAndLeave(): void {
     deleteAppointment.mutate();
-    setIsDeleting(false);
     navigateBack();
   }
 
@@ -48,10 +45,11 @@ function OwnAppointmentScreen({ appointment }: { appointment: Appointment }): Re
         <ScreenHeader
           title={t('appointment')}
           trailing={
-            <IconButton
-              icon="trash-outline"
-              label={tCommon('delete')}
-              onPress={() => setIsDeleting(true)}
+            <DeleteButton
+              variant="icon"
+              title={t('deleteTitle')}
+              message={t('deleteMessage')}
+              onDelete={deleteAndLeave}
             />
           }
         />
@@ -80,16 +78,6 @@ function OwnAppointmentScreen({ appointment }: { appointment: Appointment }): Re
         />
         <RecordShareSwitch category="appointments" recordId={id} />
       </CardList>
-      {isDeleting && (
-        <ConfirmSheet
-          title={t('deleteTitle')}
-          message={t('deleteMessage')}
-          confirmLabel={tCommon('delete')}
-          isDestructive
-          onConfirm={confirmDeletion}
-          onClose={() => setIsDeleting(false)}
-        />
-      )}
     </Screen>
   );
 }

@@ -5,5 +5,4 @@ export type * from './appointment.types';
 export * from './appointments.queries';
 export * from './appointments.repository';
 export { EditAppointmentScreen } from './edit-appointment-screen';
-export { OptionField } from './option-field';
 export { NewAppointmentScreen } from './new-appointment-screen';

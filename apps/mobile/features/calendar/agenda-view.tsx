@@ -2,15 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import {
-  CardList,
-  Column,
-  EmptyState,
-  LIST_CONTENT_STYLE,
-  QueryFallback,
-  Row,
-  Text,
-} from '@/components/ui';
+import { Column, EmptyState, LIST_CONTENT_STYLE, QueryFallback, Row, Text } from '@/components/ui';
 import { shiftDate } from '@/features/medications';
 import { useFormatter } from '@/lib/i18n';
 
@@ -22,7 +14,7 @@ import {
   type DoseEntry,
 } from './calendar-entries';
 import { useAgendaData } from './calendar.queries';
-import { EntryRow } from './entry-row';
+import { EntryList } from './entry-list';
 import type { CalendarScope } from './use-calendar-scope';
 
 function DayHeading({ localDate, today }: { localDate: string; today: string }): ReactElement {
@@ -104,17 +96,12 @@ export function AgendaView({
       renderItem={({ item: [localDate, entries] }) => (
         <Column gap={8} style={{ paddingTop: 18 }}>
           <DayHeading localDate={localDate} today={today} />
-          <CardList>
-            {entries.map((entry) => (
-              <EntryRow
-                key={entry.key}
-                entry={entry}
-                now={now}
-                profileName={scope.profileNames.get(entry.profileId)}
-                onOpenDoses={onOpenDoses}
-              />
-            ))}
-          </CardList>
+          <EntryList
+            entries={entries}
+            profileNames={scope.profileNames}
+            now={now}
+            onOpenDoses={onOpenDoses}
+          />
         </Column>
       )}
     />

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 
-import { QueryFallback, Sheet } from '@/components/ui';
+import { Button, Sheet } from '@/components/ui';
 import { DoseList, openMedication, useIntakeActions } from '@/features/medications';
 import { useFormatter } from '@/lib/i18n';
 
@@ -21,10 +22,13 @@ export function DoseEntrySheet({
   profileName,
   onClose,
 }: DoseEntrySheetProps): ReactElement {
+  const { t } = useTranslation();
   const { formatDate } = useFormatter();
   const actions = useIntakeActions();
   const query = useDayDoses([entry.profileId], entry.localDate);
-  const doses = query.data?.filter(({ time }) => time >= entry.time && time <= entry.endTime);
+  const doses = (query.data ?? entry.doses).filter(
+    ({ time }) => time >= entry.time && time <= entry.endTime,
+  );
 
   function showMedication(medicationId: string): void {
     onClose();
@@ -36,12 +40,9 @@ export function DoseEntrySheet({
       overline={profileName}
       title={formatDate(entry.localDate, 'weekdayDayMonth')}
       onClose={onClose}
+      footer={<Button variant="secondary" label={t('done')} onPress={onClose} />}
     >
-      {doses ? (
-        <DoseList doses={doses} now={now} actions={actions} onOpenMedication={showMedication} />
-      ) : (
-        <QueryFallback query={query} />
-      )}
+      <DoseList doses={doses} now={now} actions={actions} onOpenMedication={showMedication} />
     </Sheet>
   );
 }

@@ -1,5 +1,5 @@
 import { getCalendars } from 'expo-localization';
-import { useMemo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -13,7 +13,8 @@ const MAX_FONT_SCALE = 1.4;
 
 interface DayCellProps {
   localDate: string;
-  appointmentCount: number;
+  label: string;
+  hasAppointments: boolean;
   hasDoses: boolean;
   isSelected: boolean;
   isToday: boolean;
@@ -22,31 +23,20 @@ interface DayCellProps {
 
 function DayCell({
   localDate,
-  appointmentCount,
+  label,
+  hasAppointments,
   hasDoses,
   isSelected,
   isToday,
   onSelect,
 }: DayCellProps): ReactElement {
-  const { t } = useTranslation(['calendar', 'sharing']);
-  const { formatDate } = useFormatter();
   const palette = usePalette();
-  const dateLabel = useMemo(
-    () => formatDate(localDate, 'weekdayDayMonth'),
-    [formatDate, localDate],
-  );
-  const labelParts = [
-    dateLabel,
-    isToday && t('today'),
-    appointmentCount > 0 && t('appointments', { count: appointmentCount }),
-    hasDoses && t('sharing:categories.meds'),
-  ];
   const idleTextColor = isToday ? 'primary' : 'text';
   return (
     <Touchable
       role="radio"
       aria-checked={isSelected}
-      aria-label={labelParts.filter(Boolean).join(', ')}
+      aria-label={label}
       onPress={() => onSelect(localDate)}
       style={[
         styles.cell,
@@ -63,7 +53,7 @@ function DayCell({
         {Number(localDate.slice(-2))}
       </Text>
       <Row gap={3} style={styles.marks}>
-        {appointmentCount > 0 && (
+        {hasAppointments && (
           <View
             style={[
               styles.appointmentMark,
@@ -100,9 +90,35 @@ export function MonthGrid({
   doseDates,
   onSelect,
 }: MonthGridProps): ReactElement {
+  const { t } = useTranslation(['calendar', 'sharing']);
   const { formatDate } = useFormatter();
   const month = getMonthRange(selectedDate);
   const weeks = listWeeks(month, toWeekStartDay(getCalendars()[0].firstWeekday));
+
+  function renderDay(localDate: string): ReactElement {
+    if (!isInRange(localDate, month)) return <View key={localDate} style={styles.column} />;
+    const appointmentCount = appointmentDates.filter((date) => date === localDate).length;
+    const hasDoses = doseDates.includes(localDate);
+    const labelParts = [
+      formatDate(localDate, 'weekdayDayMonth'),
+      localDate === today && t('today'),
+      appointmentCount > 0 && t('appointments', { count: appointmentCount }),
+      hasDoses && t('sharing:categories.meds'),
+    ];
+    return (
+      <DayCell
+        key={localDate}
+        localDate={localDate}
+        label={labelParts.filter(Boolean).join(', ')}
+        hasAppointments={appointmentCount > 0}
+        hasDoses={hasDoses}
+        isSelected={localDate === selectedDate}
+        isToday={localDate === today}
+        onSelect={onSelect}
+      />
+    );
+  }
+
   return (
     <Column role="radiogroup" aria-label={formatDate(selectedDate, 'monthYear')}>
       <Row aria-hidden gap={0} style={styles.weekdays}>
@@ -122,21 +138,7 @@ export function MonthGrid({
       </Row>
       {weeks.map((week) => (
         <Row key={week[0]} gap={0}>
-          {week.map((localDate) =>
-            isInRange(localDate, month) ? (
-              <DayCell
-                key={localDate}
-                localDate={localDate}
-                appointmentCount={appointmentDates.filter((date) => date === localDate).length}
-                hasDoses={doseDates.includes(localDate)}
-                isSelected={localDate === selectedDate}
-                isToday={localDate === today}
-                onSelect={onSelect}
-              />
-            ) : (
-              <View key={localDate} style={styles.column} />
-            ),
-          )}
+          {week.map(renderDay)}
         </Row>
       ))}
     </Column>

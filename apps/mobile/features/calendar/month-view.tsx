@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import {
   Button,
   Card,
-  CardList,
   Column,
   IconButton,
   QueryFallback,
@@ -18,7 +17,7 @@ import { useFormatter } from '@/lib/i18n';
 import { AddAppointmentButton } from './add-appointment-button';
 import { getAppointmentDate, listEntries, type DoseEntry } from './calendar-entries';
 import { useDayDoses, useMonthData } from './calendar.queries';
-import { EntryRow } from './entry-row';
+import { EntryList } from './entry-list';
 import { MonthGrid } from './month-grid';
 import { getMonthRange, shiftMonth } from './month-rules';
 import type { CalendarScope } from './use-calendar-scope';
@@ -93,28 +92,24 @@ export function MonthView({
           title={`${formatDate(selectedDate, 'shortWeekday')} ${formatDate(selectedDate, 'dayMonth')}`}
           trailing={scope.canAddAppointment && <AddAppointmentButton localDate={selectedDate} />}
         />
-        {unsettledQuery ? (
-          <QueryFallback query={unsettledQuery} />
-        ) : (
-          <CardList>
-            {entries.map((entry) => (
-              <EntryRow
-                key={entry.key}
-                entry={entry}
-                now={now}
-                profileName={scope.profileNames.get(entry.profileId)}
-                onOpenDoses={onOpenDoses}
-              />
-            ))}
-            {entries.length === 0 && (
-              <Text color="secondary" isCentered style={{ paddingVertical: 22 }}>
-                {t('emptyDay')}
-              </Text>
-            )}
-          </CardList>
+        {unsettledQuery?.isError && <QueryFallback query={unsettledQuery} />}
+        {entries.length > 0 && (
+          <EntryList
+            entries={entries}
+            profileNames={scope.profileNames}
+            now={now}
+            onOpenDoses={onOpenDoses}
+          />
+        )}
+        {!unsettledQuery && entries.length === 0 && (
+          <Card>
+            <Text color="secondary" isCentered style={{ paddingVertical: 8 }}>
+              {t('emptyDay')}
+            </Text>
+          </Card>
         )}
       </Column>
-      {footer}
+      {!unsettledQuery && footer}
     </ScrollContent>
   );
 }

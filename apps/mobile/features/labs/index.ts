@@ -1,5 +1,4 @@
 export { getParameterName } from './analytes/analyte-lookup';
-export { DeleteButton } from './form/delete-button';
 export { EditLabValueScreen } from './form/edit-lab-value-screen';
 export { NewLabValueScreen } from './form/new-lab-value-screen';
 export { LabHistoryScreen, SharedLabHistoryScreen } from './history/history-screen';

@@ -21,6 +21,8 @@ export interface ScannedPackage {
   form: ProductForm | null;
   /** `yyyy-MM-dd`. */
   expiryDate: string | null;
+  /** The table's strength can differ from the package's, such as that of the free base. */
+  isLabelFromTable: boolean;
 }
 
 const EMPTY_PACKAGE: ScannedPackage = {
@@ -29,6 +31,7 @@ const EMPTY_PACKAGE: ScannedPackage = {
   strength: null,
   form: null,
   expiryDate: null,
+  isLabelFromTable: false,
 };
 
 interface PackageScannerProps {
@@ -51,7 +54,8 @@ export function PackageScanner({ onScan, onClose }: PackageScannerProps): ReactE
   const lookUpPackage = useAppMutation(async ({ database }, values: Partial<ScannedPackage>) => {
     const product = values.pzn ? await findProduct(database, values.pzn) : null;
     const { name, strength, form } = product ?? EMPTY_PACKAGE;
-    return { ...EMPTY_PACKAGE, name: name || null, strength, form, ...values };
+    const isLabelFromTable = product?.origin === 'table' && Boolean(name || strength);
+    return { ...EMPTY_PACKAGE, name: name || null, strength, form, isLabelFromTable, ...values };
   });
   const recognizeText = useAppMutation(
     async (_dependencies, view: ScannerViewHandle) => parsePackageText(await view.recognizeText()),

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { OptionField, useAppointment, useUpcomingAppointments } from '@/features/appointments';
+import { OptionField } from '@/components/ui';
+import { useAppointment, useUpcomingAppointments } from '@/features/appointments';
 import { joinTexts } from '@/features/medications';
 import { useFormatter } from '@/lib/i18n';
 

@@ -4,10 +4,9 @@ import { useTranslation } from 'react-i18next';
 
 import {
   Button,
-  ConfirmSheet,
+  DeleteButton,
   DiscardGuard,
   FormTextField,
-  IconButton,
   MissingRecordScreen,
   Screen,
   ScreenHeader,
@@ -28,7 +27,6 @@ function EditQuestionForm({ question }: { question: Question }): ReactElement {
   const { t } = useTranslation(['visits', 'common']);
   const { control, handleSubmit, formState } = useQuestionForm(question);
   const [appointmentId, setAppointmentId] = useState(question.appointmentId);
-  const [isDeleting, setIsDeleting] = useState(false);
   const update = useAppMutation(({ database }, values: QuestionFormValues) =>
     database.runTransaction(async (transaction) => {
       await updateQuestion(transaction, question.id, values);
@@ -37,11 +35,6 @@ function EditQuestionForm({ question }: { question: Question }): ReactElement {
   );
   const deletion = useAppMutation(({ database }) => deleteQuestion(database, question.id));
 
-  function confirmDeletion(): void {
-    setIsDeleting(false);
-    deletion.mutate();
-  }
-
   return (
     <Screen
       header={
@@ -49,10 +42,11 @@ function EditQuestionForm({ question }: { question: Question }): ReactElement {
           title={t('questions.question')}
           backIcon="close"
           trailing={
-            <IconButton
-              icon="trash-outline"
-              label={t('common:delete')}
-              onPress={() => setIsDeleting(true)}
+            <DeleteButton
+              variant="icon"
+              title={t('questions.deleteTitle')}
+              message={question.text}
+              onDelete={deletion.mutate}
             />
           }
         />
@@ -68,16 +62,6 @@ function EditQuestionForm({ question }: { question: Question }): ReactElement {
       <FormTextField control={control} name="text" label={t('questions.question')} multiline />
       <FormTextField control={control} name="answer" label={t('questions.answer')} multiline />
       <AppointmentField question={question} value={appointmentId} onChange={setAppointmentId} />
-      {isDeleting && (
-        <ConfirmSheet
-          title={t('questions.deleteTitle')}
-          message={question.text}
-          confirmLabel={t('common:delete')}
-          isDestructive
-          onConfirm={confirmDeletion}
-          onClose={() => setIsDeleting(false)}
-        />
-      )}
       <DiscardGuard
         hasChanges={formState.isDirty || appointmentId !== question.appointmentId}
         isSaved={update.isSuccess || deletion.isSuccess}

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import {
   Button,
   CardList,
+  DeleteButton,
   DiscardGuard,
   ListRow,
   MissingRecordScreen,
@@ -15,7 +16,6 @@ import { RecordShareSwitch } from '@/features/sharing';
 
 import type { LabValue } from '../lab.types';
 import { useDeleteLabValue, useLabValue, useUpdateLabValue } from '../labs.queries';
-import { DeleteButton } from './delete-button';
 import { ReadingFields } from './reading-fields';
 import { useReadingForm } from './use-reading-form';
 
@@ -45,7 +45,7 @@ function EditLabValueForm({ labValue }: { labValue: LabValue }): ReactElement {
       <DeleteButton
         title={t('deletion.title')}
         message={t('deletion.message')}
-        deletion={deletion}
+        onDelete={deletion.mutate}
       />
       <DiscardGuard
         hasChanges={form.formState.isDirty}

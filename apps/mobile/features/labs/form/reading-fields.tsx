@@ -6,7 +6,7 @@ import {
   Chip,
   ChipScroller,
   Column,
-  DateTimeField,
+  FormDateTimeField,
   FormTextField,
   Row,
   TextField,
@@ -131,19 +131,7 @@ export function ReadingFields({
         keyboardType="numbers-and-punctuation"
         autoCapitalize="none"
       />
-      <Controller
-        control={control}
-        name="takenAt"
-        render={({ field, fieldState }) => (
-          <DateTimeField
-            mode="date"
-            label={t('form.date')}
-            value={field.value}
-            onChange={field.onChange}
-            error={fieldState.error?.message}
-          />
-        )}
-      />
+      <FormDateTimeField control={control} name="takenAt" mode="date" label={t('form.date')} />
     </>
   );
 }

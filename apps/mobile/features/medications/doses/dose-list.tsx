@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useDeferredValue, useState, type ReactElement } from 'react';
 
 import { Column } from '@/components/ui';
 
@@ -8,6 +8,9 @@ import { DoseGroupCard } from './dose-group-card';
 import { groupDosesByTime, serializeDoseKey } from './dose-rules';
 import { DoseSheet } from './dose-sheet';
 import { useIntakeActions, type IntakeActions } from './use-intake-actions';
+
+/** Fills the tallest screen. Further doses render in the background, after the first paint. */
+const INITIAL_DOSE_COUNT = 14;
 
 interface DoseListProps {
   doses: Dose[];
@@ -20,10 +23,11 @@ interface DoseListProps {
 /** One day's doses, grouped by time. Reads and writes no data itself. */
 export function DoseList({ doses, now, actions, onOpenMedication }: DoseListProps): ReactElement {
   const [selectedKey, setSelectedKey] = useState<string | null>(null);
+  const renderedCount = useDeferredValue(Infinity, INITIAL_DOSE_COUNT);
   const selectedDose = doses.find((dose) => serializeDoseKey(dose) === selectedKey);
   return (
     <Column gap={16}>
-      {groupDosesByTime(doses).map((group) => (
+      {groupDosesByTime(doses.slice(0, renderedCount)).map((group) => (
         <DoseGroupCard
           key={group.localDate + group.time}
           group={group}

@@ -43,6 +43,7 @@ export function DoseRow({
   const { formatAmount } = useMedicationText();
   const { medication, intake } = dose;
   const isHistory = variant === 'history';
+  const amountText = formatAmount(dose.amount, dose.unit);
   const content = (
     <Row style={{ paddingVertical: variant === 'regular' ? 12 : 8 }}>
       {!isHistory && (
@@ -59,7 +60,7 @@ export function DoseRow({
           </Text>
           <Text variant="caption" color="secondary" style={{ maxWidth: '100%' }}>
             {joinTexts(
-              formatAmount(dose.amount, dose.unit),
+              dose.unit ? amountText : `${t('fields.amount')}: ${amountText}`,
               isHistory ? dose.strength : !intake && medication.instructions,
               dose.isExtra && medication.frequency.type !== 'as_needed' && t('dose.extra'),
             )}

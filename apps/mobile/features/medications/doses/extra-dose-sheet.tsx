@@ -5,11 +5,10 @@ import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { Button, FormTextField, Sheet } from '@/components/ui';
+import { Button, FormDateTimeField, FormTextField, Sheet } from '@/components/ui';
 import { toClockTime, toLocalDate } from '@/lib/dates';
 import { useFormatter } from '@/lib/i18n';
 
-import { FormDateTimeField } from '../form/form-date-time-field';
 import { createAmountSchema } from '../form/medication-schema';
 import { getMedicationTitle } from '../medication-text';
 import type { DoseValues, Medication } from '../medication.types';

@@ -2,10 +2,9 @@ import type { ReactElement } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Button, CardList, FormTextField, SwitchRow } from '@/components/ui';
+import { Button, CardList, FormDateTimeField, FormTextField, SwitchRow } from '@/components/ui';
 
 import { hasClockTimes } from '../schedule/schedule-rules';
-import { FormDateTimeField } from './form-date-time-field';
 import type { MedicationFieldsProps } from './use-medication-form';
 
 export function DetailFields({ form }: MedicationFieldsProps): ReactElement {

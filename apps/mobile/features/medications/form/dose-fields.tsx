@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useController, useFieldArray, useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -6,45 +6,32 @@ import {
   Button,
   Card,
   Column,
+  FormDateTimeField,
   FormTextField,
   IconButton,
-  OptionSheet,
+  OptionField,
   Row,
-  SelectField,
 } from '@/components/ui';
 import { useFormatter } from '@/lib/i18n';
 
 import { DOSE_UNITS } from '../medication.types';
 import { hasClockTimes } from '../schedule/schedule-rules';
 import { useMedicationText } from '../use-medication-text';
-import { FormDateTimeField } from './form-date-time-field';
 import { createAmountSchema, suggestSlot } from './medication-schema';
 import type { MedicationFieldsProps } from './use-medication-form';
 
 function UnitField({ form }: MedicationFieldsProps): ReactElement {
-  const { t } = useTranslation(['medications', 'common']);
+  const { t } = useTranslation('medications');
   const { formatUnit } = useMedicationText();
   const { field } = useController({ control: form.control, name: 'unit' });
-  const [isExpanded, setIsExpanded] = useState(false);
   const units = [...new Set([...DOSE_UNITS, ...(field.value ? [field.value] : [])])];
   return (
-    <>
-      <SelectField
-        label={t('fields.unit')}
-        valueText={field.value ? formatUnit(field.value) : t('common:notSet')}
-        isExpanded={isExpanded}
-        onPress={() => setIsExpanded(true)}
-      />
-      {isExpanded && (
-        <OptionSheet
-          title={t('fields.unit')}
-          options={units.map((unit) => ({ value: unit, title: formatUnit(unit) }))}
-          value={field.value}
-          onSelect={field.onChange}
-          onClose={() => setIsExpanded(false)}
-        />
-      )}
-    </>
+    <OptionField
+      label={t('fields.unit')}
+      options={units.map((unit) => ({ value: unit, title: formatUnit(unit) }))}
+      value={field.value}
+      onChange={field.onChange}
+    />
   );
 }
 

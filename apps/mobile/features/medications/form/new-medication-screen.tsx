@@ -41,7 +41,9 @@ const STEPS = [
 ] as const;
 
 /** The package scanner fills these in. */
-type NewMedicationParams = Partial<Record<'name' | 'strength' | 'form' | 'pzn' | 'source', string>>;
+type NewMedicationParams = Partial<
+  Record<'name' | 'strength' | 'form' | 'pzn' | 'source' | 'labelOrigin', string>
+>;
 
 export function NewMedicationScreen(): ReactElement {
   const { t } = useTranslation(['medications', 'common']);
@@ -109,7 +111,11 @@ export function NewMedicationScreen(): ReactElement {
           stepIndex={stepIndex}
           stepCount={STEPS.length}
         />
-        <Fields form={form} />
+        {isFirstStep ? (
+          <NameFields form={form} isLabelFromTable={params.labelOrigin === 'table'} />
+        ) : (
+          <Fields form={form} />
+        )}
       </ScrollContent>
       <DiscardGuard hasChanges={form.formState.isDirty} isSaved={createMedication.isSuccess} />
     </Screen>

@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { useState, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -14,9 +15,12 @@ import {
   Text,
 } from '@/components/ui';
 import { toLocalDate } from '@/lib/dates';
+import { selectProfile } from '@/store/active-profile';
 
+import { useMedsTab } from '../medication-navigation';
 import { useMedications } from '../medications.queries';
 import { ClockTimesRow } from './clock-times-row';
+import { DailyRemindersRow } from './daily-reminders-row';
 import { useImportLines } from './import.queries';
 import type { ImportLine, ImportSource, LineEdits } from './import.types';
 import { createPreview, DEFAULT_CLOCK_TIMES, getMissingInput } from './preview-rules';
@@ -44,7 +48,7 @@ export function ImportPreview({
   isCompleteList,
   children,
 }: ImportPreviewProps): ReactElement {
-  const { t } = useTranslation(['medicationImport', 'common']);
+  const { t } = useTranslation(['medicationImport', 'medications']);
   const medicationsQuery = useMedications(profileId);
   const importLines = useImportLines();
   const [editsByIndex, setEditsByIndex] = useState<Record<number, LineEdits>>({});
@@ -65,6 +69,21 @@ export function ImportPreview({
     setEditsByIndex((current) => ({ ...current, [index]: { ...current[index], ...edits } }));
   }
 
+  function openMedicationList(): void {
+    selectProfile(profileId);
+    useMedsTab.setState({ section: 'medications' });
+    router.dismissTo('/meds');
+  }
+
+  function confirmImport(): void {
+    // An import from a report returns to that report, where the result is not visible.
+    const action = { label: t('medications:all'), onPress: openMedicationList };
+    showToast({
+      text: t('imported', { count: selectedCount }),
+      action: source === 'report' ? action : undefined,
+    });
+  }
+
   function submitImport(): void {
     const missingInput = preview.lines.map(getMissingInput).find((input) => input !== null);
     if (missingInput) {
@@ -73,7 +92,7 @@ export function ImportPreview({
     }
     importLines.mutate(
       { profileId, source, lines: preview.lines, medicationIdsToStop },
-      { onSuccess: () => showToast({ text: t('imported', { count: selectedCount }) }) },
+      { onSuccess: confirmImport },
     );
   }
 
@@ -96,7 +115,8 @@ export function ImportPreview({
         <EmptyState icon="medical" title={t('empty.title')} text={t('empty.text')} />
       ) : (
         <>
-          <Overline>{t(`${source}.compare`)}</Overline>
+          {source === 'report' && <DailyRemindersRow lines={preview.lines} onEdit={editLine} />}
+          <Overline role="heading">{t(`${source}.compare`)}</Overline>
           <CardList>
             {preview.lines.map((previewLine, index) => (
               <PreviewRow

@@ -58,7 +58,7 @@ export function LineDosing({ previewLine, source, today, onEdit }: LineProps): R
       {isSelected &&
         source === 'report' &&
         (restriction === null || (isSchedulable && edits.endDate)) && (
-          <Row role="radiogroup" gap={8} isWrapping>
+          <Row role="radiogroup" aria-label={line.name} gap={8} isWrapping>
             {(['daily', 'as_needed', 'unscheduled'] as const).map((frequencyType) => (
               <Chip
                 key={frequencyType}
@@ -93,7 +93,7 @@ export function LineMatch({ previewLine, onEdit }: LineProps): ReactElement | nu
         {t('line.before', { dose: describeSchedule(match.medication) })}
       </Text>
       {isSimilar && isSelected && (
-        <Row role="radiogroup" gap={8} isWrapping>
+        <Row role="radiogroup" aria-label={previewLine.line.name} gap={8} isWrapping>
           {[true, false].map((isReplacing) => (
             <Chip
               key={String(isReplacing)}

@@ -12,9 +12,12 @@ export function ScanPackageScreen(): ReactElement {
 
   function openForm(scannedPackage: ScannedPackage): void {
     const { pzn } = scannedPackage;
-    const { name, strength, form } =
-      (pzn && findNamedMedication(medications, pzn)) || scannedPackage;
-    const knownValues = Object.entries({ name, strength, form, pzn }).filter(([, value]) => value);
+    const knownMedication = pzn ? findNamedMedication(medications, pzn) : undefined;
+    const { name, strength, form } = knownMedication ?? scannedPackage;
+    const labelOrigin = !knownMedication && scannedPackage.isLabelFromTable && 'table';
+    const knownValues = Object.entries({ name, strength, form, pzn, labelOrigin }).filter(
+      ([, value]) => value,
+    );
     router.replace({
       pathname: '/medications/new',
       params: { ...Object.fromEntries(knownValues), source: 'package' },

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui';
+import { SharedBadge, useSharedRecordIds } from '@/features/sharing';
 
 import { openMedication } from '../medication-navigation';
 import { MedicationRow } from '../medication-row';
@@ -16,12 +17,20 @@ interface AllMedicationsProps {
   today: string;
 }
 
-function renderRow(medication: Medication): ReactElement {
-  return <MedicationRow medication={medication} onPress={() => openMedication(medication.id)} />;
-}
-
 export function AllMedications({ medications, today }: AllMedicationsProps): ReactElement {
   const { t } = useTranslation('medications');
+  const sharedRecordIds = useSharedRecordIds();
+
+  function renderRow(medication: Medication): ReactElement {
+    return (
+      <MedicationRow
+        medication={medication}
+        trailing={sharedRecordIds.has(medication.id) ? <SharedBadge /> : undefined}
+        onPress={() => openMedication(medication.id)}
+      />
+    );
+  }
+
   return (
     <>
       <AddActions />

@@ -5,12 +5,12 @@ import { useTranslation } from 'react-i18next';
 import {
   Button,
   CardList,
+  DeleteButton,
   DiscardGuard,
   MissingRecordScreen,
   Screen,
   ScreenHeader,
 } from '@/components/ui';
-import { DeleteButton } from '@/features/labs';
 import { RecordShareSwitch } from '@/features/sharing';
 
 import { useDeletePharmacyItem, usePharmacyItem, useUpdatePharmacyItem } from '../pharmacy.queries';
@@ -39,7 +39,7 @@ function EditItemForm({ item }: { item: PharmacyItem }): ReactElement {
       <DeleteButton
         title={t('deletion.title')}
         message={t('deletion.message', { name: item.name })}
-        deletion={deletion}
+        onDelete={deletion.mutate}
       />
       <DiscardGuard hasChanges={isDirty} isSaved={update.isSuccess || deletion.isSuccess} />
     </Screen>

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { Controller, useWatch } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Chip, ChipScroller, Column, Field, FormTextField, Row } from '@/components/ui';
+import { Banner, Chip, ChipScroller, Column, Field, FormTextField, Row } from '@/components/ui';
 import { useFormatter } from '@/lib/i18n';
 
 import { parseExpiry } from '../expiry';
@@ -14,8 +14,13 @@ import { MedicationLinkField } from './medication-link-field';
 import { QuantityField } from './quantity-field';
 import type { ItemForm } from './use-item-form';
 
-export function ItemFields({ form }: { form: ItemForm }): ReactElement {
-  const { t } = useTranslation('pharmacy');
+interface ItemFieldsProps {
+  form: ItemForm;
+  isLabelFromTable?: boolean;
+}
+
+export function ItemFields({ form, isLabelFromTable }: ItemFieldsProps): ReactElement {
+  const { t } = useTranslation(['pharmacy', 'medicationImport']);
   const { formatDate } = useFormatter();
   const { formatUnit } = useStockText();
   const { control, setValue } = form;
@@ -25,25 +30,15 @@ export function ItemFields({ form }: { form: ItemForm }): ReactElement {
 
   return (
     <>
+      {isLabelFromTable && <Banner tone="warning" text={t('medicationImport:label.fromTable')} />}
       <FormTextField
         control={control}
         name="name"
         label={t('form.name')}
         hint={pzn ? `PZN ${pzn}` : undefined}
-        icon="medkit-outline"
+        icon={isLabelFromTable ? 'pencil' : 'medkit-outline'}
       />
-      <Controller
-        control={control}
-        name="quantity"
-        render={({ field, fieldState }) => (
-          <QuantityField
-            value={field.value}
-            unit={unit}
-            onChange={field.onChange}
-            error={fieldState.error?.message}
-          />
-        )}
-      />
+      <QuantityField control={control} name="quantity" unit={unit} />
       <Field label={t('form.unit')}>
         <Row role="radiogroup" aria-label={t('form.unit')} isWrapping gap={8}>
           {STOCK_UNITS.map((stockUnit) => (

@@ -1,8 +1,8 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Banner, OptionSheet, SelectField, type Option } from '@/components/ui';
+import { Banner, OptionField, type Option } from '@/components/ui';
 import { getMedicationTitle, isMedicationCurrent } from '@/features/medications';
 import { toLocalDate } from '@/lib/dates';
 
@@ -12,7 +12,6 @@ import type { ItemForm } from './use-item-form';
 /** Selects the medication whose doses count the item down. Hidden while there is none. */
 export function MedicationLinkField({ form }: { form: ItemForm }): ReactElement | null {
   const { t } = useTranslation('pharmacy');
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
   const [medicationId, unit] = useWatch({ control: form.control, name: ['medicationId', 'unit'] });
   const medications = (useLinkableMedications() ?? []).filter(
     (medication) =>
@@ -42,27 +41,15 @@ export function MedicationLinkField({ form }: { form: ItemForm }): ReactElement 
 
   return (
     <>
-      <SelectField
+      <OptionField
         label={t('form.medication')}
         hint={isUnitMismatched ? undefined : t('form.medicationHint')}
         icon="link-outline"
-        valueText={
-          linked
-            ? `${getMedicationTitle(linked.name, linked.strength)} · ${linked.profileName}`
-            : t('form.noMedication')
-        }
-        onPress={() => setIsSheetOpen(true)}
+        options={options}
+        value={medicationId}
+        onChange={linkMedication}
       />
       {isUnitMismatched && <Banner tone="warning" text={t('form.unitMismatch')} />}
-      {isSheetOpen && (
-        <OptionSheet
-          title={t('form.medication')}
-          options={options}
-          value={medicationId}
-          onSelect={linkMedication}
-          onClose={() => setIsSheetOpen(false)}
-        />
-      )}
     </>
   );
 }

@@ -10,7 +10,12 @@ import type { PharmacyItemInput } from '../pharmacy.types';
 import { ItemFields } from './item-fields';
 import { useItemForm } from './use-item-form';
 
-function NewItemForm({ initial }: { initial: Partial<PharmacyItemInput> }): ReactElement {
+interface NewItemFormProps {
+  initial: Partial<PharmacyItemInput>;
+  isLabelFromTable?: boolean;
+}
+
+function NewItemForm({ initial, isLabelFromTable }: NewItemFormProps): ReactElement {
   const { t } = useTranslation(['pharmacy', 'common']);
   const form = useItemForm(initial);
   const [isShared, setIsShared] = useState(false);
@@ -23,7 +28,7 @@ function NewItemForm({ initial }: { initial: Partial<PharmacyItemInput> }): Reac
         <Button label={t('common:save')} onPress={submitForm} isLoading={creation.isPending} />
       }
     >
-      <ItemFields form={form} />
+      <ItemFields form={form} isLabelFromTable={isLabelFromTable} />
       <CardList>
         <ShareSwitch category="pharmacy" value={isShared} onChange={setIsShared} />
       </CardList>
@@ -40,10 +45,11 @@ export function NewPharmacyItemScreen(): ReactElement {
 export function ScanPharmacyItemScreen(): ReactElement {
   const [scannedPackage, setScannedPackage] = useState<ScannedPackage | null>(null);
   if (!scannedPackage) return <PackageScanner onScan={setScannedPackage} />;
-  const { name, strength, pzn, expiryDate } = scannedPackage;
+  const { name, strength, pzn, expiryDate, isLabelFromTable } = scannedPackage;
   return (
     <NewItemForm
       initial={{ name: [name, strength].filter(Boolean).join(' '), pzn, expiry: expiryDate }}
+      isLabelFromTable={isLabelFromTable}
     />
   );
 }

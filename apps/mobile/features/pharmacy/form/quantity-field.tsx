@@ -1,4 +1,10 @@
 import type { ReactElement } from 'react';
+import {
+  useController,
+  type Control,
+  type FieldPathByValue,
+  type FieldValues,
+} from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
@@ -27,21 +33,28 @@ export function useQuantitySchema(): z.ZodType<number, string> {
   });
 }
 
-interface QuantityFieldProps {
-  value: string;
+interface QuantityFieldProps<Values extends FieldValues, Output> {
+  control: Control<Values, unknown, Output>;
+  name: FieldPathByValue<Values, string>;
   unit: string;
-  onChange: (text: string) => void;
-  error?: string;
 }
 
-export function QuantityField({ value, unit, onChange, error }: QuantityFieldProps): ReactElement {
+export function QuantityField<Values extends FieldValues, Output>({
+  control,
+  name,
+  unit,
+}: QuantityFieldProps<Values, Output>): ReactElement {
+  const {
+    field: { value, onChange },
+    fieldState,
+  } = useController({ control, name });
   const { t } = useTranslation('pharmacy');
   const { formatQuantity } = useMedicationText();
   const quantity = useQuantitySchema().safeParse(value).data ?? 0;
   const addDelta = (quantityDelta: number): void =>
     onChange(formatQuantity(addQuantity(quantity, quantityDelta), unit));
   return (
-    <Field label={t('form.quantity')} error={error}>
+    <Field label={t('form.quantity')} error={fieldState.error?.message}>
       <Row gap={8}>
         <IconButton
           shape="square"

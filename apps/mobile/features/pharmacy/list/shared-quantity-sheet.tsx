@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
-import { Controller, useForm } from 'react-hook-form';
+import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
@@ -42,18 +42,7 @@ export function SharedQuantitySheet({ entry, onClose }: SharedQuantitySheetProps
       onClose={onClose}
       footer={<Button label={t('save')} onPress={submitForm} isLoading={appendEvent.isPending} />}
     >
-      <Controller
-        control={control}
-        name="quantity"
-        render={({ field, fieldState }) => (
-          <QuantityField
-            value={field.value}
-            unit={entry.unit}
-            onChange={field.onChange}
-            error={fieldState.error?.message}
-          />
-        )}
-      />
+      <QuantityField control={control} name="quantity" unit={entry.unit} />
     </Sheet>
   );
 }

@@ -6,13 +6,14 @@ import {
   type FieldValues,
 } from 'react-hook-form';
 
-import { DateTimeField } from '@/components/ui';
+import { DateTimeField } from './date-time-field';
 
 interface FormDateTimeFieldProps<Values extends FieldValues, Output> {
   control: Control<Values, unknown, Output>;
   name: FieldPathByValue<Values, string | null>;
   mode: 'date' | 'time';
   label: string;
+  hint?: string;
 }
 
 /** A `DateTimeField` bound to react-hook-form. */

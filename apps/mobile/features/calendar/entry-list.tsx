@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ListRow, type IconName } from '@/components/ui';
+import { CardList, ListRow, type IconName } from '@/components/ui';
 import { AppointmentRow } from '@/features/appointments';
 import { getDoseProgress, getDoseState, joinTexts } from '@/features/medications';
 import { isolateLeftToRight } from '@/lib/i18n';
@@ -34,20 +34,15 @@ function formatMedicationNames({ doses }: DoseEntry): string {
   return hiddenCount > 0 ? `${shownNames} ${isolateLeftToRight(`+${hiddenCount}`)}` : shownNames;
 }
 
-interface EntryRowProps<Entry> {
-  entry: Entry;
+interface DoseEntryRowProps {
+  entry: DoseEntry;
   now: Date;
   /** For the view of all profiles. */
   profileName?: string;
   onOpenDoses: (entry: DoseEntry) => void;
 }
 
-function DoseEntryRow({
-  entry,
-  now,
-  profileName,
-  onOpenDoses,
-}: EntryRowProps<DoseEntry>): ReactElement {
+function DoseEntryRow({ entry, now, profileName, onOpenDoses }: DoseEntryRowProps): ReactElement {
   const { t } = useTranslation(['calendar', 'medications']);
   const { time, endTime, doses } = entry;
   const state = getGroupState(entry, now);
@@ -67,9 +62,27 @@ function DoseEntryRow({
   );
 }
 
-export function EntryRow({ entry, ...props }: EntryRowProps<CalendarEntry>): ReactElement {
-  if (entry.type === 'doses') return <DoseEntryRow {...props} entry={entry} />;
+interface EntryListProps extends Pick<DoseEntryRowProps, 'now' | 'onOpenDoses'> {
+  entries: CalendarEntry[];
+  profileNames: Map<string, string>;
+}
+
+export function EntryList({ entries, profileNames, ...props }: EntryListProps): ReactElement {
   return (
-    <AppointmentRow appointment={entry.appointment} profileName={props.profileName} isDateHidden />
+    <CardList>
+      {entries.map((entry) => {
+        const profileName = profileNames.get(entry.profileId);
+        return entry.type === 'doses' ? (
+          <DoseEntryRow key={entry.key} {...props} entry={entry} profileName={profileName} />
+        ) : (
+          <AppointmentRow
+            key={entry.key}
+            appointment={entry.appointment}
+            profileName={profileName}
+            isDateHidden
+          />
+        );
+      })}
+    </CardList>
   );
 }

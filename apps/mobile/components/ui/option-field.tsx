@@ -1,16 +1,14 @@
 import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
-import {
-  OptionSheet,
-  SelectField,
-  type FieldProps,
-  type IconName,
-  type Option,
-} from '@/components/ui';
+import type { FieldProps } from './field';
+import type { IconName } from './icon';
+import { OptionSheet, type Option } from './option-sheet';
+import { SelectField } from './select-field';
 
 interface OptionFieldProps<Value> extends FieldProps {
-  icon: IconName;
+  icon?: IconName;
   options: Option<Value>[];
   value: Value;
   onChange: (value: Value) => void;
@@ -23,7 +21,9 @@ export function OptionField<Value extends string | number | null>({
   onChange,
   ...fieldProps
 }: OptionFieldProps<Value>): ReactElement {
+  const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
+  const selected = options.find((option) => option.value === value);
 
   function openSheet(): void {
     Keyboard.dismiss();
@@ -34,7 +34,10 @@ export function OptionField<Value extends string | number | null>({
     <>
       <SelectField
         {...fieldProps}
-        valueText={options.find((option) => option.value === value)?.title ?? ''}
+        valueText={
+          selected ? [selected.title, selected.subtitle].filter(Boolean).join(' · ') : t('notSet')
+        }
+        isExpanded={isOpen}
         onPress={openSheet}
       />
       {isOpen && (
