@@ -12,7 +12,10 @@ export async function compressImage(
   uri: string,
 ): Promise<{ photo: BinaryFile; outputUri: string }> {
   const context = ImageManipulator.manipulate(uri);
-  const { width, height } = await context.renderAsync();
+  const original = await context.renderAsync();
+  const { width, height } = original;
+  // A decoded photo holds up to 200 MB of native memory, which the garbage collector frees late.
+  original.release();
   if (Math.max(width, height) > MAX_LONG_EDGE_PX) {
     context.resize(width > height ? { width: MAX_LONG_EDGE_PX } : { height: MAX_LONG_EDGE_PX });
   }

@@ -22,6 +22,6 @@ export interface Files {
   uploadFile(request: UploadRequest): Promise<{ status: number; body: string }>;
   /** Opens the share sheet. The plain-text copy is temporary. */
   shareFile(file: BinaryFile, fileName: string): Promise<void>;
-  /** Deletes plain-text copies that an interrupted upload or a share left behind. */
+  /** Deletes plain-text copies that a picker, an interrupted upload or a share left behind. */
   deleteTemporaryFiles(): void;
 }

@@ -2,6 +2,8 @@ import { getRandomBytes } from 'expo-crypto';
 import { File, Paths } from 'expo-file-system';
 import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
 
+import type { SqlConnection } from '@/lib/database';
+
 import type { DatabaseFile, SecureStorage } from '../device.types';
 import { createSqliteConnection } from '../sqlite-connection';
 
@@ -27,19 +29,33 @@ async function getOrCreateKey(secureStorage: SecureStorage): Promise<string> {
   return key;
 }
 
+async function openEncryptedDatabase(secureStorage: SecureStorage): Promise<SqlConnection> {
+  const key = await getOrCreateKey(secureStorage);
+  const sqlite = await openDatabaseAsync(DATABASE_NAME);
+  try {
+    // SQLCipher reports a wrong key at the first read.
+    await sqlite.execAsync(`PRAGMA key = "x'${key}'"; SELECT count(*) FROM sqlite_master`);
+  } catch (error) {
+    await sqlite.closeAsync();
+    throw error;
+  }
+  return createSqliteConnection(sqlite);
+}
+
 export function createPhoneDatabaseFile(secureStorage: SecureStorage): DatabaseFile {
+  // Android remounts the app when it recreates the activity. A second handle would share the native
+  // connection with the first, which would keep the file open when it is to be erased.
+  let openConnection: SqlConnection | null = null;
   return {
     async open() {
-      const key = await getOrCreateKey(secureStorage);
-      const sqlite = await openDatabaseAsync(DATABASE_NAME);
-      try {
-        // SQLCipher reports a wrong key at the first read.
-        await sqlite.execAsync(`PRAGMA key = "x'${key}'"; SELECT count(*) FROM sqlite_master`);
-      } catch (error) {
-        await sqlite.closeAsync();
-        throw error;
-      }
-      return createSqliteConnection(sqlite);
+      const connection = (openConnection ??= await openEncryptedDatabase(secureStorage));
+      return {
+        ...connection,
+        close() {
+          openConnection = null;
+          return connection.close();
+        },
+      };
     },
     async erase() {
       if (hasDatabaseFile()) await deleteDatabaseAsync(DATABASE_NAME);

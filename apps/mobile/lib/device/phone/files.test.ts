@@ -106,3 +106,11 @@ test('deletes a shared file with the temporary files', async () => {
 
   expect(mockBytesByUri.size).toBe(0);
 });
+
+test('deletes a picked file that was never read with the temporary files', () => {
+  mockBytesByUri.set('file:///cache/DocumentPicker/refused.pdf', PDF.bytes);
+
+  phoneFiles.deleteTemporaryFiles();
+
+  expect(mockBytesByUri.size).toBe(0);
+});

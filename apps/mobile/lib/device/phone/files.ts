@@ -6,6 +6,15 @@ import { compressImage } from '../compress-image';
 import type { Files } from '../files.types';
 
 const TEMPORARY_DIRECTORY_NAME = 'temporary';
+/** Where Expo's modules leave plain-text copies, for example of a picked file that was refused. */
+const MODULE_CACHE_DIRECTORY_NAMES = [
+  'Camera',
+  'DocumentPicker',
+  'ImageManipulator',
+  'ImagePicker',
+  'Print',
+  'uploads',
+];
 
 function writeTemporaryFile(bytes: Uint8Array, fileName: string): File {
   const file = new File(Paths.cache, TEMPORARY_DIRECTORY_NAME, randomUUID(), fileName);
@@ -58,7 +67,9 @@ export const phoneFiles: Files = {
   shareFile: ({ bytes, mediaType }, fileName) =>
     shareAsync(writeTemporaryFile(bytes, fileName).uri, { mimeType: mediaType }),
   deleteTemporaryFiles() {
-    const directory = new Directory(Paths.cache, TEMPORARY_DIRECTORY_NAME);
-    if (directory.exists) directory.delete();
+    for (const name of [TEMPORARY_DIRECTORY_NAME, ...MODULE_CACHE_DIRECTORY_NAMES]) {
+      const directory = new Directory(Paths.cache, name);
+      if (directory.exists) directory.delete();
+    }
   },
 };
