@@ -44,7 +44,7 @@ async function openEncryptedDatabase(secureStorage: SecureStorage): Promise<SqlC
 
 export function createPhoneDatabaseFile(secureStorage: SecureStorage): DatabaseFile {
   // Android remounts the app when it recreates the activity. A second handle would share the native
-  // connection with the first, which would keep the file open when it is to be erased.
+  // connection, which closes when the garbage collector frees the first handle.
   let openConnection: SqlConnection | null = null;
   return {
     async open() {
