@@ -1,5 +1,6 @@
 import { createSerializer } from '@/lib/serializer';
 
+import { startChangeTracking } from './change-tracking';
 import type { Database, Migration, SqlConnection, SqlExecutor } from './database.types';
 
 async function runInTransaction<Result>(
@@ -12,7 +13,8 @@ async function runInTransaction<Result>(
     await connection.executeScript('COMMIT');
     return result;
   } catch (error) {
-    await connection.executeScript('ROLLBACK');
+    // After a full disk SQLite has rolled back already, and ROLLBACK's error would hide the cause.
+    await connection.executeScript('ROLLBACK').catch(() => undefined);
     throw error;
   }
 }
@@ -37,34 +39,36 @@ export async function createDatabase(
   await connection.executeScript('PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON');
   await applyMigrations(connection, migrations);
 
+  const changeTracking = await startChangeTracking(connection);
   const listeners = new Set<() => void>();
   const serialize = createSerializer();
 
   async function runTransaction<Result>(
     task: (transaction: SqlExecutor) => Promise<Result>,
   ): Promise<Result> {
-    let changedRowCount = 0;
-    const transaction: SqlExecutor = {
-      getAll: (sql, parameters) => connection.getAll(sql, parameters),
-      run: async (sql, parameters) => {
-        const rowCount = await connection.run(sql, parameters);
-        changedRowCount += rowCount;
-        return rowCount;
-      },
-    };
-    const result = await serialize(() => runInTransaction(connection, () => task(transaction)));
-    if (changedRowCount > 0) listeners.forEach((listener) => listener());
+    const { result, changedTables } = await serialize(() =>
+      runInTransaction(connection, async () => ({
+        result: await task(connection),
+        changedTables: await changeTracking.takeChangedTables(),
+      })),
+    );
+    if (changedTables.length > 0) {
+      changeTracking.recordCommit(changedTables);
+      listeners.forEach((listener) => listener());
+    }
     return result;
   }
 
-  return {
-    runTransaction,
+  const database: Database = {
     run: (sql, parameters) => runTransaction((transaction) => transaction.run(sql, parameters)),
     getAll: (sql, parameters) => serialize(() => connection.getAll(sql, parameters)),
+    runTransaction,
+    trackReads: () => changeTracking.trackReads(database),
     subscribe: (listener) => {
       listeners.add(listener);
       return () => listeners.delete(listener);
     },
     close: () => serialize(() => connection.close()),
   };
+  return database;
 }

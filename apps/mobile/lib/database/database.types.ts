@@ -12,11 +12,21 @@ export interface SqlConnection extends SqlExecutor {
   close(): Promise<void>;
 }
 
+export interface ReadTracker {
+  database: Database;
+  /**
+   * Whether a commit since the tracker's creation changed a table that `database` has read.
+   * A table counts as read if a statement names it, so a view over tables is not followed.
+   */
+  isStale(): boolean;
+}
+
 export interface Database extends SqlExecutor {
   /** `task` must use `transaction`; a call on the database itself would wait for `task` to end. */
   runTransaction<Result>(task: (transaction: SqlExecutor) => Promise<Result>): Promise<Result>;
   /** Calls `listener` after each commit that changed a row. Returns the unsubscribe function. */
   subscribe(listener: () => void): () => void;
+  trackReads(): ReadTracker;
   close(): Promise<void>;
 }
 

@@ -1,5 +1,7 @@
 import {
+  hashKey,
   useQuery,
+  type Query,
   type QueryClient,
   type QueryFilters,
   type QueryKey,
@@ -7,14 +9,17 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 
-import type { Database } from '@/lib/database';
+import type { Database, ReadTracker } from '@/lib/database';
 import { useDependencies } from '@/lib/dependencies';
 
 const LOCAL_QUERY_PREFIX = 'local';
 
+/** The tracker of each query's latest read. */
+const trackersByQuery = new WeakMap<object, ReadTracker>();
+
 /**
- * Reads the phone's database. Runs offline too, and again after every change to the database,
- * unless `staleTime` is `'static'`.
+ * Reads the phone's database. Runs offline too, and again after each change to a table that it
+ * read, unless `staleTime` is `'static'`.
  */
 export function useLocalQuery<Data>(
   key: QueryKey,
@@ -29,16 +34,26 @@ export function useLocalQuery<Data>(
     staleTime: Infinity,
     ...options,
     queryKey: [LOCAL_QUERY_PREFIX, ...key],
-    queryFn: () => readData(database),
+    queryFn: ({ client, queryKey }) => {
+      const tracker = database.trackReads();
+      const query = client.getQueryCache().get(hashKey(queryKey));
+      if (query) trackersByQuery.set(query, tracker);
+      return readData(tracker.database);
+    },
     networkMode: 'always',
     retry: false,
   });
 }
 
+function needsReload(query: Query): boolean {
+  return !query.isStatic() && (trackersByQuery.get(query)?.isStale() ?? true);
+}
+
+/** Reloads the local queries that read a table which has changed since. */
 export function invalidateLocalQueries(queryClient: QueryClient): void {
   const filters: QueryFilters = {
     queryKey: [LOCAL_QUERY_PREFIX],
-    predicate: (query) => !query.isStatic(),
+    predicate: needsReload,
   };
   // Invalidation alone keeps a query's first read, which may predate the change.
   void queryClient.cancelQueries(filters);

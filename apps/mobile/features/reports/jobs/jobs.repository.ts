@@ -62,7 +62,7 @@ export async function saveUploadedFileCount(
   ]);
 }
 
-/** Writes only a state that differs, so that polling does not reload every local query. */
+/** Writes only a state that differs, so that polling does not reload the report queries. */
 export async function saveJobState(
   executor: SqlExecutor,
   translationId: string,
