@@ -1,6 +1,5 @@
-import { parseISO } from 'date-fns/parseISO';
-
 import type { Dose, DoseKey, DoseState, DoseValues } from '../medication.types';
+import { toMinuteOfDay } from '../schedule/local-time';
 
 /** A dose without a log is missed this long after its time. */
 export const DUE_WINDOW_MINUTES = 120;
@@ -16,7 +15,8 @@ export function serializeDoseKey({ medicationId, localDate, slotId }: DoseKey): 
  * moves forward; one that it repeats is its first occurrence.
  */
 export function getDoseInstant({ localDate, time }: Pick<DoseValues, 'localDate' | 'time'>): Date {
-  return parseISO(`${localDate}T${time}`);
+  const [year = NaN, month = NaN, day] = localDate.split('-').map(Number);
+  return new Date(year, month - 1, day, 0, toMinuteOfDay(time));
 }
 
 export function getDoseState(

@@ -1,5 +1,5 @@
 import type { DateRange, Dose, IntakeLog, Medication, ScheduleRevision } from '../medication.types';
-import { compareByTime, listDates, toMinuteOfDay } from '../schedule/local-time';
+import { listDates, toMinuteOfDay } from '../schedule/local-time';
 import { hasDosesOnDate } from '../schedule/schedule-rules';
 import { DUE_WINDOW_MINUTES } from './dose-rules';
 
@@ -23,8 +23,30 @@ function listRevisionDoses(
   }));
 }
 
+/** Names each field, which is several times as fast as rest and spread properties. */
+function toLoggedDose(medication: Medication, log: IntakeLog): Dose {
+  return {
+    medicationId: log.medicationId,
+    localDate: log.localDate,
+    slotId: log.slotId,
+    time: log.time,
+    amount: log.amount,
+    unit: log.unit,
+    strength: log.strength,
+    isExtra: log.isExtra,
+    medication,
+    intake: { state: log.state, loggedAt: log.loggedAt, loggedByName: log.loggedByName },
+  };
+}
+
+/** `HH:mm` sorts as text. */
+function compareTimeTexts(first: Dose, second: Dose): number {
+  return Number(first.time > second.time) - Number(first.time < second.time);
+}
+
 /** Replaces those of `doses` whose slot is in `overrides`, and adds the other overrides. */
 function overrideDoses(doses: Dose[], overrides: Dose[]): Dose[] {
+  if (overrides.length === 0) return doses;
   const remainingDoses = doses.filter((dose) =>
     overrides.every(({ slotId }) => slotId !== dose.slotId),
   );
@@ -72,21 +94,20 @@ export function expandDoses(
   const logsByDay = new Map<string, IntakeLog[]>();
   for (const log of logs) {
     const dayKey = log.medicationId + log.localDate;
-    logsByDay.set(dayKey, [...(logsByDay.get(dayKey) ?? []), log]);
+    const dayLogs = logsByDay.get(dayKey);
+    if (dayLogs) dayLogs.push(log);
+    else logsByDay.set(dayKey, [log]);
   }
 
-  function listDayDoses(medication: Medication, localDate: string): Dose[] {
-    const loggedDoses = (logsByDay.get(medication.id + localDate) ?? []).map(
-      ({ state, loggedAt, loggedByName, ...values }) => ({
-        ...values,
-        medication,
-        intake: { state, loggedAt, loggedByName },
-      }),
-    );
-    return overrideDoses(listScheduledDoses(medication, localDate), loggedDoses);
+  const doses: Dose[] = [];
+  for (const localDate of listDates(range)) {
+    const dayDoses: Dose[] = [];
+    for (const medication of medications) {
+      const dayLogs = logsByDay.get(medication.id + localDate) ?? [];
+      const loggedDoses = dayLogs.map((log) => toLoggedDose(medication, log));
+      dayDoses.push(...overrideDoses(listScheduledDoses(medication, localDate), loggedDoses));
+    }
+    doses.push(...dayDoses.sort(compareTimeTexts));
   }
-
-  return listDates(range).flatMap((localDate) =>
-    medications.flatMap((medication) => listDayDoses(medication, localDate)).sort(compareByTime),
-  );
+  return doses;
 }

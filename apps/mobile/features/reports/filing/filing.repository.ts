@@ -8,6 +8,8 @@ export const MAX_NOTE_LENGTH = 5_000;
 
 /** Keeps the number of SQL conditions bounded when a long text is pasted. */
 const MAX_SEARCH_WORD_COUNT = 20;
+/** SQLite refuses a pattern of more than 50,000 bytes. */
+const MAX_SEARCH_WORD_LENGTH = 1_000;
 
 function updateUserText(
   database: Database,
@@ -61,12 +63,15 @@ export async function searchReportIds(
   profileId: string,
   query: string,
 ): Promise<string[]> {
-  const words = splitSearchWords(query).slice(0, MAX_SEARCH_WORD_COUNT);
-  const conditions = words.map(() => 'AND (instr(user_text, ?) OR instr(result_text, ?))');
+  // GLOB scans faster than instr(). A word holds none of its wildcards.
+  const patterns = splitSearchWords(query)
+    .slice(0, MAX_SEARCH_WORD_COUNT)
+    .map((word) => `*${word.slice(0, MAX_SEARCH_WORD_LENGTH)}*`);
+  const conditions = patterns.map(() => 'AND (user_text GLOB ? OR result_text GLOB ?)');
   const rows = await executor.getAll<{ id: string }>(
     `SELECT id FROM reports JOIN report_search_texts ON report_id = id
      WHERE profile_id = ? ${conditions.join(' ')}`,
-    [profileId, ...words.flatMap((word) => [word, word])],
+    [profileId, ...patterns.flatMap((pattern) => [pattern, pattern])],
   );
   return rows.map(({ id }) => id);
 }
