@@ -9,6 +9,7 @@ import { createPhoneServices } from '@/lib/device/phone';
 import { registerApp } from '@/shell/register-app';
 
 import { createBrowserServices } from './browser';
+import { installAccessibilityStandIn } from './browser/accessibility';
 import { BrowserFrame } from './browser/browser-frame';
 import { exposeTestHooks } from './browser/test-hooks';
 import { DemoLoader } from './demo/demo-loader';
@@ -31,6 +32,7 @@ if (Platform.OS === 'web') {
   // End-to-end tests select their server with `dev.apiUrl`.
   const apiUrl = localStorage.getItem('dev.apiUrl') ?? `http://${location.hostname}:${apiPort}`;
   const isDemo = isDemoCommand || localStorage.getItem('dev.demo') !== null;
+  installAccessibilityStandIn();
   exposeTestHooks();
   registerDevApp(createBrowserServices(apiUrl, createFakeBilling()), isDemo, BrowserFrame);
 } else {

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 
-import { RADII, usePalette, type Tone } from '@/lib/theme';
+import { RADII, useIsLargeText, usePalette, type Tone } from '@/lib/theme';
 
 import { Button } from './button';
 import { Icon, type IconName } from './icon';
-import { Column, Row } from './layout';
+import { Column } from './layout';
 import { Text } from './text';
 
 export interface Action {
@@ -23,20 +23,25 @@ interface BannerProps {
 export function Banner({ text, title, tone = 'primary', icon, action }: BannerProps): ReactElement {
   const backgroundColor = usePalette().tones[tone].background;
   const isProblem = tone === 'danger' || tone === 'warning';
+  const isLargeText = useIsLargeText();
   return (
-    <Row
+    <Column
       role={tone === 'danger' ? 'alert' : undefined}
-      align="flex-start"
-      gap={10}
+      gap={isLargeText ? 4 : 10}
       style={{
+        flexDirection: isLargeText ? 'column' : 'row',
         backgroundColor,
         borderRadius: RADII.control,
         padding: 14,
         paddingBottom: action ? 2 : 14,
       }}
     >
-      <Icon name={icon ?? (isProblem ? 'alert-circle' : 'information-circle')} color={tone} />
-      <Column isFlexible gap={2}>
+      <Icon
+        name={icon ?? (isProblem ? 'alert-circle' : 'information-circle')}
+        size={isLargeText ? 28 : 20}
+        color={tone}
+      />
+      <Column isFlexible={!isLargeText} gap={2}>
         {title && (
           <Text variant="label" weight={700}>
             {title}
@@ -47,6 +52,6 @@ export function Banner({ text, title, tone = 'primary', icon, action }: BannerPr
         </Text>
         {action && <Button variant="text" {...action} style={{ alignSelf: 'flex-start' }} />}
       </Column>
-    </Row>
+    </Column>
   );
 }

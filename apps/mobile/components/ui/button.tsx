@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
-import { ARTWORK_COLORS, RADII, usePalette, type Palette } from '@/lib/theme';
+import { ARTWORK_COLORS, RADII, useIsLargeText, usePalette, type Palette } from '@/lib/theme';
 
 import { GradientFill } from './gradient';
 import { Icon, type IconName } from './icon';
@@ -50,6 +50,7 @@ export function Button({
   style,
 }: ButtonProps): ReactElement {
   const { background, foreground } = getButtonColors(usePalette(), variant);
+  const isLargeText = useIsLargeText();
   const isCompact = size === 'compact' || variant === 'text';
   return (
     <Touchable
@@ -60,6 +61,7 @@ export function Button({
       style={[
         styles.base,
         isCompact ? styles.compact : styles.regular,
+        isLargeText && styles.compact,
         variant === 'text' && styles.text,
         variant === 'onHero' && styles.onHero,
         { backgroundColor: background },
@@ -71,7 +73,7 @@ export function Button({
         {isLoading ? (
           <ActivityIndicator aria-hidden color={foreground} />
         ) : (
-          icon && <Icon name={icon} size={isCompact ? 17 : 20} tint={foreground} />
+          icon && !isLargeText && <Icon name={icon} size={isCompact ? 17 : 20} tint={foreground} />
         )}
         <Text
           variant={isCompact ? 'body' : 'rowTitle'}
@@ -116,7 +118,7 @@ export function IconButton({
 }
 
 const styles = StyleSheet.create({
-  base: { borderRadius: RADII.control, paddingVertical: 8, overflow: 'hidden' },
+  base: { borderRadius: RADII.control, paddingVertical: 8, maxWidth: '100%', overflow: 'hidden' },
   regular: { minHeight: 54, paddingHorizontal: 20 },
   compact: { paddingHorizontal: 12 },
   text: { paddingHorizontal: 0, borderRadius: 0 },

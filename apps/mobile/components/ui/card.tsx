@@ -1,13 +1,10 @@
-import {
-  Children,
-  Fragment,
-  isValidElement,
-  type PropsWithChildren,
-  type ReactElement,
-} from 'react';
+import { Children, isValidElement, type PropsWithChildren, type ReactElement } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
+import { LayoutAnimationConfig } from 'react-native-reanimated';
 
 import { CARD_SHADOW, RADII, usePalette } from '@/lib/theme';
+
+import { RowTransition } from './row-transition';
 
 export function Card({ style, ...props }: ViewProps): ReactElement {
   const palette = usePalette();
@@ -23,16 +20,18 @@ export function Divider(): ReactElement {
   return <View style={{ height: 1, backgroundColor: usePalette().hairline }} />;
 }
 
-/** A card of rows with a divider between each two. */
+/** A card of rows with a divider between each two. Rows that come or go later fade. */
 export function CardList({ children, style, ...props }: ViewProps): ReactElement {
   return (
     <Card {...props} style={[styles.list, style]}>
-      {Children.toArray(children).map((child, index) => (
-        <Fragment key={isValidElement(child) ? child.key : index}>
-          {index > 0 && <Divider />}
-          {child}
-        </Fragment>
-      ))}
+      <LayoutAnimationConfig skipEntering skipExiting>
+        {Children.toArray(children).map((child, index) => (
+          <RowTransition key={isValidElement(child) ? child.key : index}>
+            {index > 0 && <Divider />}
+            {child}
+          </RowTransition>
+        ))}
+      </LayoutAnimationConfig>
     </Card>
   );
 }

@@ -1,6 +1,6 @@
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 
-import { RADII, usePalette, type Tone } from '@/lib/theme';
+import { RADII, useIsLargeText, usePalette, type Tone } from '@/lib/theme';
 
 import { Icon, type IconName } from './icon';
 import { Column } from './layout';
@@ -25,18 +25,20 @@ export function EmptyState({
   children,
 }: EmptyStateProps): ReactElement {
   const backgroundColor = usePalette().tones[tone].background;
+  const isLargeText = useIsLargeText();
   return (
-    <Column gap={14} style={{ paddingTop: 12 }}>
+    <Column gap={16} style={{ paddingTop: isLargeText ? 0 : 12 }}>
       <Column align="center" gap={8}>
-        {artwork ?? (
-          <Column
-            align="center"
-            justify="center"
-            style={{ width: 88, height: 88, borderRadius: RADII.full, backgroundColor }}
-          >
-            {icon && <Icon name={icon} size={42} color={tone} />}
-          </Column>
-        )}
+        {!isLargeText &&
+          (artwork ?? (
+            <Column
+              align="center"
+              justify="center"
+              style={{ width: 88, height: 88, borderRadius: RADII.full, backgroundColor }}
+            >
+              {icon && <Icon name={icon} size={42} color={tone} />}
+            </Column>
+          ))}
         <Text
           role="heading"
           variant="headline"
@@ -45,7 +47,11 @@ export function EmptyState({
         >
           {title}
         </Text>
-        <Text color="secondary" isCentered style={{ paddingHorizontal: 16, maxWidth: '100%' }}>
+        <Text
+          color="secondary"
+          isCentered
+          style={{ paddingHorizontal: isLargeText ? 0 : 16, maxWidth: '100%' }}
+        >
           {text}
         </Text>
       </Column>

@@ -23,6 +23,7 @@ export * from './option-sheet';
 export * from './portal';
 export * from './progress-bar';
 export * from './query-state';
+export * from './row-transition';
 export * from './screen';
 export * from './section-header';
 export * from './segmented-control';

@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { LanguageCode } from '@/lib/i18n';
-import type { Tone } from '@/lib/theme';
+import { useIsLargeText, type Tone } from '@/lib/theme';
 
 import { Icon, IconTile, type IconName } from './icon';
 import { Column } from './layout';
@@ -37,10 +37,12 @@ export function ListRow({
   onPress,
   ...props
 }: ListRowProps): ReactElement {
+  const isLargeText = useIsLargeText();
+  const rowStyle = [styles.row, isLargeText && styles.wrappingRow];
   const content = (
     <>
-      {leading ?? (icon && <IconTile name={icon} tone={tone} />)}
-      <Column isFlexible gap={2} align="flex-start">
+      {leading ?? (icon && !isLargeText && <IconTile name={icon} tone={tone} />)}
+      <Column gap={2} align="flex-start" style={isLargeText ? styles.wideTexts : styles.texts}>
         <Text variant="rowTitle" language={titleLanguage} style={styles.text}>
           {title}
         </Text>
@@ -57,9 +59,9 @@ export function ListRow({
       )}
     </>
   );
-  if (!onPress) return <View style={styles.row}>{content}</View>;
+  if (!onPress) return <View style={rowStyle}>{content}</View>;
   return (
-    <Touchable {...props} onPress={() => onPress()} style={styles.row}>
+    <Touchable {...props} onPress={() => onPress()} style={rowStyle}>
       {content}
     </Touchable>
   );
@@ -116,5 +118,8 @@ export function RadioRow({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: 12, paddingVertical: 12, minHeight: 56 },
+  wrappingRow: { flexWrap: 'wrap', alignContent: 'center', justifyContent: 'flex-start', gap: 8 },
+  texts: { flex: 1, minWidth: '40%' },
+  wideTexts: { flexGrow: 1, flexBasis: '62%' },
   text: { maxWidth: '100%' },
 });

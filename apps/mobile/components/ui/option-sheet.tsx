@@ -65,6 +65,7 @@ export function MenuSheet({
         {actions.map((action) => (
           <ListRow
             key={action.title}
+            trailing={null}
             {...action}
             onPress={() => {
               sheetProps.onClose();

@@ -6,7 +6,11 @@ import {
   type ReactNode,
 } from 'react';
 import { StyleSheet, View } from 'react-native';
+import Animated, { FadeOut } from 'react-native-reanimated';
 import { create } from 'zustand';
+
+export const PORTAL_EXIT_DURATION_MS = 220;
+const PORTAL_EXITING = FadeOut.duration(PORTAL_EXIT_DURATION_MS);
 
 const usePortalStore = create<{ nodesById: Record<string, ReactNode> }>(() => ({ nodesById: {} }));
 
@@ -43,13 +47,14 @@ export function PortalHost({ children }: PropsWithChildren): ReactElement {
         {children}
       </View>
       {entries.map(([portalId, node], entryIndex) => (
-        <View
+        <Animated.View
           key={portalId}
+          exiting={PORTAL_EXITING}
           aria-hidden={entryIndex < entries.length - 1}
           style={StyleSheet.absoluteFill}
         >
           {node}
-        </View>
+        </Animated.View>
       ))}
     </>
   );

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { GUTTER, MIN_TARGET_SIZE, usePalette } from '@/lib/theme';
+import { GUTTER, MIN_TARGET_SIZE, useHasRoomForFooter, usePalette } from '@/lib/theme';
 
 import { IconButton } from './button';
 import { Row } from './layout';
@@ -44,7 +44,7 @@ export function ScreenHeader({
             role="heading"
             variant="header"
             isCentered
-            numberOfLines={2}
+            numberOfLines={3}
             maxFontSizeMultiplier={1.4}
           >
             {title}
@@ -78,7 +78,7 @@ export const LIST_CONTENT_STYLE = {
 
 interface ScreenProps extends PropsWithChildren {
   header?: ReactNode;
-  /** Stays above the keyboard and the home indicator. */
+  /** Stays above the keyboard and the home indicator, unless large text needs its height. */
   footer?: ReactNode;
   /** Pass `false` where `children` scroll by themselves. */
   isScrollable?: boolean;
@@ -93,6 +93,7 @@ export function Screen({
 }: ScreenProps): ReactElement {
   const palette = usePalette();
   const insets = useSafeAreaInsets();
+  const isFooterFixed = useHasRoomForFooter() || !isScrollable;
   return (
     <KeyboardAvoidingView
       behavior="padding"
@@ -102,11 +103,16 @@ export function Screen({
       <View style={[styles.fill, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
         {header}
         {isScrollable ? (
-          <ScrollContent>{children}</ScrollContent>
+          <ScrollContent>
+            {children}
+            {footer && !isFooterFixed && <View style={styles.scrollingFooter}>{footer}</View>}
+          </ScrollContent>
         ) : (
           <View style={styles.fill}>{children}</View>
         )}
-        {footer && <View style={[styles.footer, { borderColor: palette.hairline }]}>{footer}</View>}
+        {footer && isFooterFixed && (
+          <View style={[styles.footer, { borderColor: palette.hairline }]}>{footer}</View>
+        )}
       </View>
     </KeyboardAvoidingView>
   );
@@ -117,5 +123,6 @@ const styles = StyleSheet.create({
   header: { paddingHorizontal: GUTTER, paddingVertical: 8 },
   headerEnd: { minWidth: MIN_TARGET_SIZE, alignItems: 'flex-end' },
   content: { ...LIST_CONTENT_STYLE, gap: 16, flexGrow: 1 },
+  scrollingFooter: { marginTop: 'auto', gap: 8 },
   footer: { paddingHorizontal: GUTTER, paddingVertical: 12, gap: 8, borderTopWidth: 1 },
 });

@@ -16,7 +16,7 @@ export function SectionHeader({
 }: SectionHeaderProps): ReactElement {
   return (
     <Row isWrapping justify="space-between" gap={8}>
-      <Text role="heading" variant={variant}>
+      <Text role="heading" variant={variant} style={{ maxWidth: '100%' }}>
         {title}
       </Text>
       {trailing}

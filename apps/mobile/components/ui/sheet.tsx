@@ -1,4 +1,10 @@
-import { useEffect, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
+import {
+  useEffect,
+  useRef,
+  type PropsWithChildren,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   AccessibilityInfo,
@@ -8,20 +14,27 @@ import {
   StyleSheet,
   View,
 } from 'react-native';
-import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
+import Animated, {
+  SlideOutDown,
+  useAnimatedStyle,
+  useSharedValue,
+  withSpring,
+} from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { LanguageCode } from '@/lib/i18n';
-import { GUTTER, RADII, usePalette } from '@/lib/theme';
+import { GUTTER, RADII, useHasRoomForFooter, usePalette } from '@/lib/theme';
 
 import { IconButton } from './button';
 import { Column, Row } from './layout';
-import { Portal } from './portal';
+import { Portal, PORTAL_EXIT_DURATION_MS } from './portal';
 import { Overline, Text } from './text';
 import { useBackButton } from './use-back-button';
 
 const SPRING_CONFIG = { damping: 26, stiffness: 280, mass: 1, overshootClamping: true };
 const SLIDE_DISTANCE = 320;
+const FOCUS_DELAY_MS = 300;
+const PANEL_EXITING = SlideOutDown.duration(PORTAL_EXIT_DURATION_MS);
 
 export interface SheetProps extends PropsWithChildren {
   title: string;
@@ -42,6 +55,8 @@ function SheetPanel({
   const { t } = useTranslation();
   const palette = usePalette();
   const insets = useSafeAreaInsets();
+  const isFooterFixed = useHasRoomForFooter();
+  const titleRef = useRef<View>(null);
   const progress = useSharedValue(0);
   const backdropStyle = useAnimatedStyle(() => ({ opacity: progress.get() }));
   const panelStyle = useAnimatedStyle(() => ({
@@ -50,7 +65,13 @@ function SheetPanel({
 
   useBackButton(onClose);
   useEffect(() => progress.set(withSpring(1, SPRING_CONFIG)), [progress]);
-  useEffect(() => AccessibilityInfo.announceForAccessibility(title), [title]);
+  useEffect(() => {
+    // A screen reader ignores the focus event of a view that is still outside the window.
+    const timer = setTimeout(() => {
+      if (titleRef.current) AccessibilityInfo.sendAccessibilityEvent(titleRef.current, 'focus');
+    }, FOCUS_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [title]);
 
   return (
     <KeyboardAvoidingView
@@ -67,42 +88,42 @@ function SheetPanel({
         <Pressable tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
       </Animated.View>
       <Animated.View
-        role="dialog"
-        aria-modal
-        aria-label={title}
-        style={[
-          styles.panel,
-          {
-            backgroundColor: palette.card,
-            marginTop: insets.top + 32,
-            paddingBottom: insets.bottom,
-          },
-          panelStyle,
-        ]}
+        exiting={PANEL_EXITING}
+        style={[styles.panelFrame, { marginTop: insets.top + 32 }]}
       >
-        <View style={[styles.handle, { backgroundColor: palette.hairline }]} />
-        <Row style={styles.header}>
-          <Column isFlexible gap={2}>
-            {overline && <Overline>{overline}</Overline>}
-            <Text
-              role="heading"
-              variant="headline"
-              language={titleLanguage}
-              maxFontSizeMultiplier={1.3}
-            >
-              {title}
-            </Text>
-          </Column>
-          <IconButton icon="close" label={t('close')} onPress={onClose} />
-        </Row>
-        <ScrollView
-          style={styles.scroller}
-          contentContainerStyle={styles.content}
-          keyboardShouldPersistTaps="handled"
+        <Animated.View
+          role="dialog"
+          aria-modal
+          aria-label={title}
+          style={[
+            styles.panel,
+            {
+              backgroundColor: palette.card,
+              paddingBottom: insets.bottom,
+            },
+            panelStyle,
+          ]}
         >
-          {children}
-        </ScrollView>
-        {footer && <View style={styles.footer}>{footer}</View>}
+          <View style={[styles.handle, { backgroundColor: palette.hairline }]} />
+          <Row style={styles.header}>
+            <View ref={titleRef} accessible role="heading" style={styles.title}>
+              {overline && <Overline maxFontSizeMultiplier={1.4}>{overline}</Overline>}
+              <Text variant="headline" language={titleLanguage}>
+                {title}
+              </Text>
+            </View>
+            <IconButton icon="close" label={t('close')} onPress={onClose} />
+          </Row>
+          <ScrollView
+            style={styles.scroller}
+            contentContainerStyle={styles.content}
+            keyboardShouldPersistTaps="handled"
+          >
+            {children}
+            {footer && !isFooterFixed && <Column gap={8}>{footer}</Column>}
+          </ScrollView>
+          {footer && isFooterFixed && <View style={styles.footer}>{footer}</View>}
+        </Animated.View>
       </Animated.View>
     </KeyboardAvoidingView>
   );
@@ -119,6 +140,8 @@ export function Sheet(props: SheetProps): ReactElement {
 
 const styles = StyleSheet.create({
   overlay: { position: 'absolute', inset: 0, justifyContent: 'flex-end', overflow: 'hidden' },
+  panelFrame: { flexShrink: 1 },
+  title: { flex: 1, gap: 2 },
   panel: { flexShrink: 1, borderTopLeftRadius: RADII.sheet, borderTopRightRadius: RADII.sheet },
   handle: { width: 44, height: 4, borderRadius: 2, alignSelf: 'center', marginTop: 10 },
   header: { paddingHorizontal: GUTTER, paddingVertical: 10 },

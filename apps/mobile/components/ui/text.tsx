@@ -8,6 +8,7 @@ import {
 import { LANGUAGES, useContentLanguage, type LanguageCode } from '@/lib/i18n';
 import {
   getFontFamily,
+  getMaxFontScale,
   TYPE_STYLES,
   usePalette,
   type FontWeight,
@@ -17,7 +18,6 @@ import {
 } from '@/lib/theme';
 
 const ARABIC_LINE_HEIGHT_FACTOR = 1.18;
-const MAX_FONT_SCALE = 2;
 
 export type ContentColor = 'text' | 'secondary' | 'onPrimary' | Tone;
 
@@ -65,7 +65,7 @@ export function Text({
   const contentLanguage = useContentLanguage();
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={getMaxFontScale(variant)}
       {...props}
       style={[
         getTypeStyle(variant, language ?? contentLanguage, weight),

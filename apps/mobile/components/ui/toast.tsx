@@ -1,5 +1,6 @@
 import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
+import Animated, { FadeInUp, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
 
@@ -49,7 +50,11 @@ export function ToastHost(): ReactElement | null {
   if (!toast) return null;
   const { text, isError, action } = toast;
   return (
-    <View style={[styles.host, { top: insets.top + 64 }]}>
+    <Animated.View
+      entering={FadeInUp}
+      exiting={FadeOut}
+      style={[styles.host, { top: insets.top + 64 }]}
+    >
       <Row role="status" gap={10} style={[styles.toast, { backgroundColor: palette.text }]}>
         <Icon name={isError ? 'alert-circle' : 'checkmark-circle'} tint={palette.page} />
         <Text style={[styles.text, { color: palette.page }]}>{text}</Text>
@@ -66,7 +71,7 @@ export function ToastHost(): ReactElement | null {
           </Touchable>
         )}
       </Row>
-    </View>
+    </Animated.View>
   );
 }
 

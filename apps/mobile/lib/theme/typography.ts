@@ -24,6 +24,16 @@ export const TYPE_STYLES = {
 
 export type TextVariant = keyof typeof TYPE_STYLES;
 
+const MAX_FONT_SCALE = 2;
+const MAX_SCALED_FONT_SIZE = 34;
+const MIN_HEADING_SCALE = 1.2;
+
+/** Body text doubles. As on iOS and Android 14, text that is large already grows less. */
+export function getMaxFontScale(variant: TextVariant): number {
+  const scale = MAX_SCALED_FONT_SIZE / TYPE_STYLES[variant].fontSize;
+  return Math.min(MAX_FONT_SCALE, Math.max(MIN_HEADING_SCALE, scale));
+}
+
 /** Returns a key of `FONT_ASSETS`. */
 export function getFontFamily(weight: FontWeight, isArabicScript: boolean): string {
   return `${isArabicScript ? 'Vazirmatn' : 'Inter'}_${weight}`;
