@@ -1,4 +1,6 @@
+import { createPdf } from './support/documents';
 import { expect, getButton, pressButton, test } from './support/phone';
+import { addPage } from './support/reports';
 
 async function buyFivePack(page) {
   await pressButton(page, '0 credits');
@@ -43,3 +45,13 @@ for (const [step, handleRoute] of [
     await expect(getButton(home, '5 credits')).toBeVisible();
   });
 }
+
+test('returns to the pages after buying a credit for them', async ({ home }) => {
+  await pressButton(home, 'New translation');
+  await addPage(home, 'File', await createPdf(home));
+  await pressButton(home, 'Get credits');
+
+  await pressButton(home, /^Buy 5 for/);
+
+  await expect(getButton(home, 'Translate for 1 credit')).toBeEnabled();
+});

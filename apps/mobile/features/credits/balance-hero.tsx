@@ -3,11 +3,12 @@ import { useTranslation } from 'react-i18next';
 
 import { Column, Hero, Icon, Overline, Row, Text } from '@/components/ui';
 import { useCreditBalance } from '@/features/account';
-import { ARTWORK_COLORS, RADII } from '@/lib/theme';
+import { ARTWORK_COLORS, RADII, useIsLargeText } from '@/lib/theme';
 
 export function BalanceHero(): ReactElement {
   const { t } = useTranslation('credits');
   const creditCount = useCreditBalance();
+  const isLargeText = useIsLargeText();
   return (
     <Hero>
       <Row>
@@ -20,18 +21,20 @@ export function BalanceHero(): ReactElement {
             {t('creditValue')}
           </Text>
         </Column>
-        <Column
-          align="center"
-          justify="center"
-          style={{
-            width: 84,
-            height: 84,
-            borderRadius: RADII.full,
-            backgroundColor: ARTWORK_COLORS.veil,
-          }}
-        >
-          <Icon name="ticket" size={38} color="onPrimary" />
-        </Column>
+        {!isLargeText && (
+          <Column
+            align="center"
+            justify="center"
+            style={{
+              width: 84,
+              height: 84,
+              borderRadius: RADII.full,
+              backgroundColor: ARTWORK_COLORS.veil,
+            }}
+          >
+            <Icon name="ticket" size={38} color="onPrimary" />
+          </Column>
+        )}
       </Row>
     </Hero>
   );

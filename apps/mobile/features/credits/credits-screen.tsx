@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -7,6 +7,7 @@ import {
   Button,
   Column,
   Icon,
+  navigateBack,
   QueryFallback,
   Row,
   Screen,
@@ -28,7 +29,13 @@ import { CREDITS_BY_PRODUCT, restorePurchases } from './purchases.service';
 
 const BENEFIT_KEYS = ['benefits.noSubscription', 'benefits.noExpiry', 'benefits.refund'] as const;
 
+/** Opens the store, which closes by itself after a purchase so that the translation can start. */
+export function openCreditsForTranslation(): void {
+  router.push('/credits?purpose=translation');
+}
+
 export function CreditsScreen(): ReactElement {
+  const { purpose } = useLocalSearchParams<{ purpose?: 'translation' }>();
   const { t } = useTranslation('credits');
   const isOnline = useIsOnline();
   const accountQuery = useAccountRefresh();
@@ -44,9 +51,11 @@ export function CreditsScreen(): ReactElement {
 
   function buyProduct(productId: ProductId): void {
     purchase.mutate(productId, {
-      onSuccess: (status) =>
-        status === 'purchased' &&
-        showToast({ text: t('added', { count: CREDITS_BY_PRODUCT[productId] }) }),
+      onSuccess: (status) => {
+        if (status !== 'purchased') return;
+        showToast({ text: t('added', { count: CREDITS_BY_PRODUCT[productId] }) });
+        if (purpose === 'translation') navigateBack();
+      },
     });
   }
 

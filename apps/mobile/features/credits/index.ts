@@ -1,3 +1,3 @@
 export { CreditChip } from './credit-chip';
-export { CreditsScreen } from './credits-screen';
+export { CreditsScreen, openCreditsForTranslation } from './credits-screen';
 export { usePurchaseRecovery } from './purchases.queries';

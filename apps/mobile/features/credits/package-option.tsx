@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Card, Column, Row, SelectionMark, Text, Touchable } from '@/components/ui';
 import type { StoreProduct } from '@/lib/device';
 import { useFormatter } from '@/lib/i18n';
-import { usePalette } from '@/lib/theme';
+import { useIsLargeText, usePalette } from '@/lib/theme';
 
 import { CREDITS_BY_PRODUCT } from './purchases.service';
 
@@ -18,6 +18,7 @@ export function PackageOption({ product, isSelected, onSelect }: PackageOptionPr
   const { t } = useTranslation('credits');
   const { formatCurrency } = useFormatter();
   const { foreground, background } = usePalette().tones.primary;
+  const isLargeText = useIsLargeText();
   const creditCount = CREDITS_BY_PRODUCT[product.id];
   return (
     <Touchable role="radio" aria-checked={isSelected} onPress={onSelect}>
@@ -31,9 +32,9 @@ export function PackageOption({ product, isSelected, onSelect }: PackageOptionPr
           }
         }
       >
-        <Row>
+        <Row isWrapping justify="flex-end">
           <SelectionMark isSelected={isSelected} />
-          <Column isFlexible gap={2}>
+          <Column gap={2} style={{ flexGrow: 1, flexBasis: isLargeText ? '80%' : '40%' }}>
             <Text variant="rowTitle">{t('translationCount', { count: creditCount })}</Text>
             {creditCount > 1 && (
               <Text variant="caption" color="secondary">

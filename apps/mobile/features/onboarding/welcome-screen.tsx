@@ -1,11 +1,11 @@
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import {
   Banner,
   Button,
-  Card,
   Chip,
   Column,
   DocumentArtwork,
@@ -24,11 +24,15 @@ import { useIsAccountDeletionPending } from '@/features/account';
 import { LANGUAGES, useLanguage } from '@/lib/i18n';
 import { updatePreferences, usePreferences } from '@/store/preferences';
 
+const MIN_HEIGHT_FOR_HERO = 700;
+
 export function WelcomeScreen(): ReactElement {
   const { t } = useTranslation(['onboarding', 'common']);
   const language = useLanguage();
   const isColorVisionMode = usePreferences((state) => state.isColorVisionMode);
   const isDeletionPending = useIsAccountDeletionPending();
+  const { height, fontScale } = useWindowDimensions();
+  const hasRoomForHero = height / fontScale >= MIN_HEIGHT_FOR_HERO;
   const [isChoosingLanguage, setIsChoosingLanguage] = useState(false);
   const [isAcknowledged, setIsAcknowledged] = useState(false);
 
@@ -36,6 +40,16 @@ export function WelcomeScreen(): ReactElement {
     <Screen
       footer={
         <>
+          <Touchable
+            role="checkbox"
+            aria-checked={isAcknowledged}
+            onPress={() => setIsAcknowledged(!isAcknowledged)}
+          >
+            <Row style={{ paddingVertical: 6 }}>
+              <SelectionMark shape="square" isSelected={isAcknowledged} />
+              <Text>{t('welcome.acknowledgement')}</Text>
+            </Row>
+          </Touchable>
           <Button
             label={t('common:continue')}
             isDisabled={!isAcknowledged}
@@ -64,11 +78,13 @@ export function WelcomeScreen(): ReactElement {
       {isDeletionPending && (
         <Banner tone="warning" icon="cloud-offline" text={t('welcome.deletionPending')} />
       )}
-      <Hero style={{ alignItems: 'center', paddingVertical: 12 }}>
-        <DocumentArtwork size={150} />
-      </Hero>
+      {hasRoomForHero && (
+        <Hero style={{ alignItems: 'center', paddingVertical: 28 }}>
+          <DocumentArtwork size={150} />
+        </Hero>
+      )}
       <Column>
-        <Text role="heading" variant="title">
+        <Text role="heading" variant="title" style={{ marginBottom: 4 }}>
           {t('welcome.title')}
         </Text>
         <ListRow
@@ -90,18 +106,6 @@ export function WelcomeScreen(): ReactElement {
           onChange={(value) => updatePreferences({ isColorVisionMode: value })}
         />
       </Column>
-      <Touchable
-        role="checkbox"
-        aria-checked={isAcknowledged}
-        onPress={() => setIsAcknowledged(!isAcknowledged)}
-      >
-        <Card>
-          <Row align="flex-start">
-            <SelectionMark shape="square" isSelected={isAcknowledged} />
-            <Text>{t('welcome.acknowledgement')}</Text>
-          </Row>
-        </Card>
-      </Touchable>
       {isChoosingLanguage && (
         <OptionSheet
           title={t('common:language')}

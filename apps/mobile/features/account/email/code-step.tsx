@@ -8,10 +8,11 @@ import {
   EmptyState,
   Screen,
   ScreenHeader,
+  Text,
   TextField,
 } from '@/components/ui';
 import { hasErrorCode } from '@/lib/app-error';
-import { getErrorText } from '@/lib/i18n';
+import { getErrorText, isolateLeftToRight } from '@/lib/i18n';
 import { normalizeDigits } from '@/lib/text-normalization';
 
 import { useAccount } from '../account.queries';
@@ -36,13 +37,11 @@ function ResendButton({ onPress }: { onPress: () => void }): ReactElement {
     const timer = setTimeout(() => setIsWaiting(false), RESEND_DELAY_MS);
     return () => clearTimeout(timer);
   }, []);
+  if (!isWaiting) return <Button variant="text" label={t('code.resend')} onPress={onPress} />;
   return (
-    <Button
-      variant="text"
-      label={t(isWaiting ? 'code.resendLater' : 'code.resend')}
-      isDisabled={isWaiting}
-      onPress={onPress}
-    />
+    <Text variant="label" color="secondary" isCentered style={{ paddingVertical: 12 }}>
+      {t('code.resendLater')}
+    </Text>
   );
 }
 
@@ -59,9 +58,16 @@ export function CodeStep({
   const [code, setCode] = useState('');
   const needsConfirmation = hasErrorCode(verifyCode.error, 'account_switch_required');
 
-  function submitCode(confirmSwitch: boolean): void {
-    if (code.length !== CODE_LENGTH) return;
-    verifyCode.mutate({ email, code, confirmSwitch }, { onSuccess: onVerified });
+  function submitCode(digits: string, confirmSwitch = isSignIn): void {
+    if (digits.length !== CODE_LENGTH || verifyCode.isPending) return;
+    verifyCode.mutate({ email, code: digits, confirmSwitch }, { onSuccess: onVerified });
+  }
+
+  /** The last digit submits the code, since the number pad of iOS has no return key. */
+  function changeCode(text: string): void {
+    const digits = normalizeDigits(text).replace(/\D/g, '').slice(0, CODE_LENGTH);
+    setCode(digits);
+    if (digits !== code) submitCode(digits);
   }
 
   return (
@@ -72,11 +78,15 @@ export function CodeStep({
           label={t('code.submit')}
           isDisabled={code.length !== CODE_LENGTH}
           isLoading={verifyCode.isPending}
-          onPress={() => submitCode(isSignIn)}
+          onPress={() => submitCode(code)}
         />
       }
     >
-      <EmptyState icon="mail-unread" title={t('code.title')} text={t('code.text', { email })} />
+      <EmptyState
+        icon="mail-unread"
+        title={t('code.title')}
+        text={t('code.text', { email: isolateLeftToRight(email) })}
+      />
       <TextField
         label={t('code.label')}
         hint={t('code.hint')}
@@ -86,10 +96,8 @@ export function CodeStep({
         autoComplete="one-time-code"
         autoFocus
         value={code}
-        onChangeText={(text) =>
-          setCode(normalizeDigits(text).replace(/\D/g, '').slice(0, CODE_LENGTH))
-        }
-        onSubmitEditing={() => submitCode(isSignIn)}
+        onChangeText={changeCode}
+        onSubmitEditing={() => submitCode(code)}
       />
       {sendCode.error && <Banner tone="danger" text={getErrorText(sendCode.error)} />}
       <ResendButton key={sendCode.submittedAt} onPress={() => sendCode.mutate(email)} />
@@ -102,7 +110,7 @@ export function CodeStep({
               : t('switch.fromAnonymous')
           }
           confirmLabel={t('signIn.title')}
-          onConfirm={() => submitCode(true)}
+          onConfirm={() => submitCode(code, true)}
           onClose={verifyCode.reset}
         />
       )}

@@ -82,6 +82,7 @@ export function EmailForm({ purpose, onVerified }: EmailFormProps): ReactElement
         autoComplete="email"
         autoCapitalize="none"
         returnKeyType="send"
+        autoFocus
         onSubmitEditing={submitForm}
       />
       {sendCode.error && <Banner tone="danger" text={getErrorText(sendCode.error)} />}

@@ -75,6 +75,7 @@ function RestoreForm({ groups, profiles }: RestoreFormProps): ReactElement {
         />
       }
     >
+      <ExportOnlyBanner hasProfile={hasProfile} />
       <Text role="heading" variant="title">
         {t('restore.owner')}
       </Text>
@@ -88,7 +89,6 @@ function RestoreForm({ groups, profiles }: RestoreFormProps): ReactElement {
           profiles={profiles}
         />
       ))}
-      <ExportOnlyBanner hasProfile={hasProfile} />
     </Screen>
   );
 }

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Share } from 'react-native';
 
 import {
+  Banner,
   Button,
   Column,
   Hero,
@@ -47,7 +48,7 @@ export function InviteCodeScreen({ inviteCode }: { inviteCode: string }): ReactE
           </Text>
         </Column>
       </Hero>
-      <Text variant="reading">{t('invite.instructions')}</Text>
+      <Banner icon="phone-portrait" text={t('invite.instructions')} />
     </Screen>
   );
 }

@@ -70,9 +70,7 @@ export function CodesTab({ result }: { result: TranslationResult }): ReactElemen
           <CodeSummary code={code} />
           {listCodeTerms(result, code).map((item) => (
             <ContentLanguage key={item.term} language={result.targetLang} style={{ gap: 2 }}>
-              <Text weight={700} color="primary">
-                {getTermTitle(item, result.targetLang)}
-              </Text>
+              <Text weight={700}>{getTermTitle(item, result.targetLang)}</Text>
               <Text weight={400}>{item.explanation}</Text>
             </ContentLanguage>
           ))}

@@ -31,7 +31,7 @@ export function ExplanationTab({ result, report, onOpenTerm }: ExplanationTabPro
     <>
       <Banner text={t('detail.disclaimer')} />
       <Card>
-        <Row justify="space-between">
+        <Row justify="space-between" isWrapping>
           <Overline role="heading">{t('detail.summary')}</Overline>
           <ListenButton result={result} />
         </Row>

@@ -2,19 +2,12 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import {
-  Button,
-  Card,
-  Column,
-  IconTile,
-  Row,
-  Text,
-  type Action,
-  type IconName,
-} from '@/components/ui';
+import { Button, Card, ListRow, type Action, type IconName } from '@/components/ui';
 import type { Tone } from '@/lib/theme';
 
 import type { TranslationResult } from '../report.types';
+
+const MAX_NAME_COUNT = 4;
 
 interface FindingCardProps {
   icon: IconName;
@@ -25,17 +18,13 @@ interface FindingCardProps {
 }
 
 function FindingCard({ icon, tone, title, names, action }: FindingCardProps): ReactElement {
+  const uniqueNames = [...new Set(names)];
+  const preview =
+    uniqueNames.slice(0, MAX_NAME_COUNT).join(', ') +
+    (uniqueNames.length > MAX_NAME_COUNT ? ' …' : '');
   return (
-    <Card>
-      <Row>
-        <IconTile name={icon} tone={tone} />
-        <Column isFlexible gap={2} align="flex-start">
-          <Text variant="rowTitle">{title}</Text>
-          <Text variant="caption" color="secondary" numberOfLines={2} style={{ maxWidth: '100%' }}>
-            {[...new Set(names)].join(' · ')}
-          </Text>
-        </Column>
-      </Row>
+    <Card style={{ paddingTop: 4, gap: 0 }}>
+      <ListRow icon={icon} tone={tone} title={title} subtitle={preview} />
       <Button variant="secondary" size="compact" icon="add-circle-outline" {...action} />
     </Card>
   );

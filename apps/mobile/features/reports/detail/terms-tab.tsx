@@ -22,10 +22,15 @@ export function TermsTab({ result, onOpenTerm }: TermsTabProps): ReactElement {
           <Touchable
             key={glossaryIndex}
             onPress={() => onOpenTerm(glossaryIndex)}
-            style={{ paddingVertical: 14, gap: 2, alignItems: 'flex-start' }}
+            style={{ paddingVertical: 14, gap: 2 }}
           >
             {item.term !== item.translatedTerm && (
-              <Text variant="caption" color="secondary" language={result.sourceLang}>
+              <Text
+                variant="caption"
+                color="secondary"
+                language={result.sourceLang}
+                style={{ alignSelf: 'flex-start', maxWidth: '100%' }}
+              >
                 {item.term}
               </Text>
             )}

@@ -1,20 +1,22 @@
 import { router } from 'expo-router';
 import type { TFunction } from 'i18next';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo } from 'react-native';
 
 import {
   Badge,
   Button,
   Card,
   Column,
-  IconTile,
+  ListRow,
   ProgressBar,
   Row,
   Text,
   type Action,
   type IconName,
 } from '@/components/ui';
+import { openCreditsForTranslation } from '@/features/credits';
 import type { AppErrorCode } from '@/lib/app-error';
 import { getErrorCodeText, getErrorText } from '@/lib/i18n';
 import { useAppMutation, useIsOnline } from '@/lib/query';
@@ -70,9 +72,12 @@ export function JobCard({ report }: { report: Report }): ReactElement {
   const uploadPercent =
     (100 * (report.uploadedFileCount + (uploadProgress?.fraction ?? 0))) / report.fileCount;
 
+  // A live region would reach Android only.
+  useEffect(() => AccessibilityInfo.announceForAccessibility(text), [text]);
+
   function getRecoveryAction(code: AppErrorCode): Action {
     if (code === 'insufficient_credits')
-      return { label: t('getCredits'), onPress: () => router.push('/credits') };
+      return { label: t('getCredits'), onPress: openCreditsForTranslation };
     if (isPageError(code))
       return {
         label: t('job.changePages'),
@@ -83,29 +88,23 @@ export function JobCard({ report }: { report: Report }): ReactElement {
 
   return (
     <Card testID="job-card">
-      <Row>
-        <IconTile name={icon} tone={tone} />
-        <Column isFlexible gap={2}>
-          <Text variant="rowTitle">{report.title ?? t('job.title')}</Text>
-          <Text variant="caption" color="secondary">
-            {languagePairLabel}
-          </Text>
-        </Column>
-        <Badge label={t(`status.${status}`)} tone={tone} />
-      </Row>
+      <Column style={{ marginVertical: -12 }}>
+        <ListRow
+          icon={icon}
+          tone={tone}
+          title={report.title ?? t('job.title')}
+          subtitle={languagePairLabel}
+          trailing={<Badge label={t(`status.${status}`)} tone={tone} />}
+        />
+      </Column>
       {!errorCode && (
         <ProgressBar
           label={text}
           percent={status === 'uploading' ? Math.min(uploadPercent, 100) : report.progressPercent}
         />
       )}
-      <Row justify="space-between">
-        <Text
-          aria-live="polite"
-          variant="label"
-          weight={500}
-          color={errorCode ? 'text' : 'secondary'}
-        >
+      <Row justify="space-between" isWrapping gap={12}>
+        <Text variant="label" weight={500} color={errorCode ? 'text' : 'secondary'}>
           {text}
         </Text>
         {!errorCode && (

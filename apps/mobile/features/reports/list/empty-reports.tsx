@@ -1,12 +1,18 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import { Button, CardList, DocumentArtwork, EmptyState, Hero, ListRow } from '@/components/ui';
 import { RADII } from '@/lib/theme';
 
+/** In a lower window, the steps would push the main action off the screen. */
+const MIN_HEIGHT_FOR_STEPS = 700;
+
 export function EmptyReports(): ReactElement {
   const { t } = useTranslation('reports');
+  const { height, fontScale } = useWindowDimensions();
+  const hasRoomForSteps = height / fontScale >= MIN_HEIGHT_FOR_STEPS;
   return (
     <EmptyState
       title={t('empty.title')}
@@ -17,14 +23,16 @@ export function EmptyReports(): ReactElement {
         </Hero>
       }
     >
-      <CardList>
-        <ListRow icon="camera" title={t('empty.pagesTitle')} subtitle={t('empty.pagesText')} />
-        <ListRow
-          icon="language"
-          title={t('empty.languageTitle')}
-          subtitle={t('empty.languageText')}
-        />
-      </CardList>
+      {hasRoomForSteps && (
+        <CardList>
+          <ListRow icon="camera" title={t('empty.pagesTitle')} subtitle={t('empty.pagesText')} />
+          <ListRow
+            icon="language"
+            title={t('empty.languageTitle')}
+            subtitle={t('empty.languageText')}
+          />
+        </CardList>
+      )}
       <Button
         variant="primary"
         icon="add"

@@ -13,6 +13,7 @@ import {
   OfflineBanner,
   QueryFallback,
   Row,
+  RowTransition,
   SearchField,
   SectionHeader,
 } from '@/components/ui';
@@ -110,7 +111,9 @@ export function ReportList({ profileId, reports }: ReportListProps): ReactElemen
         />
       )}
       {unfinishedReports.map((report) => (
-        <JobCard key={report.id} report={report} />
+        <RowTransition key={report.id}>
+          <JobCard report={report} />
+        </RowTransition>
       ))}
     </>
   );

@@ -4,12 +4,17 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 
 import { Button, Column, DocumentArtwork, Hero, Row, Text } from '@/components/ui';
+import { useIsLargeText } from '@/lib/theme';
 
 const MIN_WIDTH_FOR_ARTWORK = 350;
 
 export function ReportsHero(): ReactElement {
   const { t } = useTranslation('reports');
   const { width, fontScale } = useWindowDimensions();
+  const isLargeText = useIsLargeText();
+  const action = { label: t('new.title'), onPress: () => router.push('/reports/new') };
+  // With large text, the hero would push every report off the screen.
+  if (isLargeText) return <Button {...action} />;
   return (
     <Hero>
       <Row gap={4}>
@@ -24,9 +29,8 @@ export function ReportsHero(): ReactElement {
             variant="onHero"
             size="compact"
             icon="camera"
-            label={t('new.title')}
-            onPress={() => router.push('/reports/new')}
-            style={{ marginTop: 8, maxWidth: '100%' }}
+            {...action}
+            style={{ marginTop: 8 }}
           />
         </Column>
         {width / fontScale >= MIN_WIDTH_FOR_ARTWORK && <DocumentArtwork size={112} />}

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -18,6 +17,7 @@ import {
   useHasConsent,
   useTranslatorType,
 } from '@/features/account';
+import { openCreditsForTranslation } from '@/features/credits';
 import { useActiveProfile } from '@/features/profiles';
 import type { Schemas } from '@/lib/api';
 import type { AppErrorCode } from '@/lib/app-error';
@@ -111,7 +111,7 @@ export function TranslationForm({ failedJob }: { failedJob?: FailedJob }): React
               onPress={hasConsent ? submitPages : () => setIsAskingConsent(true)}
             />
           ) : (
-            <Button icon="ticket" label={t('getCredits')} onPress={() => router.push('/credits')} />
+            <Button icon="ticket" label={t('getCredits')} onPress={openCreditsForTranslation} />
           )}
         </>
       }
@@ -138,7 +138,7 @@ export function TranslationForm({ failedJob }: { failedJob?: FailedJob }): React
           text={t(`new.resultKind.${translatorType}`)}
         />
       )}
-      <Banner icon="shield-checkmark" text={t('new.privacy')} />
+      <Banner tone="neutral" icon="shield-checkmark" text={t('new.privacy')} />
       {isAskingConsent && (
         <ConsentSheet onConsent={submitPages} onClose={() => setIsAskingConsent(false)} />
       )}

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, Row, Sheet } from '@/components/ui';
+import { RADII, usePalette } from '@/lib/theme';
 
 import type { PageList } from './use-pages';
 
@@ -19,6 +20,7 @@ export function PageSheet({
   onClose,
 }: PageSheetProps): ReactElement {
   const { t } = useTranslation('reports');
+  const backgroundColor = usePalette().field;
   const pageIndex = pages.findIndex(({ id }) => id === pageId);
   const previewUri = pages[pageIndex]?.previewUri;
   return (
@@ -52,7 +54,7 @@ export function PageSheet({
           alt={t('page', { page: pageIndex + 1 })}
           contentFit="contain"
           cachePolicy="none"
-          style={{ aspectRatio: 3 / 4 }}
+          style={{ aspectRatio: 3 / 4, borderRadius: RADII.tile, backgroundColor }}
         />
       )}
     </Sheet>
