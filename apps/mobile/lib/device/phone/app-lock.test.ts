@@ -1,6 +1,6 @@
 import { authenticateAsync, getEnrolledLevelAsync, SecurityLevel } from 'expo-local-authentication';
 import { enableAppSwitcherProtectionAsync, preventScreenCaptureAsync } from 'expo-screen-capture';
-import { Platform } from 'react-native';
+import { AppState, Platform } from 'react-native';
 
 import { phoneAppLock } from './app-lock';
 
@@ -32,3 +32,14 @@ test("masks the app switcher with the platform's own function", async () => {
     Platform.select({ ios: enableAppSwitcherProtectionAsync, android: preventScreenCaptureAsync }),
   ).toHaveBeenCalled();
 });
+
+if (Platform.OS === 'android') {
+  test('secures the window again when the app returns to the foreground', async () => {
+    await phoneAppLock.maskAppSwitcher();
+    const [, handleChange] = AppState.addEventListener.mock.lastCall;
+
+    handleChange('active');
+
+    expect(preventScreenCaptureAsync).toHaveBeenLastCalledWith('activation-1');
+  });
+}
