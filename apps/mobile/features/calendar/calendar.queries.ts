@@ -37,7 +37,7 @@ async function listProfileMedications(
   return (await Promise.all(profileIds.map((id) => listMedications(executor, id)))).flat();
 }
 
-async function listProfileDoses(
+export async function listProfileDoses(
   executor: SqlExecutor,
   profileIds: string[],
   range: DateRange,
@@ -51,17 +51,23 @@ function hasScheduledDose(medications: Medication[], localDate: string): boolean
 }
 
 /** Reads no intake log, so its cost does not depend on the history. */
+export async function readMonthData(
+  executor: SqlExecutor,
+  profileIds: string[],
+  month: DateRange,
+): Promise<MonthData> {
+  const medications = await listProfileMedications(executor, profileIds);
+  const end = parseISO(shiftDate(month.endDate, 1));
+  return {
+    appointments: await listAppointments(executor, profileIds, parseISO(month.startDate), end),
+    doseDates: listDates(month).filter((localDate) => hasScheduledDose(medications, localDate)),
+  };
+}
+
 export function useMonthData(profileIds: string[], month: DateRange): UseQueryResult<MonthData> {
   return useLocalQuery(
     ['calendar-month', profileIds, month],
-    async (database) => {
-      const medications = await listProfileMedications(database, profileIds);
-      const end = parseISO(shiftDate(month.endDate, 1));
-      return {
-        appointments: await listAppointments(database, profileIds, parseISO(month.startDate), end),
-        doseDates: listDates(month).filter((localDate) => hasScheduledDose(medications, localDate)),
-      };
-    },
+    (database) => readMonthData(database, profileIds, month),
     KEEP_PREVIOUS_DATA,
   );
 }

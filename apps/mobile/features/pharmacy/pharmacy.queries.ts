@@ -21,12 +21,14 @@ import { useAppMutation, useLocalQuery, type Mutation } from '@/lib/query';
 
 import { getExpiryStatus } from './expiry';
 import {
+  countPharmacyItems,
   deletePharmacyItem,
   findPharmacyItem,
   insertPharmacyItem,
   listCountableUnits,
   listPharmacyItems,
   updatePharmacyItem,
+  type PharmacySummary,
 } from './pharmacy.repository';
 import type { PharmacyItem, PharmacyItemInput, StockEntry } from './pharmacy.types';
 import { addQuantity } from './quantity';
@@ -92,11 +94,21 @@ export function useSupplyDayCounts(now: Date): (entry: StockEntry) => number | n
   };
 }
 
-export function usePharmacySummary(): { itemCount: number; expiredCount: number } {
-  const { entries } = useStock();
+/** Counts this phone's items, and those that other members shared. */
+export function usePharmacySummary(): PharmacySummary {
   const now = useCurrentTime();
-  const expiredEntries = entries.filter(({ expiry }) => getExpiryStatus(expiry, now) === 'expired');
-  return { itemCount: entries.length, expiredCount: expiredEntries.length };
+  const today = toLocalDate(now);
+  const { itemCount = 0, expiredCount = 0 } =
+    useLocalQuery(['pharmacy-summary', today], (database) => countPharmacyItems(database, today))
+      .data ?? {};
+  const sharedEntries = useSharedItems('pharmacy').map(toSharedEntry);
+  const expiredEntries = sharedEntries.filter(
+    ({ expiry }) => getExpiryStatus(expiry, now) === 'expired',
+  );
+  return {
+    itemCount: itemCount + sharedEntries.length,
+    expiredCount: expiredCount + expiredEntries.length,
+  };
 }
 
 /** Reads the item once, for a form that stays mounted while it is saved or deleted. */

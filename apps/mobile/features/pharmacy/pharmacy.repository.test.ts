@@ -5,6 +5,7 @@ import { createTestDatabase } from '@/test/database';
 
 import {
   addPharmacyQuantity,
+  countPharmacyItems,
   findPharmacyItem,
   insertPharmacyItem,
   updatePharmacyItem,
@@ -135,4 +136,13 @@ test('adds a delta without going below zero', async () => {
   await addPharmacyQuantity(database, itemId, -12);
   await addPharmacyQuantity(database, itemId, 3);
   expect(await getQuantity(itemId)).toBe(3);
+});
+
+test('counts an item as expired from the day after its expiry', async () => {
+  for (const expiry of [null, '2027-01-09', '2027-01-10']) await insertItem({ expiry });
+
+  expect(await countPharmacyItems(database, '2027-01-10')).toEqual({
+    itemCount: 3,
+    expiredCount: 1,
+  });
 });

@@ -14,6 +14,23 @@ export function listPharmacyItems(executor: SqlExecutor): Promise<PharmacyItem[]
   return executor.getAll(SELECT_ITEMS);
 }
 
+export interface PharmacySummary {
+  itemCount: number;
+  expiredCount: number;
+}
+
+export async function countPharmacyItems(
+  executor: SqlExecutor,
+  today: string,
+): Promise<PharmacySummary> {
+  const [summary] = await executor.getAll<PharmacySummary>(
+    `SELECT count(*) AS itemCount, count(*) FILTER (WHERE expiry < ?) AS expiredCount
+     FROM pharmacy_items`,
+    [today],
+  );
+  return summary ?? { itemCount: 0, expiredCount: 0 };
+}
+
 export async function findPharmacyItem(
   executor: SqlExecutor,
   itemId: string,

@@ -3,21 +3,28 @@ import { joinTexts } from '@/features/medications';
 import { listProfiles, type Profile } from '@/features/profiles';
 import type { SqlExecutor } from '@/lib/database';
 import { toClockTime } from '@/lib/dates';
-import { createFormatter, getLanguage, i18n } from '@/lib/i18n';
+import { createFormatter, getLanguage, i18n, type Formatter } from '@/lib/i18n';
 import { usePreferences } from '@/store/preferences';
 
 import type { ReminderCandidate } from './reminder.types';
 
-function describeAppointment({ title, startsAt, place }: Appointment): string {
+function describeAppointment(
+  { title, startsAt, place }: Appointment,
+  formatter: Formatter,
+): string {
   const schedule = i18n.t('reminders:appointment', {
-    date: createFormatter(getLanguage()).formatDate(startsAt, 'weekdayDayMonth'),
+    date: formatter.formatDate(startsAt, 'weekdayDayMonth'),
     time: toClockTime(new Date(startsAt)),
   });
   const { areMedicationNamesInReminders } = usePreferences.getState();
   return areMedicationNamesInReminders ? `${schedule}\n${joinTexts(title, place)}` : schedule;
 }
 
-function toCandidates(profile: Profile, appointment: Appointment): ReminderCandidate[] {
+function toCandidates(
+  profile: Profile,
+  appointment: Appointment,
+  formatter: Formatter,
+): ReminderCandidate[] {
   const instant = getReminderInstant(appointment);
   if (!instant) return [];
   return [
@@ -26,7 +33,7 @@ function toCandidates(profile: Profile, appointment: Appointment): ReminderCandi
       id: `appointment_${appointment.id}_${instant.getTime()}`,
       fireAt: instant.getTime(),
       title: joinTexts(profile.displayName, i18n.t('appointments:appointment')),
-      body: describeAppointment(appointment),
+      body: describeAppointment(appointment, formatter),
       categoryId: null,
       subject: { type: 'appointment', appointmentId: appointment.id },
       isResolved: false,
@@ -39,10 +46,13 @@ export async function listAppointmentCandidates(
   executor: SqlExecutor,
   now: Date,
 ): Promise<ReminderCandidate[]> {
+  const formatter = createFormatter(getLanguage());
   const candidates: ReminderCandidate[] = [];
   for (const profile of await listProfiles(executor)) {
     const appointments = await listAppointments(executor, [profile.id], now);
-    candidates.push(...appointments.flatMap((appointment) => toCandidates(profile, appointment)));
+    candidates.push(
+      ...appointments.flatMap((appointment) => toCandidates(profile, appointment, formatter)),
+    );
   }
   return candidates;
 }

@@ -1,3 +1,4 @@
+import type { Database, ReadTracker } from '@/lib/database';
 import type { Dependencies } from '@/lib/dependencies';
 import type { Notifications } from '@/lib/device';
 import { i18n } from '@/lib/i18n';
@@ -18,11 +19,13 @@ const CANDIDATE_SOURCES = [listDoseCandidates, listAppointmentCandidates];
 export interface ReminderScheduler {
   /** Makes the pending notifications match the database. Calls made during a run share one rerun. */
   synchronize(): Promise<void>;
+  /** Whether a table that the latest plan was made from has changed since. */
+  isPlanStale(): boolean;
   /** Makes the next run send everything again, since Android drops alarms without notice. */
   clearCache(): void;
 }
 
-async function createPlan({ database }: Dependencies): Promise<ReminderPlan> {
+async function createPlan(database: Database): Promise<ReminderPlan> {
   const now = new Date();
   const candidateLists = await Promise.all(
     CANDIDATE_SOURCES.map((listCandidates) => listCandidates(database, now)),
@@ -45,6 +48,7 @@ export function createReminderScheduler(
   const sentOperations = new Map<string, string>();
   let configuredLanguage: string | null = null;
   let hasRequestedPermission = false;
+  let planTracker: ReadTracker | null = null;
   let queuedRun: Promise<void> | null = null;
 
   async function configureOnce(): Promise<void> {
@@ -95,11 +99,13 @@ export function createReminderScheduler(
       queuedRun ??= serialize(async () => {
         queuedRun = null;
         await configureOnce();
-        const plan = await createPlan(dependencies);
+        planTracker = dependencies.database.trackReads();
+        const plan = await createPlan(planTracker.database);
         await applyPlan((await ensurePermission(plan)) ? plan : EMPTY_PLAN);
       });
       return queuedRun;
     },
+    isPlanStale: () => planTracker?.isStale() ?? true,
     clearCache: () => sentOperations.clear(),
   };
 }

@@ -36,7 +36,9 @@ export function useReminderScheduling(): void {
 
     synchronize();
     const unsubscribeFunctions = [
-      dependencies.database.subscribe(synchronize),
+      dependencies.database.subscribe(() => {
+        if (scheduler.isPlanStale()) synchronize();
+      }),
       usePreferences.subscribe(synchronize),
       subscribeToResume(() => {
         scheduler.clearCache();
