@@ -1,3 +1,5 @@
+import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
+
 import { extractEntities, loadCodeCatalog } from './entity-extraction/index.js';
 import { loadGlossary } from './glossary/index.js';
 import { LANGUAGE_CODES } from './languages.js';
@@ -67,8 +69,11 @@ export async function createPipeline({
     });
     signal.throwIfAborted();
 
+    // These steps are synchronous, and an API in the same process answers only between them.
     const facts = extractEntities({ lines, language, catalog, glossary });
+    await yieldToEventLoop();
     const redactedLines = redactLines({ lines, language, glossary });
+    await yieldToEventLoop();
     const segments = splitIntoSegments({ lines: redactedLines, facts, language, glossary });
     const factCount = facts.codes.length + facts.labValues.length + facts.medications.length;
     if (factCount === 0 && !segments.some((segment) => segment.passages.some(hasClinicalTerm))) {
@@ -78,6 +83,7 @@ export async function createPipeline({
       );
     }
 
+    await yieldToEventLoop();
     const translation = await translator.translate({
       segments,
       facts,
@@ -94,6 +100,7 @@ export async function createPipeline({
           ),
         ),
     });
+    await yieldToEventLoop();
     const result = translationResultSchema.parse({
       ...translation,
       ...facts,
