@@ -2,6 +2,7 @@ import { Tabs } from 'expo-router/js-tabs';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { RestoreBanner } from '@/features/backup';
 import { usePalette } from '@/lib/theme';
 
 import { HomeHeader } from './home-header';
@@ -12,6 +13,7 @@ export function HomeNavigator(): ReactElement {
   return (
     <View style={{ flex: 1, backgroundColor }}>
       <HomeHeader />
+      <RestoreBanner />
       <Tabs
         tabBar={(props) => <TabBar {...props} />}
         screenOptions={{ headerShown: false, freezeOnBlur: true, sceneStyle: { backgroundColor } }}

@@ -100,14 +100,18 @@ export async function mergePlaceholderProfiles(
   }
 }
 
-/** The outbox is not exported, so its uploads and first shares are derived from the records. */
+/**
+ * The outbox is not exported, so its uploads are derived from the records. This phone also takes
+ * over each shared item and sends it again, since the import may have changed its record.
+ */
 export async function enqueueUnsentRecords(transaction: SqlExecutor): Promise<void> {
+  await transaction.run('UPDATE shared_records SET is_version_certain = 0');
   const messages = await transaction.getAll<{ kind: string; subjectId: string }>(
     `SELECT kind, subjectId FROM (
        SELECT 'upload_translation' AS kind, translation_id AS subjectId
        FROM reports WHERE status = 'uploading' AND translation_id IS NOT NULL
        UNION ALL
-       SELECT 'put_shared_item', item_id FROM shared_records WHERE version = 0
+       SELECT 'put_shared_item', item_id FROM shared_records
      )
      WHERE subjectId NOT IN (SELECT subject_id FROM outbox_entries)`,
   );

@@ -12,6 +12,7 @@ import {
   SegmentedControl,
   Text,
 } from '@/components/ui';
+import { SharedItemsErrorBanner } from '@/features/sharing';
 import { useCurrentTime } from '@/features/medications';
 import { toLocalDate } from '@/lib/dates';
 import { useFormatter } from '@/lib/i18n';
@@ -71,6 +72,7 @@ export function CalendarScreen(): ReactElement {
         </Row>
       )}
       {(!scope.canAddAppointment || isAllProfiles) && <OfflineBanner text={t('offline')} />}
+      <SharedItemsErrorBanner />
     </Column>
   );
   const footer = scope.canAddAppointment && (

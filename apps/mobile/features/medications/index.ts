@@ -10,6 +10,7 @@ export * from './doses/doses.repository';
 export * from './doses/expand-doses';
 export * from './doses/use-intake-actions';
 export * from './form/edit-medication-screen';
+export { createAmountSchema } from './form/medication-schema';
 export * from './form/new-medication-screen';
 export * from './import';
 export * from './list/meds-screen';

@@ -14,6 +14,9 @@ const FRACTION_GLYPHS: Record<string, string> = {
   '0.667': '⅔',
   '0.750': '¾',
 };
+/** Their nouns have a form for fractions. The others use the singular: ½ tablet. */
+const FRACTION_FORM_LANGUAGES = ['pl', 'ru', 'uk'];
+
 const METRIC_UNITS: (string | null)[] = ['ml', 'mg', 'iu'];
 const ARABIC_SCRIPT_PATTERN = /[\u0600-\u06ff]/;
 const REFERENCE_MONDAY = '2024-01-01';
@@ -63,7 +66,10 @@ export function createMedicationText(
     formatAmount(amount, unit) {
       const quantity = isolateLeftToRight(text.formatQuantity(amount, unit));
       if (!isDoseUnit(unit)) return unit ? `${quantity} ${unit}` : quantity;
-      return t(`units.${unit}`, { amount: quantity, count: Math.max(amount, 1) });
+      const count = FRACTION_FORM_LANGUAGES.includes(formatter.language)
+        ? amount
+        : Math.max(amount, 1);
+      return t(`units.${unit}`, { amount: quantity, count });
     },
 
     formatUnit: (unit) =>

@@ -31,9 +31,20 @@ export interface NewMedication extends Partial<MedicationInput> {
 
 export type MedicationChanges = Partial<MedicationInput & Pick<Schedule, 'isStopped'>>;
 
+type IndexedRevision = [revisionIndex: number, revision: ScheduleRevision];
+
+/** Time comes first, since an import can bring a revision with an index that this phone has used. */
+function compareRevisions(
+  [firstIndex, first]: IndexedRevision,
+  [secondIndex, second]: IndexedRevision,
+): number {
+  if (first.validFrom === second.validFrom) return firstIndex - secondIndex;
+  return first.validFrom < second.validFrom ? -1 : 1;
+}
+
 function toMedication({ revisionsJson, isReminderEnabled, ...row }: MedicationRow): Medication {
-  const revisions = (JSON.parse(revisionsJson) as [number, ScheduleRevision][])
-    .sort(([firstIndex], [secondIndex]) => firstIndex - secondIndex)
+  const revisions = (JSON.parse(revisionsJson) as IndexedRevision[])
+    .sort(compareRevisions)
     .map(([, revision]) => revision);
   const latestRevision = revisions[revisions.length - 1];
   if (!latestRevision) throw new Error(`Medication ${row.id} has no schedule revision`);
@@ -101,7 +112,9 @@ async function appendRevision(
 ): Promise<void> {
   const previous = revisions[revisions.length - 1];
   const slotInputs = hasClockTimes(input.frequency) ? input.slots : [];
-  const slots = assignSlotIds(slotInputs, previous?.slots ?? [], randomUUID);
+  // Ids also survive a revision without slots, or a dose taken that day would be due again.
+  const previousSlots = revisions.filter(({ slots }) => slots.length > 0).pop()?.slots ?? [];
+  const slots = assignSlotIds(slotInputs, previousSlots, randomUUID);
   const values = toScheduleValues({ ...input, slots });
   if (previous && toScheduleValues(previous).every((value, index) => value === values[index])) {
     return;

@@ -8,7 +8,7 @@ import {
   type Medication,
 } from '@/features/medications';
 import { listProfiles } from '@/features/profiles';
-import { findProduct, saveProductLabel, splitProductLabel } from '@/features/scanning';
+import { findProduct, saveProductLabel, splitFinalStrength } from '@/features/scanning';
 import {
   listPendingEvents,
   setRecordShared,
@@ -133,7 +133,7 @@ export function useCreatePharmacyItem(): Mutation<
       const itemId = await insertPharmacyItem(transaction, item);
       await setRecordShared(transaction, 'pharmacy', itemId, isShared);
       if (item.pzn && !(await findProduct(transaction, item.pzn))) {
-        await saveProductLabel(transaction, item.pzn, splitProductLabel(item.name));
+        await saveProductLabel(transaction, item.pzn, splitFinalStrength(item.name));
       }
     }),
   );

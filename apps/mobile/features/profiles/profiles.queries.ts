@@ -1,4 +1,5 @@
 import type { UseQueryResult } from '@tanstack/react-query';
+import { useState } from 'react';
 
 import { useAppMutation, useLocalQuery, type Mutation } from '@/lib/query';
 import { selectProfile, useActiveProfileStore } from '@/store/active-profile';
@@ -25,6 +26,12 @@ export function useActiveProfile(): Profile {
   const profileId = useActiveProfileStore((state) => state.profileId);
   const profile = profiles.find(({ id }) => id === profileId) ?? profiles[0];
   if (!profile) throw new Error('useActiveProfile() was called while no profile exists');
+  return profile;
+}
+
+/** For a form, whose record must not move to another person when a reminder switches the profile. */
+export function useInitialProfile(): Profile {
+  const [profile] = useState(useActiveProfile());
   return profile;
 }
 

@@ -5,6 +5,8 @@ import {
   groupDosesByTime,
   joinTexts,
   listDoses,
+  listMedicationDoses,
+  listMedications,
   logDose,
   serializeDoseKey,
   shiftDate,
@@ -20,6 +22,7 @@ import type { NotificationCategory } from '@/lib/device';
 import { createFormatter, getLanguage, i18n } from '@/lib/i18n';
 import { usePreferences } from '@/store/preferences';
 
+import { findDistantDoseDate } from './distant-doses';
 import { HORIZON_DAYS } from './plan-reminders';
 import type { DoseReminderSubject, ReminderCandidate } from './reminder.types';
 
@@ -110,14 +113,31 @@ export async function listDoseCandidates(
   );
   const candidates: ReminderCandidate[] = [];
   for (const profile of await listProfiles(executor)) {
-    const doses = (await listDoses(executor, profile.id, range)).filter(hasReminder);
-    candidates.push(
-      ...groupDosesByTime(doses).map((group) =>
-        toCandidate(profile, group, describeDoses, sharedRecordIds),
-      ),
+    const medications = await listMedications(executor, profile.id);
+    const distantDates = new Set(
+      medications.flatMap((medication) => findDistantDoseDate(medication, today) ?? []),
     );
+    const doses = await listMedicationDoses(executor, medications, range);
+    for (const date of [...distantDates].filter((date) => date > range.endDate)) {
+      doses.push(
+        ...(await listMedicationDoses(executor, medications, { startDate: date, endDate: date })),
+      );
+    }
+    for (const group of groupDosesByTime(doses.filter(hasReminder))) {
+      candidates.push({
+        ...toCandidate(profile, group, describeDoses, sharedRecordIds),
+        isKeptBeyondHorizon: distantDates.has(group.localDate),
+      });
+    }
   }
   return candidates;
+}
+
+/** A taken dose replaces a member's skipped one, as it does in the household sync. */
+function isLoggable({ intake }: Dose, state: IntakeState): boolean {
+  return (
+    !intake || (state === 'taken' && intake.state === 'skipped' && intake.loggedByName !== null)
+  );
 }
 
 /**
@@ -138,7 +158,7 @@ export function logReminderDoses(
       (dose) => dose.time === time && hasReminder(dose),
     );
     const unloggedDoses = doses.filter(
-      (dose) => !dose.intake && !memberDoseKeys.includes(serializeDoseKey(dose)),
+      (dose) => isLoggable(dose, state) && !memberDoseKeys.includes(serializeDoseKey(dose)),
     );
     const isUnchanged =
       doseVersions.every((version) => doses.map(getDoseVersion).includes(version)) &&

@@ -40,7 +40,9 @@ function selectCandidates(candidates: ReminderCandidate[], now: Date): Set<Remin
     ...candidates
       .filter(({ subject }) => subject.type === 'appointment')
       .slice(0, RESERVED_APPOINTMENT_COUNT),
-    ...candidates.filter(({ fireAt }) => fireAt <= horizon),
+    ...candidates.filter(
+      ({ fireAt, isKeptBeyondHorizon }) => fireAt <= horizon || isKeptBeyondHorizon,
+    ),
   ]);
   return new Set([...candidatesByPriority].slice(0, MAX_REMINDER_COUNT));
 }

@@ -61,6 +61,12 @@ beforeEach(async () => {
 afterEach(() => jest.useRealTimers());
 
 describe('scheduling', () => {
+  test('a dose every 28 days has its next reminder scheduled beyond the 14 days', async () => {
+    await patient.addMedication(MORNING, { frequency: { type: 'interval', intervalDays: 28 } });
+
+    expect(listFireTimes(await synchronize())).toEqual(['2027-01-11T07:00', '2027-02-08T07:00']);
+  });
+
   test('9 medications with 14 doses at four times give one reminder per time for 14 days', async () => {
     const timeLists = [
       ['08:00', '12:00', '18:00', '22:00'],

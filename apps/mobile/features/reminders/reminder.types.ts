@@ -18,6 +18,8 @@ export interface ReminderCandidate extends Omit<NotificationRequest, 'payload'> 
   subject: ReminderSubject;
   /** The user has dealt with it: it is not scheduled, and is dismissed if it was delivered. */
   isResolved: boolean;
+  /** Scheduled at any distance, as far as the limit leaves room. */
+  isKeptBeyondHorizon?: boolean;
 }
 
 /** Postponed `fireAt` values by reminder id. */

@@ -39,7 +39,7 @@ export function useReminderResponses(): void {
     openDoses(subject.localDate, toLocalDate(now));
     if (actionId !== 'taken' && actionId !== 'skipped') return;
 
-    const memberDoseKeys = await fetchMemberDoseKeys(subject);
+    const memberDoseKeys = await fetchMemberDoseKeys(subject, actionId);
     const loggedDoses = await logReminderDoses(database, subject, actionId, now, memberDoseKeys);
     if (loggedDoses === null) showToast({ text: t('dose.changed'), isError: true });
     else if (memberDoseKeys.length > 0 && loggedDoses.length < subject.doseVersions.length)

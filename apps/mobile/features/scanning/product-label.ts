@@ -16,3 +16,11 @@ export function splitProductLabel(text: string): ProductLabel {
   const match = STRENGTH_PATTERN.exec(text);
   return { name: text.slice(0, match?.index).trim(), strength: match?.[1] ?? null };
 }
+
+/** Splits off only a final strength, so that no text, such as `retard`, is lost. */
+export function splitFinalStrength(text: string): ProductLabel {
+  const label = splitProductLabel(text);
+  return label.name && label.strength && text.endsWith(label.strength)
+    ? label
+    : { name: text, strength: null };
+}

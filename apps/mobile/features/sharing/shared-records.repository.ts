@@ -1,25 +1,50 @@
 import { randomUUID } from 'expo-crypto';
 
 import type { SqlExecutor } from '@/lib/database';
-import { enqueueMessage } from '@/lib/outbox';
+import { cancelMessage, enqueueMessage } from '@/lib/outbox';
 
 import type { Category } from './sharing.types';
 
-export interface SharedRecord {
+export interface ItemLink {
+  /** `null` until the item is first sent. */
+  accountId: string | null;
+  /** The server's version of the item; 0 until it has been sent. */
+  version: number;
+  /** `false` after a lost response or an import: the next request may replace a higher version. */
+  isVersionCertain: boolean;
+}
+
+export interface SharedRecord extends ItemLink {
   recordId: string;
   itemId: string;
   category: Category;
-  /** The server's version of the item; 0 until it has been sent. */
-  version: number;
   appliedEventCount: number;
 }
 
-export function listSharedRecords(executor: SqlExecutor): Promise<SharedRecord[]> {
-  return executor.getAll(
-    `SELECT record_id AS recordId, item_id AS itemId, category, version,
-            applied_event_count AS appliedEventCount
-     FROM shared_records`,
+async function selectSharedRecords(
+  executor: SqlExecutor,
+  condition: string,
+  parameters: string[],
+): Promise<SharedRecord[]> {
+  const rows = await executor.getAll<SharedRecord>(
+    `SELECT record_id AS recordId, item_id AS itemId, category, account_id AS accountId, version,
+            is_version_certain AS isVersionCertain, applied_event_count AS appliedEventCount
+     FROM shared_records WHERE ${condition}`,
+    parameters,
   );
+  return rows.map((row) => ({ ...row, isVersionCertain: Boolean(row.isVersionCertain) }));
+}
+
+export function listSharedRecords(executor: SqlExecutor): Promise<SharedRecord[]> {
+  return selectSharedRecords(executor, 'true', []);
+}
+
+export async function findSharedRecord(
+  executor: SqlExecutor,
+  itemId: string,
+): Promise<SharedRecord | null> {
+  const [record] = await selectSharedRecords(executor, 'item_id = ?', [itemId]);
+  return record ?? null;
 }
 
 export function enqueueItemUpdate(executor: SqlExecutor, itemId: string): Promise<void> {
@@ -49,12 +74,21 @@ export async function deleteSharedRecord(executor: SqlExecutor, itemId: string):
   await executor.run('DELETE FROM shared_records WHERE item_id = ?', [itemId]);
 }
 
-export async function saveItemVersion(
+/** Ends this phone's link and leaves the item on the server. */
+export async function unlinkSharedRecord(transaction: SqlExecutor, itemId: string): Promise<void> {
+  await deleteSharedRecord(transaction, itemId);
+  await cancelMessage(transaction, { kind: 'delete_shared_item', subjectId: itemId });
+}
+
+export async function saveItemLink(
   executor: SqlExecutor,
   itemId: string,
-  version: number,
+  { accountId, version, isVersionCertain }: ItemLink,
 ): Promise<void> {
-  await executor.run('UPDATE shared_records SET version = ? WHERE item_id = ?', [version, itemId]);
+  await executor.run(
+    'UPDATE shared_records SET account_id = ?, version = ?, is_version_certain = ? WHERE item_id = ?',
+    [accountId, version, Number(isVersionCertain), itemId],
+  );
 }
 
 export async function saveAppliedEventCount(

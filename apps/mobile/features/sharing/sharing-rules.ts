@@ -1,3 +1,4 @@
+import type { ItemLink } from './shared-records.repository';
 import type { Category, Household, Member, SharedItem, SharedProfile } from './sharing.types';
 
 export function canReadCategory(
@@ -17,6 +18,11 @@ export function listReaders(household: Household, category: Category): Member[] 
   return household.members.filter(
     (member) => member.id !== household.memberId && canReadCategory(member, category),
   );
+}
+
+/** A link to another account, as after an import, rests until the phone signs in to that account. */
+export function isLinkedToAccount(link: ItemLink, accountId: string): boolean {
+  return link.accountId === null || link.accountId === accountId;
 }
 
 export function listSharedProfiles(items: SharedItem[]): SharedProfile[] {

@@ -1,5 +1,3 @@
-import { randomUUID } from 'expo-crypto';
-
 import { sendConsent } from '@/features/account';
 import type { ApiClient, Schemas } from '@/lib/api';
 import { hasErrorCode } from '@/lib/app-error';
@@ -9,6 +7,7 @@ import { listSharedRecords, type SharedRecord } from './shared-records.repositor
 import type { Household, SharedItem } from './sharing.types';
 
 export interface HouseholdState {
+  accountId: string;
   household: Household | null;
   items: SharedItem[];
   /** The local links as they were before the request, to compare `items` with. */
@@ -30,23 +29,23 @@ export async function fetchHouseholdState({
   database,
 }: Dependencies): Promise<HouseholdState> {
   const priorRecords = await listSharedRecords(database);
+  const { accountId } = await api.session.getCredentials();
   const household = await fetchHousehold(api);
-  if (!household) return { household, items: [], priorRecords };
+  if (!household) return { accountId, household, items: [], priorRecords };
   const { items } = await api.request('get', '/households/{id}/items', {
     path: { id: household.id },
   });
-  return { household, items, priorRecords };
+  return { accountId, household, items, priorRecords };
 }
 
 export async function appendItemEvent(
   dependencies: Dependencies,
-  householdId: string,
-  itemId: string,
+  path: { id: string; itemId: string; eventId: string },
   event: Schemas['ItemEventContent'],
 ): Promise<void> {
   await sendConsent(dependencies);
   await dependencies.api.request('put', '/households/{id}/items/{itemId}/events/{eventId}', {
-    path: { id: householdId, itemId, eventId: randomUUID() },
+    path,
     body: event,
   });
 }

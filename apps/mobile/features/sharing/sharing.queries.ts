@@ -1,5 +1,6 @@
 import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
-import { useMemo } from 'react';
+import { randomUUID } from 'expo-crypto';
+import { useMemo, useState } from 'react';
 
 import type { Schemas } from '@/lib/api';
 import { AppError } from '@/lib/app-error';
@@ -79,14 +80,22 @@ export function useHouseholdMutation<Result, Input = void>(
   );
 }
 
-/** Logs a dose of, or changes the stock of, another member's item. */
+/**
+ * Logs a dose of, or changes the stock of, another member's item. Repeating an unconfirmed event
+ * reuses its id, so a lost response cannot make it count twice.
+ */
 export function useAppendItemEvent(): Mutation<
   void,
   { itemId: string; event: Schemas['ItemEventContent'] }
 > {
   const household = useHousehold();
+  const [unconfirmedEventIds] = useState(() => new Map<string, string>());
   return useHouseholdMutation(async (dependencies, { itemId, event }) => {
     if (!household) throw new AppError('not_found', `No household holds item ${itemId}`);
-    await appendItemEvent(dependencies, household.id, itemId, event);
+    const eventKey = JSON.stringify({ itemId, ...event, loggedAt: undefined });
+    const eventId = unconfirmedEventIds.get(eventKey) ?? randomUUID();
+    unconfirmedEventIds.set(eventKey, eventId);
+    await appendItemEvent(dependencies, { id: household.id, itemId, eventId }, event);
+    unconfirmedEventIds.delete(eventKey);
   });
 }

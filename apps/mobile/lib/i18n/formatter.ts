@@ -21,6 +21,7 @@ const DATE_STYLES = {
 export type DateStyle = keyof typeof DATE_STYLES;
 
 export interface Formatter {
+  language: LanguageCode;
   decimalSeparator: DecimalSeparator;
   /** A string `date` is ISO 8601; one without a time is a calendar date and never shifts. */
   formatDate(date: Date | string, style?: DateStyle): string;
@@ -70,6 +71,7 @@ export function createFormatter(language: LanguageCode): Formatter {
   }
 
   return {
+    language,
     decimalSeparator: formatNumber(0.5).includes(',') ? ',' : '.',
     formatDate,
     formatNumber,

@@ -31,6 +31,10 @@ async function getQueuedProfileIds(executor: SqlExecutor): Promise<ProfileIdsByT
   return (entry?.payload ?? {}) as ProfileIdsByTranslation;
 }
 
+export async function isRestoreQueued(executor: SqlExecutor): Promise<boolean> {
+  return Object.keys(await getQueuedProfileIds(executor)).length > 0;
+}
+
 export async function fetchReportGroups({ api, database }: Dependencies): Promise<ReportGroup[]> {
   const { translations } = await api.request('get', '/translations', {});
   const storedIds = await listStoredTranslationIds(database);
@@ -81,6 +85,7 @@ async function restoreReports(
 ): Promise<void> {
   const profileIds = payload as ProfileIdsByTranslation;
   const groups = await fetchReportGroups(dependencies);
+  const errors: unknown[] = [];
   for (const translation of groups.flatMap(({ translations }) => translations)) {
     if (signal.aborted) throw new Error('The outbox aborted restore_reports');
     const profiles = await listProfiles(dependencies.database);
@@ -89,9 +94,10 @@ async function restoreReports(
       if (profile) await downloadTranslation(dependencies, profile.id, translation);
     } catch (error) {
       // Another phone may have deleted the translation meanwhile.
-      if (!isPermanentRejection(error)) throw error;
+      if (!isPermanentRejection(error)) errors.push(error);
     }
   }
+  if (errors.length > 0) throw errors[0];
 }
 
 export const BACKUP_OUTBOX_HANDLERS: OutboxHandlers = { [RESTORE_MESSAGE.kind]: restoreReports };

@@ -1,9 +1,14 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, CardList, Sheet } from '@/components/ui';
+import { Button, CardList, Sheet, TextField } from '@/components/ui';
 import { ConsentSheet, useHasConsent } from '@/features/account';
-import type { Dose, IntakeState } from '@/features/medications';
+import {
+  createAmountSchema,
+  useMedicationText,
+  type Dose,
+  type IntakeState,
+} from '@/features/medications';
 import { useAppendItemEvent, type SharedItem } from '@/features/sharing';
 import { useFormatter } from '@/lib/i18n';
 
@@ -19,13 +24,19 @@ interface SharedDoseSheetProps {
 
 /** Logs a dose of another member's medication. Only its owner can undo that, so it asks first. */
 export function SharedDoseSheet({ item, dose, now, onClose }: SharedDoseSheetProps): ReactElement {
-  const { t } = useTranslation('medications');
-  const { formatDate } = useFormatter();
+  const { t } = useTranslation(['medications', 'common']);
+  const formatter = useFormatter();
+  const { formatQuantity } = useMedicationText();
+  const [amountText, setAmountText] = useState(formatQuantity(dose.amount, dose.unit));
+  const parsedAmount = createAmountSchema(t, formatter).safeParse(amountText);
+  const isAmountEditable = dose.isExtra && !dose.intake;
+  const amount = isAmountEditable ? parsedAmount.data : dose.amount;
   const hasConsent = useHasConsent();
   const appendEvent = useAppendItemEvent();
 
   function logDose(state: IntakeState): void {
-    const { localDate, slotId, time, amount, unit, strength, isExtra } = dose;
+    if (amount === undefined) return;
+    const { localDate, slotId, time, unit, strength, isExtra } = dose;
     const event = {
       type: 'intake',
       localDate,
@@ -44,7 +55,7 @@ export function SharedDoseSheet({ item, dose, now, onClose }: SharedDoseSheetPro
   if (!hasConsent) return <ConsentSheet onClose={onClose} />;
   return (
     <Sheet
-      overline={formatDate(dose.localDate, 'weekdayDayMonth')}
+      overline={formatter.formatDate(dose.localDate, 'weekdayDayMonth')}
       title={dose.time}
       onClose={onClose}
       footer={
@@ -69,8 +80,17 @@ export function SharedDoseSheet({ item, dose, now, onClose }: SharedDoseSheetPro
       }
     >
       <CardList>
-        <SharedDoseRow dose={dose} now={now} />
+        <SharedDoseRow dose={{ ...dose, amount: amount ?? dose.amount }} now={now} />
       </CardList>
+      {isAmountEditable && (
+        <TextField
+          label={t('fields.amount')}
+          value={amountText}
+          onChangeText={setAmountText}
+          error={parsedAmount.error?.issues[0]?.message}
+          keyboardType="decimal-pad"
+        />
+      )}
       <OwnerSyncBanner item={item} />
     </Sheet>
   );

@@ -3,8 +3,11 @@ import { sendConsent } from '@/features/account';
 import {
   deleteSharedRecord,
   fetchHousehold,
-  listSharedRecords,
-  saveItemVersion,
+  findSharedRecord,
+  isLinkedToAccount,
+  saveItemLink,
+  unlinkSharedRecord,
+  type SharedRecord,
 } from '@/features/sharing';
 import { ApiError, isPermanentRejection } from '@/lib/api';
 import { hasErrorCode } from '@/lib/app-error';
@@ -14,41 +17,52 @@ import type { OutboxEntry } from '@/lib/outbox';
 
 import { readItemContent } from './item-content';
 
-async function sendItem(dependencies: Dependencies, itemId: string): Promise<void> {
+async function sendItem(dependencies: Dependencies, record: SharedRecord): Promise<void> {
   const { api, database } = dependencies;
+  const { itemId } = record;
+  const { accountId } = await api.session.getCredentials();
+  if (!isLinkedToAccount(record, accountId)) return;
+
   const household = await fetchHousehold(api);
   // One transaction keeps `appliedEventCount` consistent with the data that includes the events.
-  const body = await database.runTransaction(async (transaction) => {
-    const record = (await listSharedRecords(transaction)).find(
-      (candidate) => candidate.itemId === itemId,
-    );
-    const content = record && (await readItemContent(transaction, record, new Date()));
-    return content && { ...content, version: record.version };
+  const content = await database.runTransaction(async (transaction) => {
+    const currentRecord = await findSharedRecord(transaction, itemId);
+    return currentRecord && readItemContent(transaction, currentRecord, new Date());
   });
-  if (!household || !body) return deleteSharedRecord(database, itemId);
+  if (!household || !content) return deleteSharedRecord(database, itemId);
 
   await sendConsent(dependencies);
+  await saveItemLink(database, itemId, {
+    accountId,
+    version: record.version,
+    isVersionCertain: false,
+  });
   const { version } = await api.request('put', '/households/{id}/items/{itemId}', {
     path: { id: household.id, itemId },
-    body,
+    body: { ...content, version: record.version },
   });
-  await saveItemVersion(database, itemId, version);
+  await saveItemLink(database, itemId, { accountId, version, isVersionCertain: true });
 }
 
 async function putSharedItem(
   dependencies: Dependencies,
   { subjectId: itemId }: OutboxEntry,
 ): Promise<void> {
+  const { database } = dependencies;
+  const record = await findSharedRecord(database, itemId);
+  if (!record) return;
   try {
-    await sendItem(dependencies, itemId);
+    await sendItem(dependencies, record);
   } catch (error) {
-    // Only the owner writes an item, so a conflict means a lost response: retry on its version.
     if (error instanceof ApiError && error.details?.currentVersion !== undefined) {
-      await saveItemVersion(dependencies.database, itemId, error.details.currentVersion);
+      // No response was lost, so another phone of this account has taken the item over.
+      if (record.isVersionCertain)
+        return database.runTransaction((transaction) => unlinkSharedRecord(transaction, itemId));
+      await saveItemLink(database, itemId, { ...record, version: error.details.currentVersion });
       throw error;
     }
     if (!isPermanentRejection(error) && !hasErrorCode(error, 'consent_required')) throw error;
-    await deleteSharedRecord(dependencies.database, itemId);
+    await deleteSharedRecord(database, itemId);
     showToast({
       text: `${i18n.t('sharingStopped', { ns: 'household' })} ${getErrorText(error)}`,
       isError: true,

@@ -1,7 +1,7 @@
 import { insertMedication, listIntakeLogs, logDose } from '@/features/medications';
 import { findPharmacyItem, insertPharmacyItem } from '@/features/pharmacy/pharmacy.repository';
 import { insertProfile } from '@/features/profiles';
-import { listSharedRecords, saveItemVersion, setRecordShared } from '@/features/sharing';
+import { listSharedRecords, saveItemLink, setRecordShared } from '@/features/sharing';
 import { listEntries } from '@/lib/outbox';
 import { createTestDatabase } from '@/test/database';
 
@@ -28,13 +28,18 @@ const createIntakeEvent = (authorName, state = 'taken') => ({
 async function shareRecord(database, category, recordId) {
   await setRecordShared(database, category, recordId, true);
   const [{ itemId }] = await listSharedRecords(database);
-  await saveItemVersion(database, itemId, 1);
+  await saveItemLink(database, itemId, { accountId: 'owner', version: 1, isVersionCertain: true });
   await database.run('DELETE FROM outbox_entries');
   const priorRecords = await listSharedRecords(database);
   return {
     receiveEvents: (events) =>
-      storeHouseholdState(database, { items: [{ id: itemId, events }], priorRecords }),
-    receiveNoItems: () => storeHouseholdState(database, { items: [], priorRecords }),
+      storeHouseholdState(database, {
+        accountId: 'owner',
+        items: [{ id: itemId, events }],
+        priorRecords,
+      }),
+    receiveNoItems: (accountId = 'owner') =>
+      storeHouseholdState(database, { accountId, items: [], priorRecords }),
     listQueuedKinds: async () => (await listEntries(database)).map(({ kind }) => kind),
   };
 }
@@ -106,6 +111,14 @@ test('unlinks a record whose item the server no longer has', async () => {
   await receiveNoItems();
 
   expect(await listSharedRecords(database)).toEqual([]);
+});
+
+test("keeps an imported link until the phone signs in to the item's account", async () => {
+  const { database, receiveNoItems } = await shareMedication();
+
+  await receiveNoItems('anonymous');
+
+  expect(await listSharedRecords(database)).toHaveLength(1);
 });
 
 test('queues a shared medication when its owner logs a dose', async () => {

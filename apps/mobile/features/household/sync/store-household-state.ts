@@ -3,7 +3,9 @@ import { addPharmacyQuantity } from '@/features/pharmacy';
 import {
   deleteSharedRecord,
   enqueueItemUpdate,
+  isLinkedToAccount,
   listSharedRecords,
+  saveItemLink,
   saveAppliedEventCount,
   type HouseholdState,
   type SharedItem,
@@ -44,15 +46,22 @@ async function applyNewEvents(
 /** Stores members' events in this phone's records, and unlinks items that the server has dropped. */
 export function storeHouseholdState(
   database: Database,
-  { items, priorRecords }: HouseholdState,
+  { accountId, items, priorRecords }: HouseholdState,
 ): Promise<void> {
   const itemsById = new Map(items.map((item) => [item.id, item]));
   const sentItemIds = new Set(
-    priorRecords.filter(({ version }) => version > 0).map(({ itemId }) => itemId),
+    priorRecords
+      .filter((record) => record.version > 0 && record.accountId === accountId)
+      .map(({ itemId }) => itemId),
   );
   return database.runTransaction(async (transaction) => {
     for (const record of await listSharedRecords(transaction)) {
       const item = itemsById.get(record.itemId);
+      if (item && !isLinkedToAccount(record, accountId)) {
+        // Signing in has moved the item, or this phone, to the account.
+        await saveItemLink(transaction, item.id, { ...record, accountId });
+        await enqueueItemUpdate(transaction, item.id);
+      }
       if (item) await applyNewEvents(transaction, record, item);
       else if (sentItemIds.has(record.itemId)) await deleteSharedRecord(transaction, record.itemId);
     }

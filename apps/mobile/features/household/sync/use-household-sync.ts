@@ -15,7 +15,7 @@ function useItemEviction(): void {
       if (isActive) return;
       queryClient.setQueryData<HouseholdState>(
         HOUSEHOLD_QUERY_KEY,
-        (state) => state && { household: state.household, items: [], priorRecords: [] },
+        (state) => state && { ...state, items: [], priorRecords: [] },
         { updatedAt: 0 },
       );
     }

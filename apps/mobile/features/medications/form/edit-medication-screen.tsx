@@ -17,6 +17,7 @@ import type { Medication } from '../medication.types';
 import { useMedication, useReviseMedication } from '../medications.queries';
 import { useMedicationText } from '../use-medication-text';
 import { AppearanceFields } from './appearance-fields';
+import { getRevisedPzn } from '../schedule/schedule-rules';
 import { DetailFields } from './detail-fields';
 import { DoseFields } from './dose-fields';
 import { FrequencyFields } from './frequency-fields';
@@ -29,7 +30,7 @@ function EditMedicationForm({ medication }: { medication: Medication }): ReactEl
   const form = useMedicationForm(toFormValues(medication, useMedicationText()));
   const reviseMedication = useReviseMedication(medication.id);
   const submitForm = form.handleSubmit(
-    (input) => reviseMedication.mutate(input),
+    (input) => reviseMedication.mutate({ ...input, pzn: getRevisedPzn(medication, input) }),
     () => showToast({ text: t('errors.form'), isError: true }),
   );
   return (

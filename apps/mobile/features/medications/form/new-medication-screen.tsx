@@ -12,7 +12,7 @@ import {
   showToast,
   useBackButton,
 } from '@/components/ui';
-import { useActiveProfile } from '@/features/profiles';
+import { useInitialProfile } from '@/features/profiles';
 import { toLocalDate } from '@/lib/dates';
 
 import { DOSAGE_FORMS } from '../medication.types';
@@ -48,7 +48,7 @@ type NewMedicationParams = Partial<
 export function NewMedicationScreen(): ReactElement {
   const { t } = useTranslation(['medications', 'common']);
   const params = useLocalSearchParams<NewMedicationParams>();
-  const profileId = useActiveProfile().id;
+  const profileId = useInitialProfile().id;
   const medicationCount = useMedications(profileId).data?.length ?? 0;
   const createMedication = useCreateMedication();
   const [stepIndex, setStepIndex] = useState(0);

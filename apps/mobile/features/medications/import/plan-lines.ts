@@ -1,6 +1,7 @@
 import {
   DAY_PARTS,
   getProductForm,
+  splitFinalStrength,
   splitProductLabel,
   type KnownProduct,
   type PlanEntry,
@@ -48,12 +49,7 @@ function getLabel(entry: PlanMedication, product: KnownProduct | undefined): Pro
     substances.map((substance) => substance.strength),
     ' / ',
   );
-  if (name) {
-    const label = splitProductLabel(name);
-    // Text after the strength, such as "retard", is part of the name.
-    const isSplittable = label.name && label.strength && name.endsWith(label.strength);
-    return isSplittable ? label : { name, strength: label.strength ? null : strength };
-  }
+  if (name) return splitProductLabel(name).strength ? splitFinalStrength(name) : { name, strength };
   const substanceNames = joinOptionalTexts(
     substances.map((substance) => substance.name),
     ' / ',

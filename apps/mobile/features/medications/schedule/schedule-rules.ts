@@ -83,3 +83,11 @@ export function assignSlotIds(
     }))
     .sort(compareByTime);
 }
+
+/** A PZN names one strength. Kept after a change, it would mislabel that pack on a later plan. */
+export function getRevisedPzn(
+  previous: Pick<MedicationInput, 'pzn' | 'strength'>,
+  { strength }: Pick<MedicationInput, 'strength'>,
+): string | null {
+  return previous.strength === null || previous.strength === strength ? previous.pzn : null;
+}

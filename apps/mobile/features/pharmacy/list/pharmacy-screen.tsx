@@ -14,7 +14,7 @@ import {
   Screen,
   ScreenHeader,
 } from '@/components/ui';
-import { useHousehold, useSharedRecordIds } from '@/features/sharing';
+import { SharedItemsErrorBanner, useHousehold, useSharedRecordIds } from '@/features/sharing';
 
 import { useStock } from '../pharmacy.queries';
 import { StockList } from './stock-list';
@@ -47,7 +47,12 @@ export function PharmacyScreen(): ReactElement {
   const household = useHousehold();
   // After an offline start the household is unknown, but a shared record proves that it exists.
   const hasHousehold = useSharedRecordIds().size > 0 || Boolean(household);
-  const banner = hasHousehold && <OfflineBanner text={t('offline')} />;
+  const banner = hasHousehold && (
+    <>
+      <OfflineBanner text={t('offline')} />
+      <SharedItemsErrorBanner />
+    </>
+  );
   const hasList = itemsQuery.isSuccess && entries.length > 0;
   return (
     <Screen

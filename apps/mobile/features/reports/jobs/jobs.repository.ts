@@ -24,6 +24,14 @@ export function listJobsWaitingForCredit(executor: SqlExecutor): Promise<Job[]> 
   );
 }
 
+/** A job that one account did not know may belong to the account that the phone has now. */
+export async function requeueUnknownJobs(executor: SqlExecutor): Promise<void> {
+  await executor.run(
+    `UPDATE reports SET status = 'queued', error_code = NULL
+     WHERE status = 'failed' AND error_code = 'translation_deleted'`,
+  );
+}
+
 /** Gives the report a job that the server has not seen. A trigger deletes the previous one. */
 export async function assignTranslationId(
   executor: SqlExecutor,

@@ -43,7 +43,8 @@ async function handleUploadError(
 ): Promise<void> {
   const { database } = dependencies;
   if (hasErrorCode(error, 'insufficient_credits')) {
-    await refreshAccount(dependencies);
+    // A credit that arrived since the refusal gets a retry.
+    if ((await refreshAccount(dependencies)).credits > 0) throw error;
     return saveJobState(database, job.translationId, {
       status: 'uploading',
       errorCode: error.code,

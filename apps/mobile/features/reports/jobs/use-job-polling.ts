@@ -1,11 +1,11 @@
 import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
-import { useCreditBalance } from '@/features/account';
+import { useAccount, useCreditBalance } from '@/features/account';
 import { useDependencies } from '@/lib/dependencies';
 import { useLocalQuery } from '@/lib/query';
 
-import { listRunningJobs } from './jobs.repository';
+import { listRunningJobs, requeueUnknownJobs } from './jobs.repository';
 import { pollRunningJobs, resumeJobsWaitingForCredit } from './jobs.service';
 
 const POLL_INTERVAL_MS = 1_000;
@@ -14,6 +14,7 @@ const ERROR_POLL_INTERVAL_MS = 5_000;
 /** Follows running jobs, and resumes those that waited for a credit. */
 export function useJobPolling(): void {
   const dependencies = useDependencies();
+  const accountId = useAccount().data?.id;
   const hasCredit = useCreditBalance() > 0;
   const runningJobs = useLocalQuery(['running-jobs'], listRunningJobs).data ?? [];
 
@@ -29,4 +30,8 @@ export function useJobPolling(): void {
   useEffect(() => {
     if (hasCredit) void resumeJobsWaitingForCredit(dependencies.database);
   }, [hasCredit, dependencies]);
+
+  useEffect(() => {
+    if (accountId) void requeueUnknownJobs(dependencies.database);
+  }, [accountId, dependencies]);
 }

@@ -25,7 +25,11 @@ CREATE TABLE shared_records (
   item_id TEXT NOT NULL UNIQUE,
   category TEXT NOT NULL
     CHECK (category IN ('reports', 'meds', 'appointments', 'labs', 'pharmacy')),
+  -- The account that holds the item; NULL until the item is first sent.
+  account_id TEXT,
   version INTEGER NOT NULL DEFAULT 0,
+  -- 0 while the server's version may be higher without another phone having taken the item over.
+  is_version_certain INTEGER NOT NULL DEFAULT 0 CHECK (is_version_certain IN (0, 1)),
   -- How many of the item's events are stored in the local record.
   applied_event_count INTEGER NOT NULL DEFAULT 0
 );
