@@ -8,13 +8,22 @@ export type AnalyteLookup = (name: string) => string | null;
 const BLOOD_SPECIMEN =
   /^(?:S|P|B)-|[\s,(]+(?:i\.\s?[SPB]\.?|(?:im |in )?(?:Serum|Plasma|Blut|Vollblut|blood)|S|P)\)?$/i;
 const NAME_WITH_ALIAS = /^([^(/]+)[(/]([^()/]+)\)?$/;
+const NAME_WITH_ABBREVIATION = /^(.{4,60}?)(?: ?[-–] ?| ?\()([A-Z]{2,4})\)?$/;
+const ARABIC_ARTICLE = /(?<!\p{L})ال/gu;
+
+/** Whether `abbreviation` begins like `name` and takes its other letters from it, in order. */
+function isAbbreviationOf(abbreviation: string, name: string): boolean {
+  return new RegExp(`^${[...abbreviation].join('.*')}`, 'i').test(name);
+}
 
 export function createAnalyteLookup(
   entries: GlossaryEntry[],
   language: LanguageCode,
 ): AnalyteLookup {
   const createKey = (name: string): string =>
-    foldText(name, language).replace(/[^\p{L}\p{N}%]/gu, '');
+    foldText(name, language)
+      .replace(ARABIC_ARTICLE, '')
+      .replace(/[^\p{L}\p{N}%]/gu, '');
 
   const analytes = entries.filter((entry) => entry.category === 'analyte');
   const idsByKey = new Map<string, string | null>();
@@ -35,8 +44,21 @@ export function createAnalyteLookup(
     return id === findId(alias) ? id : null;
   }
 
+  /** "Total Cholesterol-TC" abbreviates its name; "Cholesterol-LDL" names another analyte. */
+  function findAbbreviatedId(name: string): string | null {
+    const [, mainName = '', abbreviation = ''] = NAME_WITH_ABBREVIATION.exec(name) ?? [];
+    const id = findId(mainName);
+    const abbreviationId = findId(abbreviation);
+    const isSameAnalyte = abbreviationId
+      ? abbreviationId === id
+      : isAbbreviationOf(abbreviation, mainName);
+    return isSameAnalyte ? id : null;
+  }
+
   return (name) => {
     const bareName = name.trim().replace(BLOOD_SPECIMEN, '');
-    return findId(name) ?? findId(bareName) ?? findAliasedId(bareName);
+    return (
+      findId(name) ?? findId(bareName) ?? findAliasedId(bareName) ?? findAbbreviatedId(bareName)
+    );
   };
 }

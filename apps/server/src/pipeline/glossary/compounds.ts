@@ -38,8 +38,10 @@ function findHead({ text, start, end }: Token, index: TermIndex): TermMatch | nu
 }
 
 /** A modifier is not inflected. It may only add a linking "s" or "n". */
-function isModifierForm(text: string, { term, variants }: GlossaryEntry): boolean {
+function isModifierForm(text: string, { category, term, variants }: GlossaryEntry): boolean {
   const folded = foldText(text, 'de');
+  // "Lympho" and "Thrombo" are short for cell counts, but not in "Thrombophilie".
+  if (category === 'analyte' && folded.endsWith('o')) return false;
   return [term, ...variants]
     .map((form) => foldText(form, 'de'))
     .some((form) =>

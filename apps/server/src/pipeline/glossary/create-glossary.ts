@@ -7,6 +7,7 @@ import {
   type GlossaryEntry,
   type TermMatch,
 } from './glossary.types.js';
+import { filterByContext } from './term-context.js';
 import { createTermIndex } from './term-index.js';
 import { createWordPartSplitter } from './word-parts.js';
 import { MAX_WORD_LENGTH, tokenizeText, type Token } from './words.js';
@@ -45,7 +46,7 @@ function createTermFinder(entries: GlossaryEntry[], language: LanguageCode): Ter
         matches.push(...findTermsInsideWord(token));
       }
     }
-    return matches;
+    return filterByContext(matches, text);
   };
 }
 

@@ -7,6 +7,7 @@ type InflectionRule = (word: Word, baseForm: Word) => boolean;
 const MAX_ENDING_LENGTH = 5;
 const MIN_ROOT_LENGTH = 3;
 const MIN_DISTINCTIVE_STEM_LENGTH = 5;
+const CASE_ENDING = /^(?:[aeiouyаеєиіоуыюяьαεηιουω].{0,3})?$/;
 const PLURAL_ENDING = /^e?s$/;
 
 /** Lists the pairs of endings that remain after each possible common root. */
@@ -30,11 +31,24 @@ function createAgreementRule(ending: RegExp): InflectionRule {
     );
 }
 
-/** For languages with cases, whose endings are short and begin with a vowel. */
-const hasCaseEnding: InflectionRule = (word, baseForm) =>
-  listEndingPairs(word.folded, baseForm.folded).some((endings) =>
-    endings.every((ending) => /^(?:[aeiouyаеєиіоуыюяьαεηιουω].{0,3})?$/.test(ending)),
+/**
+ * For languages with cases. `baseEnding` limits what the base form may lose, so that Croatian
+ * "lakta" is no form of "laktat", nor Greek "χρόνος" of "χρόνιος".
+ */
+function createCaseRule(baseEnding = CASE_ENDING): InflectionRule {
+  return (word, baseForm) =>
+    listEndingPairs(word.folded, baseForm.folded).some(
+      (endings) => CASE_ENDING.test(endings[0]) && baseEnding.test(endings[1]),
+    );
+}
+
+/** Typists omit Croatian diacritics but do not add them: "čista" is not "cista". */
+function hasAddedDiacritic(word: Word, baseForm: Word): boolean {
+  const baseLetters = baseForm.text.toLowerCase();
+  return [...word.text.toLowerCase()].some(
+    (letter, index) => /[čćšžđ]/.test(letter) && /[cszd]/.test(baseLetters.charAt(index)),
   );
+}
 
 function sharesDistinctiveStem(word: Word, baseForm: Word): boolean {
   return word.keys.some(
@@ -80,12 +94,12 @@ const INFLECTION_RULES: Record<LanguageCode, InflectionRule> = {
   ar: isArabicInflection,
   es: createAgreementRule(/^(?:[aeo]s?|s)$/),
   it: createAgreementRule(/^(?:h?[ei]|[ao]|io)$/),
-  pl: hasCaseEnding,
-  ru: hasCaseEnding,
-  uk: hasCaseEnding,
+  pl: createCaseRule(),
+  ru: createCaseRule(),
+  uk: createCaseRule(),
   ro: createAgreementRule(/^(?:[aei]{1,3}|ul(?:ui)?|(?:[ei]{1,2}|uri)?(?:le|lor)|uri)$/),
-  el: hasCaseEnding,
-  hr: hasCaseEnding,
+  el: createCaseRule(/^(?:[αεηιουω]σ?|οι|ου|ων|εισ|εωσ|ατα|ατοσ)?$/),
+  hr: createCaseRule(/^(?:[aeiou]|a[cknorlm]|en|og|ih|om)?$/),
   fa: (word, baseForm) => word.folded.startsWith(baseForm.folded),
   pt: createAgreementRule(/^(?:[aeo]s?|s|ao|oes|l|is|m|ns)$/),
 };
@@ -95,6 +109,7 @@ const INFLECTION_RULES: Record<LanguageCode, InflectionRule> = {
  * with "medicación". So a shared stem only proposes a match, and the language's rule confirms it.
  */
 export function isInflectionOf(word: Word, baseForm: Word, language: LanguageCode): boolean {
+  if (language === 'hr' && hasAddedDiacritic(word, baseForm)) return false;
   if (word.folded === baseForm.folded) return true;
   return (
     word.keys.some((key) => baseForm.keys.includes(key)) &&
