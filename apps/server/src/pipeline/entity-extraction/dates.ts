@@ -47,6 +47,8 @@ const BIRTH_LABEL_PATTERN = new RegExp(
   'u',
 );
 
+const MIN_ADULT_AGE_YEARS = 16;
+
 const isoDateSchema = z.iso.date();
 
 function parseMonth(monthText: string, language: LanguageCode): number {
@@ -80,6 +82,13 @@ export function findDates(foldedText: string, language: LanguageCode): DateMatch
     end: match.index + match[0].length,
     isoDate: convertToIsoDate(match, language),
   }));
+}
+
+/** Creates a predicate for dates so long before the latest of `isoDates` that they may be a birth date. */
+export function createBirthYearCheck(isoDates: (string | null)[]): (isoDate: string) => boolean {
+  const getYear = (isoDate: string | null): number => Number(isoDate?.slice(0, 4) ?? 0);
+  const latestYear = isoDates.reduce((year, isoDate) => Math.max(year, getYear(isoDate)), 0);
+  return (isoDate) => latestYear - getYear(isoDate) >= MIN_ADULT_AGE_YEARS;
 }
 
 /** Returns the offset of the birth label, such as `geb.` or `*`, that ends at `dateStart`. */

@@ -1,4 +1,4 @@
-import { findBirthLabelStart, findDates } from './dates.js';
+import { createBirthYearCheck, findBirthLabelStart, findDates } from './dates.js';
 import type { DocumentInput } from './extraction.types.js';
 import { buildKeywordSource, foldText, sliceBefore } from './text-matching.js';
 
@@ -66,7 +66,10 @@ function findDateCandidates({ lines, language }: DocumentInput): DateCandidate[]
       return [{ lineId: line.id, isoDate, textBefore, isDateline }];
     });
   });
-  return candidates.filter(({ isoDate }) => !birthDates.has(isoDate));
+  const isBirthYear = createBirthYearCheck(candidates.map(({ isoDate }) => isoDate));
+  return candidates.filter(
+    ({ isoDate, isDateline }) => !birthDates.has(isoDate) && !(isDateline && isBirthYear(isoDate)),
+  );
 }
 
 export interface DocumentDates {

@@ -8,6 +8,7 @@ test.each([
   ['Entlassungsbrief vom 14.03.2026', 'de', '2026-03-14'],
   ['geb. 07.08.1958\nHamm, den 3. Februar 2026', 'de', '2026-02-03'],
   ['Geburtsdatum:\n07.08.1958', 'de', null],
+  ['Demir, Lena\t14.09.1947\tW\nAbnahme: 18.05.2026', 'de', '2026-05-18'],
   ['Befunddatum: 31.02.2026', 'de', null],
   ['Die Operation erfolgte am 09.03.2026.', 'de', null],
   ['Date: March 3, 2026', 'en', '2026-03-03'],

@@ -30,6 +30,12 @@ const SECTION_KEYWORDS = Object.entries({
   ),
 }) as [SectionKind, RegExp][];
 
+function findSectionKind(heading: string): SectionKind | undefined {
+  // Swiss letters list as-needed medications under `Reserve`. Beside other words it is no heading.
+  if (heading.trim() === 'reserve') return 'medications';
+  return SECTION_KEYWORDS.find(([, keywords]) => keywords.test(heading))?.[0];
+}
+
 /** Assigns each of `foldedTexts` to the nearest heading above it. */
 export function assignSections(foldedTexts: string[]): LineSection[] {
   let section: LineSection = { kind: null, heading: '', contentStart: 0 };
@@ -40,9 +46,7 @@ export function assignSections(foldedTexts: string[]): LineSection[] {
       heading.length < 70 &&
       countWords(heading) <= MAX_HEADING_WORD_COUNT &&
       (colonIndex >= 0 || !/\d.{0,3}\p{L}.*\d|\p{L}\d|\d ?mg|\d-\d|\.$/u.test(heading));
-    const kind = isHeadingShaped
-      ? SECTION_KEYWORDS.find(([, keywords]) => keywords.test(heading))?.[0]
-      : undefined;
+    const kind = isHeadingShaped ? findSectionKind(heading) : undefined;
     if (kind === undefined) return section;
     section = { kind, heading, contentStart: 0 };
     return { ...section, contentStart: colonIndex >= 0 ? colonIndex + 1 : text.length };

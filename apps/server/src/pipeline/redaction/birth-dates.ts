@@ -1,4 +1,8 @@
-import { findBirthLabelStart, findDates } from '../entity-extraction/dates.js';
+import {
+  createBirthYearCheck,
+  findBirthLabelStart,
+  findDates,
+} from '../entity-extraction/dates.js';
 import { sliceBefore, type Span } from '../entity-extraction/text-matching.js';
 import type { LanguageCode } from '../languages.js';
 import type { LineText } from './redaction.types.js';
@@ -11,6 +15,8 @@ export interface BirthDate extends Span {
 /** `Frau Muster, Erika, 12.4.1957`: a date that directly follows the patient's name. */
 const AFTER_NAME =
   /(?:Herrn?|Frau|Patient(?:in|en)?:?|Name:|Mrs?\.?|Ms\.?|Re:)(?:,?\s\p{Lu}[\p{L}.-]{1,30}){1,4}(?:, | ?\(|\t)$/u;
+/** `Muster, Erika` or `Muster Erika` at the start of a cell, as on a patient label. */
+const AFTER_BARE_NAME = /(?:^|\t)\p{Lu}[\p{L}-]{1,30}(?:,? \p{Lu}[\p{L}-]{1,30}){1,3}(?:, |\t)$/u;
 const BIRTH_SUFFIX = /^ ?(?:г\. ?р|р\. ?н|года рождения|року народження|dogumlu|geborene)/;
 
 function getCellIndex(text: string, offset: number): number {
@@ -20,9 +26,11 @@ function getCellIndex(text: string, offset: number): number {
 /** Returns the birth dates of each of `lines`: labelled dates, and their repetitions. */
 export function findBirthDates(lines: LineText[], language: LanguageCode): BirthDate[][] {
   const knownDates = new Set<string>();
+  const matchesByLine = lines.map(({ foldedText }) => findDates(foldedText, language));
+  const isBirthYear = createBirthYearCheck(matchesByLine.flat().map(({ isoDate }) => isoDate));
   const datesByLine = lines.map(({ text, foldedText }, lineIndex) => {
     const cellsAbove = lines[lineIndex - 1]?.foldedText.slice(-200).split('\t') ?? [];
-    return findDates(foldedText, language).map(({ start, end, isoDate }) => {
+    return (matchesByLine[lineIndex] ?? []).map(({ start, end, isoDate }) => {
       const labelStart = findBirthLabelStart(foldedText, start);
       const isCellStart = start === 0 || text[start - 1] === '\t';
       const cellAbove = isCellStart ? (cellsAbove[getCellIndex(text, start)] ?? '') : '';
@@ -31,7 +39,10 @@ export function findBirthDates(lines: LineText[], language: LanguageCode): Birth
         labelStart !== null ||
         findBirthLabelStart(cellAbove, cellAbove.length) !== null ||
         BIRTH_SUFFIX.test(foldedText.slice(end, end + 20)) ||
-        AFTER_NAME.test(sliceBefore(text, start, 80))
+        AFTER_NAME.test(sliceBefore(text, start, 80)) ||
+        (isoDate !== null &&
+          isBirthYear(isoDate) &&
+          AFTER_BARE_NAME.test(sliceBefore(text, start, 80)))
       ) {
         knownDates.add(key);
       }

@@ -24,6 +24,13 @@ describe('names', () => {
       'Name\tVorname\tGeb.-Datum\n[NAME]\t[NAME]\t[BIRTH_DATE]',
     ],
     ['ROUTINE\tDEMIR Kemal\ngeb.: 31.10.1967', 'ROUTINE\t[NAME]\ngeb.: [BIRTH_DATE]'],
+    ['Demir Kemal, 17.05.1949\nBericht vom 5.1.2026', '[NAME], [BIRTH_DATE]\nBericht vom 5.1.2026'],
+    ['Ehefrau Vreni ist informiert.', 'Ehefrau [NAME] ist informiert.'],
+    ['OÄ Dr.in Lena Beispiel', 'OÄ Dr.in [NAME]'],
+    ['med. pract. Lena Beispiel', 'med. pract. [NAME]'],
+    ['Dipl.-Psych. Lena Beispiel', 'Dipl.-Psych. [NAME]'],
+    ['Weber, Hans (67)\nHerr Weber kam.', '[NAME] (67)\nHerr [NAME] kam.'],
+    ['Befundet: Beispiel', 'Befundet: [NAME]'],
     ['Lena Beispiel\nLindenweg 3', '[NAME]\n[ADDRESS]'],
     ['Mit freundlichen Grüßen\nA. Demir\tLena Beispiel', 'Mit freundlichen Grüßen\n[NAME]\t[NAME]'],
   ])('are masked in %j', (text, expected) => {

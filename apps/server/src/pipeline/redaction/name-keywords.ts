@@ -12,13 +12,16 @@ export const HONORIFIC = compileWordList(
 
 /** Academic titles and staff roles that precede a name. */
 export const TITLE = compileWordList(
-  'dr, drª, dra, dres, ddr, prof, professor*, doz, priv-doz, univ-prof, mag, dipl-*, oa, oä, doktor, doctor, docteur, pr, dott, dottor*, uzm, lek, д-р, δρ, الدكتور, الدكتورة, دکتر',
+  'dr, drª, dra, dres, ddr, prof, professor*, doz, priv-doz, univ-prof, mag, dipl, dipl-*, oa, oä, doktor, doctor, docteur, pr, dott, dottor*, uzm, lek, врач, лікар, д-р, δρ, الدكتور, الدكتورة, دکتر',
   'kollege, kollegin, gez, oberarzt, oberärztin, chefarzt, chefärztin, assistenzarzt, assistenzärztin, stationsarzt, stationsärztin',
 );
 
+/** Titles that are ordinary words or letters unless a dot follows: Polish `lek` is a medicine. */
+export const DOTTED_TITLE = compileWordList('pract, lek, د');
+
 /** Parts of a title that alone announce no name: `ASS`, `PD` and `prim.` are clinical terms too. */
 export const TITLE_PART = compileWordList(
-  'pd, priv, univ, prim, dipl, ing, ass, med, dent, rer, nat, habil, mult, univer*, phil, sc, hum, ssa',
+  'pd, priv, univ, prim, pract, psych, päd, ing, ass, med, dent, rer, nat, habil, mult, univer*, phil, sc, hum, ssa',
 );
 
 export const NAME_PARTICLE = compileWordList(
@@ -27,6 +30,10 @@ export const NAME_PARTICLE = compileWordList(
 
 export const PATIENT_NOUN = compileWordList(
   'patient, patientin, patienten, pat, patiente, kind, sohn, tochter, ehemann, ehefrau, mutter, vater, schwester, bruder, betreuer*, lebensgefährt*, wife, husband, daughter, son, paciente, paziente, pacjent, pacjentka, пациент, пациентка, пацієнт, пацієнтка, pacientul, pacienta, pacijent, pacijentica',
+);
+/** A family history does not list partners, so a single noun after one of these is a given name. */
+export const PARTNER_NOUN = compileWordList(
+  'ehefrau, ehemann, gattin, gatte, partner, partnerin, lebensgefährt*, lebenspartner*',
 );
 export const PATIENT_INTRODUCTION =
   /(?:[il]hre[nmr]?|unsere?[nmr]?|gemeinsame[nmr]?|o\. ?g\.|genannte[nr]?|your|our|votre|notre) {1,2}$/;
@@ -47,7 +54,7 @@ export const COMMON_NOUN =
 /** Field labels whose value is a person's name. */
 export const NAME_LABEL = new RegExp(
   String.raw`(?:${buildKeywordSource(
-    'name, vorname*, nachname, familienname, geburtsname, patientenname, patient, patientin, patient/in, patient(in), pat., versicherte*, betreff, betrifft, betr., für, ansprechpartner*, angehörige*, betreuer*, operateur*, assistenz, anästhesist*, untersucher*, befunder*, *arzt, *ärztin',
+    'name, vorname*, nachname, familienname, geburtsname, patientenname, patient, patientin, patient/in, patient(in), pat., versicherte*, betreff, betrifft, betr., für, ansprechpartner*, angehörige*, betreuer*, operateur*, assistenz, anästhesist*, untersucher*, befunder*, befundet, freigabe, diktat, zuweiser*, einsender*, *arzt, *ärztin',
     'surname, re, next of kin, nom, prénom, prénom(s), nom de naissance, prénom(s) de naissance, prénom utilisés, patiente',
     'adı soyadı, ad soyad, hasta adı, hasta, adı, soyadı, nombre, apellidos, paciente, nome, cognome, paziente, nazwisko, imię, pacjent*, фио, ф.и.о., пациент*, фамилия, піб, п.і.б., пацієнт*, прізвище, nume, prenume, pacient*, ονοματεπώνυμο, επώνυμο, όνομα, ασθενής, prezime, ime, pacijent*, utente, الاسم, اسم المريض, المريض, نام, نام خانوادگی, نام بیمار, بیمار',
   )}(?: ?:| ?[\t|])|${buildKeywordSource(

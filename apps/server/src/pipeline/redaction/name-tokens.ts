@@ -52,7 +52,9 @@ export function splitWords({ text, foldedText }: LineText, findTerms: () => Span
   });
 }
 
-export function isTitle({ foldedText }: Word): boolean {
+export function isTitle({ foldedText, gapBefore }: Word): boolean {
+  // The Austrian feminine form, `Dr.in`.
+  if (foldedText === 'in') return gapBefore === '.';
   return HONORIFIC.test(foldedText) || TITLE.test(foldedText) || TITLE_PART.test(foldedText);
 }
 

@@ -3,12 +3,14 @@ import type { LanguageCode } from '../languages.js';
 import {
   CLOSING_FORMULA,
   COMMON_NOUN,
+  DOTTED_TITLE,
   EPONYM_PREFIX,
   EPONYM_SUFFIX,
   GREETING,
   HONORIFIC,
   NAME_LABEL,
   NAME_PARTICLE,
+  PARTNER_NOUN,
   PATIENT_INTRODUCTION,
   PATIENT_NOUN,
   ROLE,
@@ -49,12 +51,17 @@ function isHonorific({ text, foldedText }: Word, language: LanguageCode): boolea
   return HONORIFIC.test(foldedText) && /^[\p{Lu}\p{Lo}]\P{Lu}|^(?:MME|HERRN?|FRAU)$/u.test(text);
 }
 
-function classifyIntroducer(word: Word, index: number, language: LanguageCode): Introducer | null {
+function classifyIntroducer(
+  word: Word,
+  nextWord: Word | undefined,
+  language: LanguageCode,
+): Introducer | null {
   const { text, foldedText } = word;
+  if (DOTTED_TITLE.test(foldedText)) return nextWord?.gapBefore.startsWith('.') ? 'title' : null;
   if (isHonorific(word, language)) return 'honorific';
-  if (TITLE.test(foldedText) && /^[\p{Lu}\p{Lo}]|^(?:gez|dr|dott)$/u.test(text)) return 'title';
-  if (index === 0 && GREETING.test(foldedText)) return 'title';
-  return PATIENT_NOUN.test(foldedText) ? 'patient_noun' : null;
+  if (TITLE.test(foldedText) && /^[\p{Lu}\p{Lo}]|^(?:gez|dr|dott|врач|лікар)$/u.test(text))
+    return 'title';
+  return PATIENT_NOUN.test(foldedText) || PARTNER_NOUN.test(foldedText) ? 'patient_noun' : null;
 }
 
 /** Finds the names that follow a title, a greeting or a phrase such as `Ihre Patientin`. */
@@ -64,7 +71,8 @@ function findIntroducedNames(
   language: LanguageCode,
 ): NameMention[] {
   return words.flatMap((word, index) => {
-    const introducer = classifyIntroducer(word, index, language);
+    const isGreeting = index === 0 && GREETING.test(word.foldedText);
+    const introducer = isGreeting ? 'title' : classifyIntroducer(word, words[index + 1], language);
     if (introducer === null) return [];
     const isLineEnd =
       index === words.length - 1 &&
@@ -73,8 +81,9 @@ function findIntroducedNames(
       isLineEnd && (introducer !== 'title' || /^(?:dr|prof)$/.test(word.foldedText));
     const following = wrapsToNextLine ? nextWords : words.slice(index + 1, index + 13);
     const [first] = following;
-    const allowedGap = introducer === 'patient_noun' ? /^,? {0,2}\(?$/ : /^:? {0,2}$/;
-    const gap = word.text.length <= 4 ? first?.gapBefore.replace(/^\./, '') : first?.gapBefore;
+    const allowedGap = introducer === 'patient_noun' ? /^,? {0,2}\(?$/ : /^(?::? {0,2}|-)$/;
+    const isAbbreviated = word.text.length <= 4 || DOTTED_TITLE.test(word.foldedText);
+    const gap = isAbbreviated ? first?.gapBefore.replace(/^\./, '') : first?.gapBefore;
     if (
       first === undefined ||
       !allowedGap.test(gap ?? '') ||
@@ -85,7 +94,8 @@ function findIntroducedNames(
     const name = readNameForward(following, 0, /^\p{Lu}{3}/u.test(first.text));
     // German capitalizes every noun, so `Patientin` alone does not announce a name.
     const isFullName =
-      name.length >= 2 && name.every((part) => !part.isClinical && canBeName(part));
+      name.length >= (PARTNER_NOUN.test(word.foldedText) ? 1 : 2) &&
+      name.every((part) => !part.isClinical && canBeName(part));
     const isAnnounced =
       introducer !== 'patient_noun' ||
       isFullName ||
@@ -230,6 +240,9 @@ export function findPersonNames(lines: NameLine[], language: LanguageCode): Span
   return lines.map(({ words, foldedText }) =>
     words.filter((word, index) => {
       if (mentionedWords.has(word)) return true;
+      // In a patient header such as `Weber, Hans`, the given name follows the known family name.
+      const isGivenName = index === 1 && word.gapBefore === ', ' && isKnownName(words[0]);
+      if (isGivenName && canBeName(word) && !word.isClinical) return true;
       if (!isKnownName(word)) return false;
       if (isKnownName(words[index - 1]) || isKnownName(words[index + 1])) return true;
       return (

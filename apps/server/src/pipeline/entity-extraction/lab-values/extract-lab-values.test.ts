@@ -161,6 +161,13 @@ describe('running text', () => {
     ).toMatchObject([{ value: 1.8 }]);
   });
 
+  test.each(['CRP 120 -> 14 mg/l', 'CRP von 120 mg/l auf 14 mg/l gefallen'])(
+    'gives only the later value of "%s"',
+    (text) => {
+      expect(extractLabValues(text)).toMatchObject([{ value: 14, refLow: null }]);
+    },
+  );
+
   test('attributes a wrapped result to the line of its number, whose confidence applies', () => {
     expect(extractLabValues('Der Hb-Wert lag bei\n9,4 g/dl.')).toMatchObject([{ sourceLineId: 1 }]);
   });

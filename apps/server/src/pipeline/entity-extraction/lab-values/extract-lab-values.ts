@@ -7,7 +7,7 @@ import { foldText } from '../text-matching.js';
 import { createAnalyteResolver } from './analyte-resolver.js';
 import { tokenizeLine, type LabReading, type LabToken } from './lab-tokens.js';
 import { detectDecimalSeparator } from './numbers.js';
-import { parseRunningText } from './running-text.js';
+import { isSuperseded, parseRunningText } from './running-text.js';
 import { createSampleContextLookup, type SampleContext } from './sample-context.js';
 import { parseTableHeader, type TableHeader } from './table-header.js';
 import { parseTableRows } from './table-rows.js';
@@ -107,8 +107,13 @@ export function extractLabValues(
     }
 
     const tokens = tokenizeLine(line, decimalSeparator);
-    const rows = isEnumeration(tokens) ? [] : parseTableRows(tokens, header, resolveAnalyte);
+    const isRunningText =
+      isEnumeration(tokens) || tokens.some((_, index) => isSuperseded(tokens, index));
+    const rows = isRunningText ? [] : parseTableRows(tokens, header, resolveAnalyte);
+    const isInMedicationList = header === null && sections[line.id]?.kind === 'medications';
     for (const row of rows) {
+      // A concentration such as `300 E/ml` is the strength of a medication.
+      if (isInMedicationList && row.analyteId === null && !row.range) continue;
       const context = getSampleContext(row.result);
       labValues.push(
         convertReading(row, { ...context, takenAt: header?.takenAt ?? context.takenAt }),

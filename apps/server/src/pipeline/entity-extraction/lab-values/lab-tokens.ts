@@ -39,6 +39,8 @@ const TEXT_RESULT = buildKeywordSource(
 
 /** In order of precedence. */
 const TOKEN_SOURCES: [TokenKind, string][] = [
+  // An arrow, which would otherwise read as a flag and a lower bound.
+  ['punctuation', '--?>'],
   [
     'word',
     String.raw`(?:ca|cyfra)[ -]?(?:125|15-3|19-9|72-4|21-1)(?![\d.,])|1,25(?=[ -]?\(?(?:oh|di))|[<>] ?1 ?: ?\d{2,5}`,

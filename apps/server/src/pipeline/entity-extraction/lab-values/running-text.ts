@@ -20,7 +20,19 @@ const THRESHOLD = compileKeywords(
   'ziel*, *ziel, *zielwert, angestrebt*, anstreben, anzustreben, falls, wenn, sollte, target, goal, aim, if, objectif, cible',
 );
 const RANGE_LABEL = /^(?:[([,:.]|n|norm\p{L}*|ref\p{L}*|nb|nw)$/u;
+/** Leads from an earlier result to a later one. */
+const CHANGE = /^(?:auf|to|--?>|→)$/;
 const UNITLESS_ANALYTE = /^(?:inr|ph)$/i;
+
+/** Whether `tokens[index]` is the `120` of `von 120 auf 14` or of `120 mg/l -> 14 mg/l`. */
+export function isSuperseded(tokens: LabToken[], index: number): boolean {
+  const changeIndex = index + (tokens[index + 1]?.kind === 'unit' ? 2 : 1);
+  return (
+    tokens[index]?.kind === 'number' &&
+    CHANGE.test(tokens[changeIndex]?.foldedText ?? '') &&
+    tokens[changeIndex + 1]?.kind === 'number'
+  );
+}
 
 function findAnalyteBefore(
   tokens: LabToken[],
@@ -41,10 +53,15 @@ function findAnalyteBefore(
     }
     const skipped = tokens[end - 1];
     const isEarlierResult =
-      skipped?.kind === 'number' && /^(?:auf|to)$/.test(tokens[end]?.foldedText ?? '');
+      isSuperseded(tokens, end - 1) || (skipped?.kind === 'unit' && isSuperseded(tokens, end - 2));
     if (
       !skipped ||
-      !(isEarlierResult || /^[:=(]$/.test(skipped.text) || FILLER.test(skipped.foldedText))
+      !(
+        isEarlierResult ||
+        CHANGE.test(skipped.foldedText) ||
+        /^[:=(]$/.test(skipped.text) ||
+        FILLER.test(skipped.foldedText)
+      )
     )
       return null;
   }
@@ -72,7 +89,7 @@ export function parseRunningText(
   resolveAnalyte: AnalyteResolver,
 ): LabReading[] {
   return tokens.flatMap((result, index) => {
-    if (!isResultToken(result)) return [];
+    if (!isResultToken(result) || isSuperseded(tokens, index)) return [];
     const next = tokens[index + 1];
     const unit = next?.kind === 'unit' ? next : undefined;
     const isListItem =

@@ -8,19 +8,27 @@ import {
   AS_NEEDED,
   DEFERRED_STOP,
   DISCONTINUED,
+  DOSAGE_FORM,
+  FINAL_STOP_WORD,
   IMMEDIATELY,
   NOT_PRESCRIBED,
   RECOMMENDATION,
   REPLACED,
+  REPLACED_BY,
   SCHEDULE,
   STOP_REQUEST,
+  SUCCESSOR_INTRODUCTION,
   TIME_CONDITION,
 } from './medication-keywords.js';
 import { findInstructions, findStatements, SENTENCE_END, type Statement } from './statements.js';
+import { readWrappedDose } from './wrapped-dose.js';
 
 const CONJUNCTION = /^[\s,]{0,3}(?:und|sowie|and|et)?\s?$/;
 const CONTINUATION_WORD =
   /^\(|^(?:dann|danach|fur|bis|ab|alle|jeden|nur|max\.?|then|for|every|puis)$/;
+/** Continues the previous line even when it is capitalized. */
+const RESTRICTION_START = /^\s*(?:nur |(?:pausiert|pause) (?:bis|seit|wegen) )/;
+const NEXT_PHASE = /^\s*(?:dann|danach|anschlie(?:ß|ss)end|ab|then) \D{0,12}\d/;
 const UNTITLED_LIST: LineSection = { kind: 'medications', heading: '', contentStart: 0 };
 const MAX_LIST_ITEM_LENGTH = 80;
 const MAX_ENUMERATION_LENGTH = 6;
@@ -45,7 +53,8 @@ function getContinuation(nextText: string): string {
   // `bei Übelkeit: ...` and `aspirin 75 mg` start an entry of their own.
   const isOwnEntry =
     foldedText.includes(':') || (/^\d/.test(secondWord) && !CONTINUATION_WORD.test(firstWord));
-  if (isOwnEntry || !/^\s*[(\p{Ll}]/u.test(nextText)) return '';
+  const isContinuation = /^\s*[(\p{Ll}]/u.test(nextText) || RESTRICTION_START.test(foldedText);
+  if (isOwnEntry || !isContinuation) return '';
   return foldedText.split(SENTENCE_END)[0] ?? '';
 }
 
@@ -85,9 +94,10 @@ function statesDiscontinuation(wording: string): boolean {
 
 function isStatementDiscontinued(
   foldedText: string,
-  { name, isListItem }: Statement,
+  statement: Statement,
   { before, after, continuation }: Wording,
 ): boolean {
+  const { name, isListItem } = statement;
   const following = `${after} ${continuation}`;
   return (
     ((isListItem || DISCONTINUED.test(following.slice(0, MAX_STOP_DISTANCE))) &&
@@ -95,7 +105,11 @@ function isStatementDiscontinued(
     // `X wurde abgesetzt und Y begonnen`: a participle before the name concerns another drug.
     (statesDiscontinuation(before.split(/,| und | and /).at(-1) ?? '') &&
       !/durch|auf $|stattdessen/.test(before)) ||
-    REPLACED.test(sliceBefore(foldedText, name.start, 50))
+    REPLACED.test(sliceBefore(foldedText, name.start, 50)) ||
+    // `Ramipril wurde auf 5 mg umgestellt` names no second drug, so its statement includes the verb.
+    (REPLACED_BY.test(foldedText.slice(name.end)) && / (?:auf|durch) +$/.test(after)) ||
+    SUCCESSOR_INTRODUCTION.test(after) ||
+    FINAL_STOP_WORD.test(getTail(foldedText, statement))
   );
 }
 
@@ -112,6 +126,7 @@ function hasMedicationEvidence(
     );
     return dose !== undefined || isDiscontinued || (isListItem && isDrugUnit);
   }
+  if (dose && isListItem && DOSAGE_FORM.test(foldedText.slice(name.start, name.end))) return true;
   const doseText = dose ? foldedText.slice(dose.start, dose.end) : '';
   // Joint mobility is written like a dose, as in `Knie 0-5-90`.
   return hasDosePattern(doseText)
@@ -126,7 +141,8 @@ function extractLineMedications(
 ): ExtractedMedication[] {
   const foldedText = foldText(line.text);
   const statements = findStatements(line, section, input);
-  const wordings = getWordings(foldedText, statements, input.lines[line.id + 1]?.text ?? '');
+  const nextLine = input.lines[line.id + 1];
+  const wordings = getWordings(foldedText, statements, nextLine?.text ?? '');
   const readSpan = (span: Span | undefined): string | null =>
     span ? line.text.slice(span.start, span.end) : null;
   const listHeading = section.kind === 'medications' ? section.heading : null;
@@ -145,9 +161,16 @@ function extractLineMedications(
     if (!isInList && !hasMedicationEvidence(foldedText, statement, isDiscontinued)) return [];
 
     // Schedule wording on another line cannot be quoted, so the dose must not look unconditional.
+    const isUnderAsNeededHeading = section.contentStart === 0 && AS_NEEDED.test(listHeading ?? '');
     const isDoseConditional =
       SCHEDULE.test(wording.continuation) ||
-      (section.contentStart === 0 && AS_NEEDED.test(listHeading ?? ''));
+      NEXT_PHASE.test(wording.continuation) ||
+      isUnderAsNeededHeading;
+    const isCutOff = !statement.dose && statement.end === foldedText.length;
+    const wrappedDose =
+      nextLine && isCutOff && !isUnderAsNeededHeading
+        ? readWrappedDose(nextLine, findStatements(nextLine, UNTITLED_LIST, input))
+        : null;
     const quoted = isDoseConditional
       ? { ...statement, dose: undefined, isListItem: true }
       : statement;
@@ -155,9 +178,9 @@ function extractLineMedications(
       {
         name: line.text.slice(statement.name.start, statement.name.end),
         strength: readSpan(statement.strength),
-        doseText: readSpan(quoted.dose),
+        doseText: wrappedDose ?? readSpan(quoted.dose),
         instructions: readSpan(findInstructions(foldedText, quoted)),
-        isDiscontinued,
+        isDiscontinued: isDiscontinued || statesDiscontinuation(foldText(wrappedDose ?? '')),
         sourceLineId: line.id,
       },
     ];

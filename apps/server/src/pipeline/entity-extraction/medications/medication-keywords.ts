@@ -2,26 +2,31 @@ import { compileKeywords } from '../text-matching.js';
 
 /** Wording that limits when a dose is taken: weekly, as needed, for a period, or tapering. */
 export const SCHEDULE = compileKeywords(
-  'montag*, dienstag*, mittwoch*, donnerstag*, freitag*, samstag*, sonntag*, mo., wöchentl*, woche*, monat*, jeden, alle, *bedarf*, b.b., max., maximal, ausschleich*, reduzier*, reduktion, steiger*, nach plan, nach schema, nach inr, tage*, morgens, mittags, abends, zur nacht, täglich, tgl.',
+  'montag*, dienstag*, mittwoch*, donnerstag*, freitag*, samstag*, sonntag*, mo., wöchentl*, woche*, monat*, jeden, alle, *bedarf*, b.b., max., maximal, ausschleich*, reduzier*, reduktion, steiger*, erhöh*, nach plan, nach schema, nach inr, tage*, tag nach, folgetag, morgens, mittags, abends, zur nacht, täglich, tgl.',
   'monday*, tuesday*, wednesday*, thursday*, friday*, saturday*, sunday*, weekly, week*, every, as needed, as required, prn, taper*, days, daily, at night',
   'lundi, mardi, mercredi, jeudi, vendredi, samedi, dimanche, semaine*, hebdomadaire, si besoin, jours, matin, soir',
 );
 
-export const AS_NEEDED = compileKeywords('*bedarf*, as needed, as required, prn, si besoin');
+export const AS_NEEDED = compileKeywords(
+  '*bedarf*, reserve*, as needed, as required, prn, si besoin',
+);
 
 export const DISCONTINUED = compileKeywords(
-  'abgesetzt*, absetzen, pausiert*, pausieren, pause, beendet, gestoppt, stopp, stop, ausgesetzt, entfällt, nicht mehr, nicht weiter',
+  'abgesetzt*, absetzen, pausiert*, pausieren, pause, beendet, gestoppt, stopp, stop, ausgesetzt, entfällt, nicht einnehmen, nicht mehr, nicht weiter',
   'discontinu*, stopped, ceased, withheld, on hold, paused, arrêt*, suspendu*, interrompu*',
-  'kesildi, suspendid*, sospes*, odstawion*, отмен*, відмін*, скасован*, întrerupt*, oprit*, διακοπή, διεκόπη, ukinut*, suspens*, إيقاف, قطع',
+  'kesildi, suspendid*, suspender, se suspende, sospes*, sospendere, odstawić, odstawion*, отмен*, відмін*, скасован*, întrerupt*, oprit*, διακοπή, διεκόπη, ukinut*, suspenso, suspensa, suspensos, إيقاف, قطع',
 );
 
 /** Makes a stop word negated, conditional or future, so that the medication is still taken. */
 export const DEFERRED_STOP = compileKeywords(
-  'nicht absetzen, nicht abgesetzt, nicht pausier*, nicht eigenmächtig, nicht abrupt, keinesfalls, ohne pause, nicht mehr als, dann, danach, anschließend, falls, wenn, sobald, werden, wieder, tage pause, vor op, vor der',
+  'nicht absetzen, nicht abgesetzt, nicht pausier*, nicht eigenmächtig, nicht abrupt, keinesfalls, ohne pause, pause beendet, nicht mehr als, dann, danach, anschließend, falls, wenn, sobald, werden, wieder, tage pause, vor op, vor der',
   'do not, not stop*, not be, then, if, before, restarted, resumed, ne pas, puis, si',
+  'no suspender, no se suspende, não suspender, non sospendere, nie odstaw*, не отмен*, не відмін*, عدم',
 );
+/** Austrian and Swiss stop words. They have other meanings unless they end the statement. */
+export const FINAL_STOP_WORD = /^\s*(?:wurde )?(?:ex|sistiert)[.!]?\s*$/;
 export const STOP_REQUEST = compileKeywords(
-  'absetzen, pausieren, stopp, stop, discontinue, arrêter',
+  'absetzen, pausieren, nicht einnehmen, stopp, stop, discontinue, arrêter',
 );
 export const IMMEDIATELY = compileKeywords('sofort, heute, jetzt, seit, now, today');
 export const TIME_CONDITION = compileKeywords('nach, in, ab, am, bei, vor, after, on, après, dans');
@@ -36,6 +41,21 @@ export const INTAKE = compileKeywords(
 
 export const REPLACED =
   /(?:umstellung|wechsel|wechselten|umgestellt|stellten|switched|changed)(?: \p{L}{2,12}){0,2} (?:von|from) $|(?:statt|anstelle von|instead of) $/u;
+
+/** Follows the name of the former drug: `Ramipril wurde auf Candesartan umgestellt`. */
+export const REPLACED_BY =
+  /^[^;]{0,20} (?:wurde|haben wir) (?:(?!nicht)[\p{L} ]){0,40}(?:auf|durch) \p{L}[^.;]{0,60} (?:umgestellt|ersetzt)/u;
+
+/** Ends the statement of the former drug: `Simvastatin 20 mg ersetzt durch`. */
+export const SUCCESSOR_INTRODUCTION =
+  /(?<!nicht |wird )(?:ersetzt durch|umgestellt auf|replaced by|switched to) +$/;
+
+/** Stands between a former and a new strength: `von 5 mg auf 10 mg`. */
+export const STRENGTH_CHANGE = /^ ?(?:auf|to|->|→) ?$/;
+
+/** Precedes a drug that only times or justifies another one: `am Tag nach MTX`. */
+export const REFERENCE =
+  /(?<!\p{L})(?:nach|vor|unter|wegen|wahrend|solange|after|before|while on) $/u;
 
 /** The sentence reports an allergy, a single administration or a drug to avoid. */
 export const NOT_PRESCRIBED = compileKeywords(
@@ -58,5 +78,5 @@ export const NON_NAME = compileKeywords(
 );
 
 export const DOSAGE_FORM = compileKeywords(
-  '*tablette*, *tabl., *tbl., tab., tabs, *kapsel*, kps., kaps., tropfen, *tropfen, tr., trpf., *lösung, stück, stk., supp., tablet*, capsule*, comprimé*, cp, gélule*, p.o., oral',
+  '*tablette*, *tabl., *tbl., tab., tabs, *kapsel*, kps., kaps., tropfen, *tropfen, tr., trpf., *lösung, suspension, *salbe, *creme, gel, *pflaster, stück, stk., supp., tablet*, capsule*, comprimé*, cp, gélule*, p.o., oral',
 );

@@ -1,5 +1,5 @@
 import { findSpans, foldText, sliceBefore, type Span } from '../text-matching.js';
-import { DOSAGE_FORM, NON_NAME } from './medication-keywords.js';
+import { DISCONTINUED, DOSAGE_FORM, NON_NAME } from './medication-keywords.js';
 
 export interface NameCandidate extends Span {
   /** The glossary lists the name as an ingredient, or it carries a trademark sign. */
@@ -36,6 +36,7 @@ function trimToName(text: string, span: Span, allowsLowerCase = false): Span | n
     const isNameWord =
       (allowsLowerCase || /^[\p{Lu}\p{Lo}](?!\.)/u.test(word)) &&
       !NON_NAME.test(foldedWord) &&
+      !DISCONTINUED.test(foldedWord) &&
       !DOSAGE_FORM.test(foldedWord);
     start = isNameWord && !/\p{L}{5}\.$/u.test(word) ? (start ?? span.start + index) : null;
   }

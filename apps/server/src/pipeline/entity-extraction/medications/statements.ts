@@ -10,7 +10,9 @@ import {
   DOSAGE_FORM,
   DOSE_LIMIT,
   INTAKE,
+  REFERENCE,
   SCHEDULE,
+  STRENGTH_CHANGE,
 } from './medication-keywords.js';
 import { findListItemName, findNames, type NameCandidate } from './medication-names.js';
 
@@ -71,11 +73,15 @@ function parseStatement(
   const doses = amountsAfter.doses.filter(
     ({ start }) => !(body[start - 1] === '(' && body[start] === '1'),
   );
+  const strengths = amountsAfter.strengths.filter(({ end }, index, spans) => {
+    const nextStart = spans[index + 1]?.start;
+    return nextStart === undefined || !STRENGTH_CHANGE.test(body.slice(end, nextStart));
+  });
   const dose = selectAmount(doses, amountsBefore.doses);
   const isLimit = dose !== undefined && DOSE_LIMIT.test(sliceBefore(foldedText, dose.start, 12));
   return {
     name,
-    strength: selectAmount(amountsAfter.strengths, amountsBefore.strengths),
+    strength: selectAmount(strengths, amountsBefore.strengths),
     dose: isLimit ? undefined : dose,
     prefix,
     end: name.end + body.length,
@@ -103,6 +109,15 @@ function hasListShape(foldedText: string, amounts: Span[], section: LineSection)
   );
 }
 
+/** Whether `name` is only mentioned in the instructions for another medication. */
+function isReference(foldedText: string, name: Span, amounts: Span[]): boolean {
+  return (
+    REFERENCE.test(sliceBefore(foldedText, name.start, 12)) &&
+    (amounts.at(-1)?.start ?? 0) < name.end &&
+    !DISCONTINUED.test(foldedText.slice(name.end))
+  );
+}
+
 export function findStatements(
   line: SourceLine,
   section: LineSection,
@@ -113,7 +128,9 @@ export function findStatements(
   const { strengths, doses } = findAmounts(foldedText);
   const amounts = [...strengths, ...doses].sort((first, second) => first.start - second.start);
   const isInList = section.kind === 'medications';
-  if (amounts.length === 0 && !isInList && !DISCONTINUED.test(foldedText)) return [];
+  const hasStopWord =
+    DISCONTINUED.test(foldedText) || /umgestellt|ersetzt|sistiert/.test(foldedText);
+  if (amounts.length === 0 && !isInList && !hasStopWord) return [];
 
   const isListLine = hasListShape(foldedText, amounts, section);
   const ingredients = glossary
@@ -132,7 +149,9 @@ export function findStatements(
     ingredients.some(({ start }) => start > (firstName?.end ?? 0))
       ? null
       : firstName;
-  const names = findNames(text, { ingredients, amounts, listItemName });
+  const names = findNames(text, { ingredients, amounts, listItemName }).filter(
+    (name, index) => !((isInList || index > 0) && isReference(foldedText, name, amounts)),
+  );
   const isListItem =
     isListLine && names.length === 1 && (isInList || names[0]?.start === listItemName?.start);
 
@@ -170,7 +189,7 @@ export function findInstructions(foldedText: string, statement: Statement): Span
       return (
         DISCONTINUED.test(gapText) ||
         DEFERRED_STOP.test(gapText) ||
-        /^(?:bei|bis|vor|nach|fur) /.test(gapText)
+        /^\(?(?:bei|bis|vor|nach|fur) /.test(gapText)
       );
     return /[\p{L}\d]/u.test(gapText.replace(DOSAGE_FORM, ''));
   });

@@ -3,9 +3,9 @@ import type { Passage } from '../translator.types.js';
 import { findCues, type TextRange } from '../wording/cues.js';
 import { getPhrases } from '../wording/phrases.js';
 
-export type AssertionKind = 'negation' | 'uncertainty' | 'exclusion' | 'history';
+export type AssertionKind = 'negation' | 'uncertainty' | 'exclusion' | 'history' | 'relative';
 
-/** A clause that negates, doubts or dates a term, so that the term is no current finding. */
+/** Words that negate, doubt or date a term, or name a relative, so that it is no current finding. */
 export interface Assertion extends TextRange {
   kind: AssertionKind;
   /** The words of the range, with an ellipsis where a long clause was cut. */
@@ -27,7 +27,9 @@ export const ASSERTION_KINDS_BY_CONCEPT_ID: Partial<Record<string, AssertionKind
   'status-post': 'history',
 };
 
-const CLAUSE_BOUNDARY = /[,;:،؛](?!\d)|[()\t]|(?<=\p{L}{2}|\d{2})[.!?](?= [\p{Lu}\p{Lo}])|\.$/gu;
+const CLAUSE_BOUNDARY =
+  /[,;:،؛](?!\d)|[()\t]|(?<=\p{L}{2}|\d{2}|[°%²)])[.!?](?= [\p{Lu}\p{Lo}])|\.(?= (?:Eine?|Der|Die|Das|Es) )|\.$/gu;
+const QUESTION_MARK = /(?<=\p{L})[?؟]/gu;
 const CONTENT = /[\p{L}\p{N}]/u;
 const ABBREVIATED_ADJECTIVE = /^ (?!(?:ab|an|auf|aus|dar|ein|mehr|vor|zu)\.)\p{Ll}+\. $/u;
 
@@ -45,6 +47,19 @@ function findClause({ text, terms }: Passage, cue: TextRange): TextRange {
     start: (boundaries.findLast((index) => index < cue.start) ?? -1) + 1,
     end: boundaries.find((index) => index >= cue.end) ?? text.length,
   };
+}
+
+/** A cue that fills its clause refers to the one before: "Metastasen: keine", "PTBS (Verdacht)". */
+function findCueClause(passage: Passage, cue: TextRange): TextRange {
+  const { text } = passage;
+  const clause = findClause(passage, cue);
+  const separatorIndex = clause.start - 1;
+  const fillsClause = !CONTENT.test(
+    text.slice(clause.start, cue.start) + text.slice(cue.end, clause.end),
+  );
+  if (!fillsClause || !/[:(]/.test(text.charAt(separatorIndex))) return clause;
+  const { start } = findClause(passage, { start: separatorIndex, end: separatorIndex });
+  return { start, end: text.charAt(clause.end) === ')' ? clause.end + 1 : clause.end };
 }
 
 function getConjunction(type: 'conjunction' | 'disjunction', language: LanguageCode): string {
@@ -81,7 +96,7 @@ function findScope(passage: Passage, cue: Cue, language: LanguageCode): Assertio
   });
   if (target === 'self') return createAssertion({ start, end });
 
-  const clause = findClause(passage, cue);
+  const clause = findCueClause(passage, cue);
   // Turkish puts its cues after the term: "pnömoni şüphesi".
   const followsTarget = target === 'preceding' || language === 'tr';
   if (followsTarget || !CONTENT.test(text.slice(end, clause.end))) {
@@ -106,6 +121,17 @@ function findAssertionCues({ text, terms }: Passage, language: LanguageCode): Cu
   const { cues } = getPhrases(language);
   const findCuesOfKind = (kind: AssertionKind, list: string[], target: Cue['target']): Cue[] =>
     findCues(text, list, language).map((range) => ({ ...range, kind, target }));
+  const hasDiagnosis = terms.some(({ category }) => category === 'diagnosis');
+  const termEnds = new Set(terms.map(({ end }) => end));
+  // "Pneumonie?" is the question that an examination is to answer.
+  const questionMarks = [...text.matchAll(QUESTION_MARK)]
+    .filter(({ index }) => termEnds.has(index))
+    .map(({ index }): Cue => ({
+      kind: 'uncertainty',
+      start: index,
+      end: index + 1,
+      target: 'preceding',
+    }));
   const candidates = [
     ...findCuesOfKind('uncertainty', cues.uncertainty, 'following'),
     ...findCuesOfKind('negation', cues.negationAfter, 'preceding'),
@@ -115,6 +141,8 @@ function findAssertionCues({ text, terms }: Passage, language: LanguageCode): Cu
       return kind ? [{ kind, start, end, target: 'following' as const }] : [];
     }),
     ...findCuesOfKind('negation', cues.negationBefore, 'following'),
+    ...(hasDiagnosis ? findCuesOfKind('relative', cues.relative, 'self') : []),
+    ...questionMarks,
   ];
   return candidates
     .filter(

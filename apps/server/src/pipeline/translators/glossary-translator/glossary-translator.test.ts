@@ -89,6 +89,24 @@ describe('sections', () => {
     );
   });
 
+  test('quote a wrapped dose with its medication', async () => {
+    expect(await getParagraphs(['Medikation:', 'Ramipril 5 mg', '1-0-0'])).toContain(
+      '> Ramipril 5 mg 1-0-0',
+    );
+  });
+
+  test('quote a repaired code as repaired', async () => {
+    expect(await getParagraphs(['Diagnosen:', 'Koronare Herzkrankheit (125.12)'])).toContain(
+      '> Koronare Herzkrankheit (I25.12)',
+    );
+  });
+
+  test('explain an as-needed heading', async () => {
+    expect(await getParagraphs(['Bedarfsmedikation:', 'Ibuprofen 400 mg 1-1-1'])).toContainEqual(
+      expect.stringMatching(/^As needed \(Bedarfsmedikation\)/),
+    );
+  });
+
   test('do not word a weekly dose as daily', async () => {
     expect((await getParagraphs(['Medikation:', 'MTX 15 mg 1-0-0 montags'])).at(-1)).toContain(
       '(Monday)',
@@ -138,6 +156,12 @@ describe('negation, doubt and history', () => {
       uncertainty,
     ],
     ['V.a. Pneumonie', 'V.a. Pneumonie', uncertainty],
+    ['Ein Erguss ließ sich nicht nachweisen.', 'Ein Erguss ließ sich nicht nachweisen', negation],
+    ['Stenose II°. Erguss nicht nachweisbar.', 'Erguss nicht nachweisbar', negation],
+    ['Hypertonie, Metastasen: keine', 'Metastasen: keine', negation],
+    ['Epilepsie (Verdacht)', 'Epilepsie (Verdacht)', uncertainty],
+    ['Bandscheibenprolaps?', 'Bandscheibenprolaps?', uncertainty],
+    ['Der Vater hatte ein Karzinom.', 'Vater', 'This is about the family.'],
     ['Z.n. Myokardinfarkt', 'Z.n. Myokardinfarkt', 'This lies in the past.'],
   ])('are pointed out directly below "%s"', async (line, clause, note) => {
     expect((await getParagraphs(['Befund:', line]))[1]).toBe(`“${clause}”: ${note}`);
@@ -169,7 +193,7 @@ describe('overview', () => {
 
   test('names the kind of document and its contents', async () => {
     expect((await translate(lines)).summary).toMatch(
-      /^This is a discharge letter\..* Medicines named: 1\./,
+      /^This is a discharge letter\..* The report also names medicines\./,
     );
   });
 

@@ -19,14 +19,28 @@ function isKeySegment({ heading }: Segment): boolean {
   return KEY_HEADING_KINDS.includes(heading?.kind ?? null);
 }
 
+/** Whether a word, a negative test result or a code's marker makes `passage` no current finding. */
+function isQualified(passage: Passage, { facts, sourceLang }: TranslatorRequest): boolean {
+  const hasQualifiedCode = facts.codes.some(
+    ({ certainty, sourceLineId }) =>
+      certainty !== null &&
+      certainty !== 'confirmed' &&
+      passage.lines.some(({ id }) => id === sourceLineId),
+  );
+  return (
+    hasQualifiedCode ||
+    passage.terms.some(({ conceptId }) => conceptId === 'negative') ||
+    findAssertions(passage, sourceLang).length > 0
+  );
+}
+
 /** Leaves out the family's illnesses and whatever is negated, uncertain or past. */
-function selectKeyPassages({ segments, sourceLang }: TranslatorRequest): Passage[] {
+function selectKeyPassages(request: TranslatorRequest): Passage[] {
+  const { segments } = request;
   return (segments.some(isKeySegment) ? segments.filter(isKeySegment) : segments)
     .filter(({ heading }) => !INDIRECT_HEADING_KINDS.includes(heading?.kind ?? null))
     .flatMap((segment) => segment.passages)
-    .filter(
-      (passage) => !passage.isLowConfidence && findAssertions(passage, sourceLang).length === 0,
-    );
+    .filter((passage) => !passage.isLowConfidence && !isQualified(passage, request));
 }
 
 /** Returns the terms that the summary and the questions mention. */
@@ -66,17 +80,24 @@ function writeTermSentence(
   return joinLinkedText([before, ...list, after]);
 }
 
+/** The description of a lab report or a medication plan already names its contents. */
+function writeContentsSentence({ facts, targetLang }: TranslatorRequest): string | null {
+  const { summary } = getPhrases(targetLang);
+  const hasLabValues = facts.labValues.length > 0 && facts.documentKind !== 'lab_report';
+  const hasMedications = facts.medications.length > 0 && facts.documentKind !== 'medication_plan';
+  if (hasLabValues) return hasMedications ? summary.labValuesAndMedications : summary.labValues;
+  return hasMedications ? summary.medications : null;
+}
+
 export function writeSummary(keyTerms: CollectedTerm[], request: TranslatorRequest): LinkedText {
   const { facts, targetLang } = request;
   const { descriptions, summary } = getPhrases(targetLang);
-  const countSentences = (['labValues', 'medications', 'codes'] as const)
-    .filter((name) => facts[name].length > 0)
-    .map((name) => fillTemplate(summary[name], { count: facts[name].length }));
-  const termSentences = keyTerms.length > 0 ? [writeTermSentence(keyTerms, request)] : [];
-  const contents = joinLinkedText(
-    [descriptions[facts.documentKind], ...termSentences, ...countSentences],
-    ' ',
-  );
+  const sentences = [
+    descriptions[facts.documentKind],
+    writeContentsSentence(request),
+    keyTerms.length > 0 ? writeTermSentence(keyTerms, request) : null,
+  ].filter((sentence) => sentence !== null);
+  const contents = joinLinkedText(sentences, ' ');
   return joinLinkedText([contents, summary.method], '\n');
 }
 

@@ -25,7 +25,9 @@ const QUOTATION_PREFIX = '> ';
 
 /** Mixed-case terms such as "eGFR" and abbreviations such as "i.v." keep their spelling. */
 function capitalize(text: string, language: LanguageCode): string {
-  return text.replace(/^\p{Ll}(?=\p{Ll}{2})/u, (letter) => letter.toLocaleUpperCase(language));
+  return text.replace(/^\p{Ll}(?=\p{Ll}[\p{Ll} ])/u, (letter) =>
+    letter.toLocaleUpperCase(language),
+  );
 }
 
 function formatSourceText(text: string, { sourceLang, targetLang }: TranslatorRequest): string {

@@ -49,6 +49,17 @@ function startsEntry(line: SourceLine, previousLine: SourceLine, facts: ReportFa
   );
 }
 
+/** Whether `line` begins with the dose of a medication that `previousLine` names. */
+function continuesDose(line: SourceLine, previousLine: SourceLine, facts: ReportFacts): boolean {
+  return facts.medications.some(
+    ({ sourceLineId, doseText }) =>
+      sourceLineId === previousLine.id &&
+      doseText !== null &&
+      !previousLine.text.includes(doseText) &&
+      getText(line).startsWith(doseText),
+  );
+}
+
 function continuesSentence(text: string, previousText: string, minWrappedLength: number): boolean {
   if (/^\p{Ll}/u.test(text) || /\p{L}[-\u00ad]$/u.test(previousText)) return true;
   return previousText.length >= minWrappedLength && !/(?:\p{L}{4}\.|[!?:)])$/u.test(previousText);
@@ -62,8 +73,9 @@ function groupWrappedLines(lines: SourceLine[], input: SegmentationInput): Sourc
     const previousLine = group.at(-1);
     const isContinuation =
       previousLine !== undefined &&
-      !startsEntry(line, previousLine, input.facts) &&
-      continuesSentence(getText(line), getText(previousLine), minWrappedLength);
+      (continuesDose(line, previousLine, input.facts) ||
+        (!startsEntry(line, previousLine, input.facts) &&
+          continuesSentence(getText(line), getText(previousLine), minWrappedLength)));
     if (isContinuation) group.push(line);
     else groups.push([line]);
   }

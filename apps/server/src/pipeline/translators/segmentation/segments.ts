@@ -28,13 +28,25 @@ function isFormula(text: string, cues: string[], { language }: SegmentationInput
   );
 }
 
-/** A plain "Diagnosen:" needs no explanation; "Verdachtsdiagnose:" and "CT Thorax:" do. */
+/** Restores the `I` of a code that OCR read as `125.12` and that extraction repaired. */
+function repairCodes(line: SourceLine, { facts }: SegmentationInput): SourceLine {
+  const text = facts.codes
+    .filter(({ code, sourceLineId }) => sourceLineId === line.id && code.startsWith('I'))
+    .reduce((lineText, { code }) => {
+      const digits = code.slice(1).replace('.', '[.,]');
+      return lineText.replace(new RegExp(`(?<![\\p{L}\\d.,])[1l|]${digits}(?!\\d)`, 'u'), code);
+    }, line.text);
+  return { ...line, text };
+}
+
+/** A plain "Diagnosen:" needs no explanation; "Verdachtsdiagnose:" and "Bedarfsmedikation:" do. */
 function isSelfExplanatory({ heading, fillsLine }: HeadingLine, input: SegmentationInput): boolean {
   const { language, glossary } = input;
+  const { uncertainty, asNeeded } = getPhrases(language).cues;
   return (
     fillsLine &&
     heading.kind !== null &&
-    !hasCue(heading.text, getPhrases(language).cues.uncertainty, language) &&
+    !hasCue(heading.text, [...uncertainty, ...asNeeded], language) &&
     (countWords(heading.text) === 1 ||
       glossary.findTerms(heading.text, language).every((term) => term.category === 'qualifier'))
   );
@@ -64,7 +76,7 @@ function splitIntoBlocks(input: SegmentationInput): Block[] {
       if (isRecognized || !block.isLetterFrame) startBlock(heading, false);
       if (isSelfExplanatory(headingLine, input)) continue;
     }
-    block.lines.push(line);
+    block.lines.push(repairCodes(line, input));
   }
   return blocks;
 }

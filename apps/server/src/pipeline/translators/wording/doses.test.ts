@@ -21,7 +21,11 @@ test.each([
   ['1-0-½', '1 in the morning and ½ in the evening'],
   ['0 – 1/2 – 0', '1/2 at midday'],
   ['0-0-0-1,5', '1,5 at bedtime'],
+  ['0-0-0-14 IE', '14 IE at bedtime'],
+  ['500-0-750 mg', '500 mg in the morning and 750 mg in the evening'],
   ['2x täglich', '2× a day'],
+  ['einmal pro Woche', '1× a week'],
+  ['1-0-0 nüchtern', '“1-0-0 nüchtern”'],
   ['1-1-1-1-1', '“1-1-1-1-1”'],
   ['0-0-0', '“0-0-0”'],
 ])('states %s as: %s', (doseText, expected) => {
@@ -42,6 +46,12 @@ test.each(['1x wöchentlich', 'jeden 2. Tag', 'Mo, Mi, Fr', 'alle 72 h'])(
     );
   },
 );
+
+test('says when the instructions give another amount', () => {
+  expect(describeGermanDose({ doseText: '2-1-0', instructions: 'ab 20.03. 1-1-0' })).toContain(
+    'another amount',
+  );
+});
 
 test('says when a medication is taken only as needed', () => {
   expect(describeGermanDose({ instructions: 'bei Bedarf' })).toBe(

@@ -1,3 +1,4 @@
+import { hasAmount, isSlotUnit } from '../../entity-extraction/medications/dose-patterns.js';
 import type { LanguageCode } from '../../languages.js';
 import { memoizeByLanguage } from '../../memoize-by-language.js';
 import type { ExtractedMedication } from '../../result.schema.js';
@@ -12,7 +13,9 @@ const DOSE_SLOTS = ['morning', 'noon', 'evening', 'night'] as const;
 const SLOT_SEPARATOR = /\s*[-–—]\s*|\t/;
 const SLOT_AMOUNT = /^(?:\p{Nd}+(?:[.,٫]\p{Nd}+)?|(?:\d )?\d\/\d|\d? ?[¼½¾⅓⅔])$/u;
 const ZERO_AMOUNT = /^[0٠۰](?:[.,]0+)?$/;
-const TIMES_PER_DAY = /^(\d) ?(?:[x×]|-?mal) ?(\D+?)\.?$/i;
+const SLOT_UNIT = /(?<=[\d¼½¾])\s?(\p{L}[\p{L}. ]*)$/u;
+const TIMES_PER_PERIOD = /^(\d) ?(?:[x×]|-?mal|times)[ /]?(\D+?)\.?$/i;
+const TIMES_IN_WORDS = [/^(?:einmal|once)/i, /^(?:zweimal|twice)/i, /^(?:dreimal|three times)/i];
 const WEEKDAY_COUNT = 7;
 
 const getWeekdayNames = memoizeByLanguage((language) => {
@@ -30,27 +33,42 @@ function createWeekdayCue(weekdayName: string, language: LanguageCode): string {
 }
 
 function quoteSourceText(text: string, { sourceLang, targetLang }: LanguagePair): string {
-  return quoteText(isolateSourceText(text, sourceLang, targetLang), targetLang);
+  return quoteText(
+    isolateSourceText(text.replaceAll('\t', ' '), sourceLang, targetLang),
+    targetLang,
+  );
 }
 
-/** Writes "1-0-½" or "2x täglich" in words. Returns null for any other form. */
-function writeDoseInWords(
-  doseText: string,
-  { sourceLang, targetLang }: LanguagePair,
-): string | null {
+/** Writes "2x täglich" or "einmal pro Woche" in words. Returns null for any other form. */
+function writeFrequency(doseText: string, { sourceLang, targetLang }: LanguagePair): string | null {
   const { dose } = getPhrases(targetLang);
-  const [, count, period = ''] = TIMES_PER_DAY.exec(doseText) ?? [];
-  const [dailyCue] = findCues(period, getPhrases(sourceLang).cues.daily, sourceLang);
-  if (count && dailyCue?.start === 0 && dailyCue.end === period.length) {
-    return fillTemplate(dose.timesPerDay, { count });
-  }
+  const { daily, weekly } = getPhrases(sourceLang).cues;
+  const textWithDigits = TIMES_IN_WORDS.reduce(
+    (text, pattern, index) => text.replace(pattern, `${index + 1}x`),
+    doseText,
+  );
+  const [, count, period = ''] = TIMES_PER_PERIOD.exec(textWithDigits) ?? [];
+  if (!count) return null;
+  const isPeriod = (cues: string[]): boolean =>
+    findCues(period, cues, sourceLang).some(({ start, end }) => end - start === period.length);
+  if (isPeriod(daily)) return fillTemplate(dose.timesPerDay, { count });
+  return isPeriod(weekly) ? fillTemplate(dose.timesPerWeek, { count }) : null;
+}
 
-  const amounts = doseText.trim().split(SLOT_SEPARATOR);
+/** Writes "1-0-½" or "0-0-0-14 IE" in words. Returns null for any other form. */
+function writeSlots(doseText: string, { targetLang }: LanguagePair): string | null {
+  const { dose } = getPhrases(targetLang);
+  const unit = SLOT_UNIT.exec(doseText)?.[1];
+  // Only a unit may follow the amounts. Further words may restrict the dose.
+  if (unit && !isSlotUnit(unit)) return null;
+  const amounts = doseText.replace(SLOT_UNIT, '').trim().split(SLOT_SEPARATOR);
   const hasSlotCount = amounts.length === 3 || amounts.length === 4;
   if (!hasSlotCount || !amounts.every((amount) => SLOT_AMOUNT.test(amount))) return null;
   const slotTexts = DOSE_SLOTS.flatMap((slot, index) => {
     const amount = amounts[index] ?? '0';
-    return ZERO_AMOUNT.test(amount) ? [] : [fillTemplate(dose[slot], { amount })];
+    return ZERO_AMOUNT.test(amount)
+      ? []
+      : [fillTemplate(dose[slot], { amount: unit ? `${amount} ${unit}` : amount })];
   });
   return slotTexts.length > 0 ? new Intl.ListFormat(targetLang).format(slotTexts) : null;
 }
@@ -88,7 +106,9 @@ export function describeDose(
   if (isDiscontinued) return [dose.discontinued];
 
   const doseInWords =
-    doseText && !passage.isLowConfidence ? writeDoseInWords(doseText, languages) : null;
+    doseText && !passage.isLowConfidence
+      ? (writeFrequency(doseText, languages) ?? writeSlots(doseText, languages))
+      : null;
   const statedDose = doseInWords ?? (doseText && quoteSourceText(doseText, languages));
   const schedule = [doseInWords ? null : doseText, instructions].filter(Boolean).join(' ');
   const { asNeeded } = getPhrases(languages.sourceLang).cues;
@@ -96,5 +116,6 @@ export function describeDose(
     describeCertainDays(schedule, languages),
     hasCue(schedule, asNeeded, languages.sourceLang) ? dose.asNeeded : null,
     statedDose ? fillTemplate(dose.statement, { dose: statedDose }) : null,
+    statedDose && hasAmount(instructions ?? '') ? dose.furtherAmount : null,
   ].filter((sentence) => sentence !== null);
 }
