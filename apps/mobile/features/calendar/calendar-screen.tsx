@@ -56,7 +56,7 @@ export function CalendarScreen(): ReactElement {
         </Column>
       </Row>
       {scope.hasOtherProfiles && (
-        <Row role="radiogroup" isWrapping gap={8}>
+        <Row role="radiogroup" aria-label={t('appointments:profile')} isWrapping gap={8}>
           <Chip
             icon="person"
             label={scope.selectedProfileName}

@@ -92,24 +92,24 @@ export function MonthView({
           title={`${formatDate(selectedDate, 'shortWeekday')} ${formatDate(selectedDate, 'dayMonth')}`}
           trailing={scope.canAddAppointment && <AddAppointmentButton localDate={selectedDate} />}
         />
-        {unsettledQuery?.isError && <QueryFallback query={unsettledQuery} />}
-        {entries.length > 0 && (
-          <EntryList
-            entries={entries}
-            profileNames={scope.profileNames}
-            now={now}
-            onOpenDoses={onOpenDoses}
-          />
-        )}
-        {!unsettledQuery && entries.length === 0 && (
-          <Card>
-            <Text color="secondary" isCentered style={{ paddingVertical: 8 }}>
-              {t('emptyDay')}
-            </Text>
-          </Card>
-        )}
+        {unsettledQuery && <QueryFallback query={unsettledQuery} />}
+        {!unsettledQuery &&
+          (entries.length > 0 ? (
+            <EntryList
+              entries={entries}
+              profileNames={scope.profileNames}
+              now={now}
+              onOpenDoses={onOpenDoses}
+            />
+          ) : (
+            <Card>
+              <Text color="secondary" isCentered style={{ paddingVertical: 8 }}>
+                {t('emptyDay')}
+              </Text>
+            </Card>
+          ))}
       </Column>
-      {!unsettledQuery && footer}
+      {footer}
     </ScrollContent>
   );
 }

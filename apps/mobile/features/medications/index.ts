@@ -13,6 +13,7 @@ export * from './form/edit-medication-screen';
 export { createAmountSchema } from './form/medication-schema';
 export * from './form/new-medication-screen';
 export * from './import';
+export * from './isolate-label';
 export * from './list/meds-screen';
 export * from './list/reminder-banner';
 export * from './list/week-strip';

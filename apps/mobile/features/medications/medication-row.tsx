@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { ListRow, type ListRowProps } from '@/components/ui';
 
 import { DosageFormIcon } from './dosage-form-icon';
+import { isolateLabel } from './isolate-label';
 import { getMedicationTitle } from './medication-text';
 import type { MedicationInput } from './medication.types';
 import { useMedicationText } from './use-medication-text';
@@ -17,7 +18,7 @@ export function MedicationRow({ medication, ...props }: MedicationRowProps): Rea
   return (
     <ListRow
       leading={<DosageFormIcon form={medication.form} colorIndex={medication.colorIndex} />}
-      title={getMedicationTitle(medication.name, medication.strength)}
+      title={isolateLabel(getMedicationTitle(medication.name, medication.strength))}
       subtitle={describeSchedule(medication)}
       {...props}
     />

@@ -110,7 +110,7 @@ export function ScannerScreen({
             </View>
           </View>
           {notice ? (
-            <Banner {...notice} />
+            <Banner {...notice} icon={notice.tone === 'success' ? 'checkmark-circle' : undefined} />
           ) : (
             <Text variant="reading" color="secondary" isCentered>
               {t(`${target}.hint`)}

@@ -60,7 +60,13 @@ function EditQuestionForm({ question }: { question: Question }): ReactElement {
       }
     >
       <FormTextField control={control} name="text" label={t('questions.question')} multiline />
-      <FormTextField control={control} name="answer" label={t('questions.answer')} multiline />
+      <FormTextField
+        control={control}
+        name="answer"
+        label={t('questions.answer')}
+        multiline
+        autoFocus={!question.answer}
+      />
       <AppointmentField question={question} value={appointmentId} onChange={setAppointmentId} />
       <DiscardGuard
         hasChanges={formState.isDirty || appointmentId !== question.appointmentId}

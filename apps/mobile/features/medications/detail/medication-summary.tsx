@@ -5,6 +5,7 @@ import { Badge, CardList, Column, ListRow, Row, Text } from '@/components/ui';
 import { useFormatter } from '@/lib/i18n';
 
 import { DosageFormIcon } from '../dosage-form-icon';
+import { isolateLabel } from '../isolate-label';
 import { getMedicationTitle, joinTexts } from '../medication-text';
 import type { Medication } from '../medication.types';
 import { hasReminders, isMedicationCurrent } from '../schedule/schedule-rules';
@@ -30,7 +31,7 @@ export function MedicationSummary({ medication, today }: MedicationSummaryProps)
         <DosageFormIcon form={form} colorIndex={medication.colorIndex} size={72} />
         <Column isFlexible gap={4} align="flex-start">
           <Text role="heading" variant="headline" style={{ maxWidth: '100%' }}>
-            {getMedicationTitle(medication.name, medication.strength)}
+            {isolateLabel(getMedicationTitle(medication.name, medication.strength))}
           </Text>
           <Text color="secondary" style={{ maxWidth: '100%' }}>
             {joinTexts(

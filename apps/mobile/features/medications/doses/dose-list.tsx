@@ -1,16 +1,18 @@
 import { useDeferredValue, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 
-import { Column } from '@/components/ui';
+import { Column, Overline } from '@/components/ui';
 
 import { openMedication } from '../medication-navigation';
 import type { Dose } from '../medication.types';
+import { splitDaySections } from './day-sections';
 import { DoseGroupCard } from './dose-group-card';
-import { groupDosesByTime, serializeDoseKey } from './dose-rules';
+import { groupDosesByTime, serializeDoseKey, type DoseGroup } from './dose-rules';
 import { DoseSheet } from './dose-sheet';
 import { useIntakeActions, type IntakeActions } from './use-intake-actions';
 
-/** Fills the tallest screen. Further doses render in the background, after the first paint. */
-const INITIAL_DOSE_COUNT = 14;
+/** The rest of a longer list renders in the background, after the first paint. */
+const INITIAL_DOSE_COUNT = 12;
 
 interface DoseListProps {
   doses: Dose[];
@@ -22,20 +24,36 @@ interface DoseListProps {
 
 /** One day's doses, grouped by time. Reads and writes no data itself. */
 export function DoseList({ doses, now, actions, onOpenMedication }: DoseListProps): ReactElement {
+  const { t } = useTranslation('medications');
   const [selectedKey, setSelectedKey] = useState<string | null>(null);
-  const renderedCount = useDeferredValue(Infinity, INITIAL_DOSE_COUNT);
+  const isFullyRendered = useDeferredValue(true, doses.length <= INITIAL_DOSE_COUNT);
+  const { currentGroups, completedGroups } = splitDaySections(doses, now);
+  const renderedGroups = isFullyRendered
+    ? currentGroups
+    : groupDosesByTime(currentGroups.flatMap((group) => group.doses).slice(0, INITIAL_DOSE_COUNT));
   const selectedDose = doses.find((dose) => serializeDoseKey(dose) === selectedKey);
+
+  function renderGroup(group: DoseGroup): ReactElement {
+    return (
+      <DoseGroupCard
+        key={group.localDate + group.time}
+        group={group}
+        now={now}
+        onLog={actions?.logDoses}
+        onSelect={actions && ((dose) => setSelectedKey(serializeDoseKey(dose)))}
+      />
+    );
+  }
+
   return (
     <Column gap={16}>
-      {groupDosesByTime(doses.slice(0, renderedCount)).map((group) => (
-        <DoseGroupCard
-          key={group.localDate + group.time}
-          group={group}
-          now={now}
-          onLog={actions?.logDoses}
-          onSelect={actions && ((dose) => setSelectedKey(serializeDoseKey(dose)))}
-        />
-      ))}
+      {renderedGroups.map(renderGroup)}
+      {isFullyRendered && completedGroups.length > 0 && (
+        <>
+          <Overline role="heading">{t('detail.history')}</Overline>
+          {completedGroups.map(renderGroup)}
+        </>
+      )}
       {actions && selectedDose && (
         <DoseSheet
           dose={selectedDose}

@@ -3,9 +3,11 @@ import { useTranslation } from 'react-i18next';
 
 import { Badge, Column, Row, Text, Touchable, type IconName } from '@/components/ui';
 import { toClockTime } from '@/lib/dates';
+import { isolateLeftToRight } from '@/lib/i18n';
 import type { Tone } from '@/lib/theme';
 
 import { DosageFormIcon } from '../dosage-form-icon';
+import { isolateLabel } from '../isolate-label';
 import { getMedicationTitle, joinTexts } from '../medication-text';
 import type { Dose, DoseState } from '../medication.types';
 import { useMedicationText } from '../use-medication-text';
@@ -56,12 +58,16 @@ export function DoseRow({
       <Row isFlexible isWrapping gap={6}>
         <Column gap={2} align="flex-start" style={{ flexGrow: 1, flexShrink: 1, flexBasis: 130 }}>
           <Text variant="rowTitle" style={{ maxWidth: '100%' }}>
-            {isHistory ? dose.time : getMedicationTitle(medication.name, dose.strength)}
+            {isHistory
+              ? dose.time
+              : isolateLabel(getMedicationTitle(medication.name, dose.strength))}
           </Text>
           <Text variant="caption" color="secondary" style={{ maxWidth: '100%' }}>
             {joinTexts(
               dose.unit ? amountText : `${t('fields.amount')}: ${amountText}`,
-              isHistory ? dose.strength : !intake && medication.instructions,
+              isHistory
+                ? dose.strength && isolateLeftToRight(dose.strength)
+                : !intake && medication.instructions,
               dose.isExtra && medication.frequency.type !== 'as_needed' && t('dose.extra'),
             )}
           </Text>

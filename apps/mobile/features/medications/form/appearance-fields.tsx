@@ -57,7 +57,13 @@ export function AppearanceFields({ form }: MedicationFieldsProps): ReactElement 
         })}
       </Row>
       <Field label={t('fields.color')}>
-        <Row role="radiogroup" aria-label={t('fields.color')} isWrapping gap={8}>
+        <Row
+          role="radiogroup"
+          aria-label={t('fields.color')}
+          isWrapping
+          gap={15}
+          style={styles.swatches}
+        >
           {ACCENT_COLORS.map((backgroundColor, colorIndex) => {
             const isSelected = backgroundColor === getAccentColor(colorField.value);
             return (
@@ -89,5 +95,7 @@ const styles = StyleSheet.create({
     borderWidth: 1.5,
     borderRadius: RADII.control,
   },
+  // Five per line, so that the nine colours form two even lines.
+  swatches: { maxWidth: 280 },
   swatch: { alignItems: 'center', borderRadius: RADII.full },
 });

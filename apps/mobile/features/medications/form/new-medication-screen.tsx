@@ -1,6 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo } from 'react-native';
 
 import {
   Button,
@@ -66,6 +67,9 @@ export function NewMedicationScreen(): ReactElement {
   });
 
   const { question, Fields, fieldNames } = STEPS[stepIndex] ?? STEPS[0];
+  const questionText = t(`questions.${question}`);
+  // The focus stays on the footer's button while the step changes.
+  useEffect(() => AccessibilityInfo.announceForAccessibility(questionText), [questionText]);
   const isFirstStep = stepIndex === 0;
   const isLastStep = stepIndex === STEPS.length - 1;
 
@@ -107,7 +111,7 @@ export function NewMedicationScreen(): ReactElement {
       <ScrollContent key={question}>
         <StepHeader
           form={form}
-          question={t(`questions.${question}`)}
+          question={questionText}
           stepIndex={stepIndex}
           stepCount={STEPS.length}
         />

@@ -6,6 +6,7 @@ import { isolateLeftToRight } from '@/lib/i18n';
 
 import { joinTexts } from '../medication-text';
 import type { LineEdits, PreviewLine } from './import.types';
+import { keepsSchedule } from './line-details';
 
 const MIN_LINE_COUNT = 2;
 
@@ -22,12 +23,13 @@ export function DailyRemindersRow({ lines, onEdit }: DailyRemindersRowProps): Re
     .filter(
       ({ isSelected, line, edits }) =>
         isSelected && line.restriction === null && edits.frequencyType !== 'as_needed',
-    );
+    )
+    .filter((previewLine) => !keepsSchedule(previewLine));
   if (eligibleLines.length < MIN_LINE_COUNT) return null;
 
   function setFrequencies(isDaily: boolean): void {
     for (const { index } of eligibleLines) {
-      onEdit(index, { frequencyType: isDaily ? 'daily' : 'unscheduled' });
+      onEdit(index, { frequencyType: isDaily ? 'daily' : 'unscheduled', isSelected: true });
     }
   }
 

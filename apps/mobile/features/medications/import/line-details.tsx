@@ -5,6 +5,7 @@ import { Badge, Chip, Column, DateTimeField, Row, Text } from '@/components/ui';
 import { isolateLeftToRight } from '@/lib/i18n';
 
 import { getMedicationTitle } from '../medication-text';
+import { hasClockTimes } from '../schedule/schedule-rules';
 import { useMedicationText } from '../use-medication-text';
 import { DayPartAmounts } from './day-part-amounts';
 import type { ImportSource, LineEdits, PreviewLine } from './import.types';
@@ -15,6 +16,11 @@ export interface LineProps {
   /** `yyyy-MM-dd`. */
   today: string;
   onEdit: (edits: LineEdits) => void;
+}
+
+/** Merging a duplicate keeps the tracker's clock times, so there is no frequency to choose. */
+export function keepsSchedule({ match }: PreviewLine): boolean {
+  return match?.type === 'duplicate' && hasClockTimes(match.medication.frequency);
 }
 
 /** A line's amounts, or its dose as text with the reason why it gets no reminders. */
@@ -57,6 +63,7 @@ export function LineDosing({ previewLine, source, today, onEdit }: LineProps): R
       )}
       {isSelected &&
         source === 'report' &&
+        !keepsSchedule(previewLine) &&
         (restriction === null || (isSchedulable && edits.endDate)) && (
           <Row role="radiogroup" aria-label={line.name} gap={8} isWrapping>
             {(['daily', 'as_needed', 'unscheduled'] as const).map((frequencyType) => (
@@ -64,7 +71,7 @@ export function LineDosing({ previewLine, source, today, onEdit }: LineProps): R
                 key={frequencyType}
                 label={describeFrequency({ type: frequencyType })}
                 isSelected={frequencyType === (edits.frequencyType ?? 'unscheduled')}
-                onPress={() => onEdit({ frequencyType })}
+                onPress={() => onEdit({ frequencyType, isSelected: true })}
               />
             ))}
           </Row>
@@ -73,12 +80,12 @@ export function LineDosing({ previewLine, source, today, onEdit }: LineProps): R
   );
 }
 
-/** What the tracker holds for a changed line, and the question about a similar one. */
-export function LineMatch({ previewLine, onEdit }: LineProps): ReactElement | null {
+/** What the tracker holds for a matched line, and the question about a similar one. */
+export function LineMatch({ previewLine, source, onEdit }: LineProps): ReactElement | null {
   const { t } = useTranslation('medicationImport');
   const { describeSchedule } = useMedicationText();
   const { match, edits, isSelected } = previewLine;
-  if (!match || match.type === 'duplicate') return null;
+  if (!match || (match.type === 'duplicate' && source === 'plan')) return null;
   const isSimilar = match.type === 'similar';
   return (
     <>

@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { Badge, Button, Column, Icon, Row, SelectionMark, Text, Touchable } from '@/components/ui';
 import { MIN_TARGET_SIZE, type Tone } from '@/lib/theme';
 
+import { isolateLabel } from '../isolate-label';
 import { getMedicationTitle, joinTexts } from '../medication-text';
 import { useMedicationText } from '../use-medication-text';
 import type { Match } from './import.types';
@@ -31,7 +32,7 @@ export function PreviewRow({ lineNumber, quote, ...lineProps }: PreviewRowProps)
   const { line, match, isSelected } = previewLine;
   const status = match?.type ?? 'new';
   const title = line.name
-    ? getMedicationTitle(line.name, line.strength)
+    ? isolateLabel(getMedicationTitle(line.name, line.strength))
     : t('line.unnamed', { number: lineNumber });
   const unitText =
     line.unit === line.form

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { CardList, CheckboxRow, SectionHeader, Text } from '@/components/ui';
+import { CardList, CheckboxRow, Column, SectionHeader, Text } from '@/components/ui';
 
 import { getMedicationTitle } from '../medication-text';
 import type { Medication } from '../medication.types';
@@ -24,8 +24,10 @@ export function UnlistedMedications({
   if (medications.length === 0) return null;
   return (
     <>
-      <SectionHeader title={t('plan.unlisted')} />
-      <Text color="secondary">{t('plan.unlistedText')}</Text>
+      <Column gap={4}>
+        <SectionHeader title={t('plan.unlisted')} />
+        <Text color="secondary">{t('plan.unlistedText')}</Text>
+      </Column>
       <CardList>
         {medications.map((medication) => (
           <CheckboxRow

@@ -47,7 +47,7 @@ export function WeekStrip({ dates, doses, selectedDate, onSelect }: WeekStripPro
   const { formatDate } = useFormatter();
   const backgroundColor = usePalette().tones.primary.background;
   return (
-    <Row role="radiogroup" gap={0} justify="space-between">
+    <Row role="radiogroup" aria-label={t('dose.date')} gap={0} justify="space-between">
       {dates.map((localDate) => {
         const progress = getDoseProgress(doses.filter((dose) => dose.localDate === localDate));
         const { takenCount: taken, totalCount: total } = progress;

@@ -36,6 +36,7 @@ export function ItemFields({ form, isLabelFromTable }: ItemFieldsProps): ReactEl
         name="name"
         label={t('form.name')}
         hint={pzn ? `PZN ${pzn}` : undefined}
+        autoFocus={form.getValues('name') === ''}
         icon={isLabelFromTable ? 'pencil' : 'medkit-outline'}
       />
       <QuantityField control={control} name="quantity" unit={unit} />

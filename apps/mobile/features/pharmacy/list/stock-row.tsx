@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Badge, Column, Icon, IconTile, Row, Text, Touchable } from '@/components/ui';
-import { joinTexts } from '@/features/medications';
+import { isolateLabel, joinTexts } from '@/features/medications';
 import { SharedBadge } from '@/features/sharing';
 import { isolateLeftToRight } from '@/lib/i18n';
 import type { Tone } from '@/lib/theme';
@@ -69,7 +69,7 @@ export function StockRow({
       <IconTile name="medkit" tone={EXPIRY_TONES[expiryStatus]} />
       <Column isFlexible gap={2} align="flex-start">
         <Text variant="rowTitle" style={styles.text}>
-          {name}
+          {isolateLabel(name)}
         </Text>
         <Text variant="caption" color="secondary" style={styles.text}>
           {joinTexts(
