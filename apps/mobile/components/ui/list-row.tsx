@@ -39,6 +39,7 @@ export function ListRow({
 }: ListRowProps): ReactElement {
   const isLargeText = useIsLargeText();
   const rowStyle = [styles.row, isLargeText && styles.wrappingRow];
+  const hasChevron = onPress && trailing === undefined && !(isLargeText && leading);
   const content = (
     <>
       {leading ?? (icon && !isLargeText && <IconTile name={icon} tone={tone} />)}
@@ -52,11 +53,7 @@ export function ListRow({
           </Text>
         ) : null}
       </Column>
-      {trailing === undefined && onPress ? (
-        <Icon name="chevron-forward" size={18} color="secondary" />
-      ) : (
-        trailing
-      )}
+      {hasChevron ? <Icon name="chevron-forward" size={18} color="secondary" /> : trailing}
     </>
   );
   if (!onPress) return <View style={rowStyle}>{content}</View>;

@@ -40,6 +40,7 @@ export interface SheetProps extends PropsWithChildren {
   title: string;
   onClose: () => void;
   overline?: string;
+  overlineLanguage?: LanguageCode;
   titleLanguage?: LanguageCode;
   footer?: ReactNode;
 }
@@ -48,6 +49,7 @@ function SheetPanel({
   title,
   onClose,
   overline,
+  overlineLanguage,
   titleLanguage,
   footer,
   children,
@@ -107,7 +109,15 @@ function SheetPanel({
           <View style={[styles.handle, { backgroundColor: palette.hairline }]} />
           <Row style={styles.header}>
             <View ref={titleRef} accessible role="heading" style={styles.title}>
-              {overline && <Overline maxFontSizeMultiplier={1.4}>{overline}</Overline>}
+              {overline && (
+                <Overline
+                  language={overlineLanguage}
+                  style={styles.overline}
+                  maxFontSizeMultiplier={1.4}
+                >
+                  {overline}
+                </Overline>
+              )}
               <Text variant="headline" language={titleLanguage}>
                 {title}
               </Text>
@@ -142,6 +152,7 @@ const styles = StyleSheet.create({
   overlay: { position: 'absolute', inset: 0, justifyContent: 'flex-end', overflow: 'hidden' },
   panelFrame: { flexShrink: 1 },
   title: { flex: 1, gap: 2 },
+  overline: { alignSelf: 'flex-start', maxWidth: '100%' },
   panel: { flexShrink: 1, borderTopLeftRadius: RADII.sheet, borderTopRightRadius: RADII.sheet },
   handle: { width: 44, height: 4, borderRadius: 2, alignSelf: 'center', marginTop: 10 },
   header: { paddingHorizontal: GUTTER, paddingVertical: 10 },

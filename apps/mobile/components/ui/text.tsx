@@ -17,6 +17,12 @@ import {
   type Tone,
 } from '@/lib/theme';
 
+/** Arabic letters differ by dots, which small sizes blur. */
+const ARABIC_FONT_SIZES: Partial<Record<TextVariant, number>> = {
+  tab: 12,
+  overline: 13,
+  caption: 14,
+};
 const ARABIC_LINE_HEIGHT_FACTOR = 1.18;
 
 export type ContentColor = 'text' | 'secondary' | 'onPrimary' | Tone;
@@ -43,10 +49,12 @@ export function getTypeStyle(
   const typeStyle = TYPE_STYLES[variant];
   const { direction } = LANGUAGES[language];
   const isArabicScript = direction === 'rtl';
+  const fontSize = (isArabicScript && ARABIC_FONT_SIZES[variant]) || typeStyle.fontSize;
+  const lineHeight = (typeStyle.lineHeight * fontSize) / typeStyle.fontSize;
   return {
     fontFamily: getFontFamily(weight ?? typeStyle.weight, isArabicScript),
-    fontSize: typeStyle.fontSize,
-    lineHeight: Math.round(typeStyle.lineHeight * (isArabicScript ? ARABIC_LINE_HEIGHT_FACTOR : 1)),
+    fontSize,
+    lineHeight: Math.round(lineHeight * (isArabicScript ? ARABIC_LINE_HEIGHT_FACTOR : 1)),
     letterSpacing: isArabicScript ? 0 : typeStyle.letterSpacing,
     writingDirection: direction,
   };

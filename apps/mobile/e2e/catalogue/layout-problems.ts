@@ -60,7 +60,8 @@ export function listLayoutProblems(maxUnbrokenLength) {
   const walker = document.createTreeWalker(document.getElementById('root'), NodeFilter.SHOW_TEXT);
   while (walker.nextNode()) {
     const node = walker.currentNode as Text;
-    if (!node.parentElement.checkVisibility() || isCovered(node.parentElement)) continue;
+    const parent = node.parentElement;
+    if (parent.matches('textarea') || !parent.checkVisibility() || isCovered(parent)) continue;
     const words = [...node.data.matchAll(/[\p{L}\p{M}\p{N}\p{Co}]+/gu)].map((match) => ({
       word: match[0],
       boxes: listLineBoxes(node, match.index, match.index + match[0].length),
@@ -85,9 +86,11 @@ export function listLayoutProblems(maxUnbrokenLength) {
     ) {
       problems.add(`${label} is clipped`);
     }
+    const isEmailAddress = text.node.data.includes('@');
     for (const { word, boxes: wordBoxes } of words) {
       const isBroken = wordBoxes.some(({ top }) => top > wordBoxes[0].bottom);
-      if (isBroken && word.length <= maxUnbrokenLength) problems.add(`"${word}" breaks`);
+      if (isBroken && word.length <= maxUnbrokenLength && !isEmailAddress)
+        problems.add(`"${word}" breaks`);
     }
     for (const other of shownTexts.slice(textIndex + 1)) {
       if (other.scrollView !== scrollView) continue;

@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { View, type TextStyle } from 'react-native';
 
 import { Column, ContentLanguage, Row, Text } from '@/components/ui';
 import type { Schemas } from '@/lib/api';
+import { useDirection } from '@/lib/i18n';
 import { usePalette } from '@/lib/theme';
 
 import type { TranslationResult } from '../report.types';
@@ -19,6 +20,12 @@ function ParagraphText({
   paragraph: { isQuote, runs },
   onOpenTerm,
 }: { paragraph: Paragraph } & Pick<ExplainedTextProps, 'onOpenTerm'>): ReactElement {
+  const backgroundColor = usePalette().tones.primary.background;
+  // An underline would cross the dots that distinguish Arabic letters.
+  const termStyle: TextStyle =
+    useDirection() === 'rtl'
+      ? { backgroundColor }
+      : { textDecorationLine: 'underline', textDecorationStyle: 'dotted' };
   const variant = isQuote ? 'body' : 'reading';
   return (
     <Text variant={variant} color={isQuote ? 'secondary' : 'text'}>
@@ -33,7 +40,7 @@ function ParagraphText({
             weight={600}
             color="primary"
             onPress={() => onOpenTerm(glossaryIndex)}
-            style={{ textDecorationLine: 'underline', textDecorationStyle: 'dotted' }}
+            style={termStyle}
           >
             {text}
           </Text>

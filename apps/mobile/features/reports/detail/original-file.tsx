@@ -47,7 +47,7 @@ export function OriginalFile({
       {previewUri && (
         <Image
           source={previewUri}
-          alt={title}
+          accessibilityLabel={title}
           cachePolicy="none"
           contentFit="contain"
           onLoad={({ source }) => setAspectRatio(source.width / source.height)}

@@ -25,6 +25,7 @@ export function TermSheet({ result, item, onAskDoctor, onClose }: TermSheetProps
     <Sheet
       title={getTermTitle(item, result.targetLang)}
       overline={item.term === item.translatedTerm ? undefined : item.term}
+      overlineLanguage={result.sourceLang}
       titleLanguage={result.targetLang}
       onClose={onClose}
       footer={

@@ -51,7 +51,7 @@ export function PageSheet({
       {previewUri && (
         <Image
           source={previewUri}
-          alt={t('page', { page: pageIndex + 1 })}
+          accessibilityLabel={t('page', { page: pageIndex + 1 })}
           contentFit="contain"
           cachePolicy="none"
           style={{ aspectRatio: 3 / 4, borderRadius: RADII.tile, backgroundColor }}

@@ -43,7 +43,7 @@ export function PageThumbnail({
         {page.previewUri ? (
           <Image
             source={page.previewUri}
-            alt=""
+            accessibilityLabel=""
             cachePolicy="none"
             style={StyleSheet.absoluteFill}
           />

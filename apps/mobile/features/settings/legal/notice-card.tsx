@@ -10,7 +10,8 @@ interface NoticeCardProps extends PropsWithChildren {
 
 export function NoticeCard({ icon, title, text, children }: NoticeCardProps): ReactElement {
   return (
-    <Card>
+    // A keyboard can scroll a page without controls only by moving the focus.
+    <Card tabIndex={0}>
       <Row>
         <IconTile name={icon} size={36} />
         <Text role="heading" variant="rowTitle">
