@@ -66,7 +66,7 @@ const styles = StyleSheet.create({
   bar: {
     flexDirection: 'row',
     paddingTop: 8,
-    paddingHorizontal: 6,
+    paddingHorizontal: 2,
     borderTopLeftRadius: RADII.sheet,
     borderTopRightRadius: RADII.sheet,
     boxShadow: TAB_BAR_SHADOW,

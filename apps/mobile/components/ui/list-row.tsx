@@ -38,7 +38,7 @@ export function ListRow({
   ...props
 }: ListRowProps): ReactElement {
   const isLargeText = useIsLargeText();
-  const rowStyle = [styles.row, isLargeText && styles.wrappingRow];
+  const rowStyle = [styles.row, isLargeText && { columnGap: 8 }];
   const hasChevron = onPress && trailing === undefined && !(isLargeText && leading);
   const content = (
     <>
@@ -114,9 +114,19 @@ export function RadioRow({
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: 12, paddingVertical: 12, minHeight: 56 },
-  wrappingRow: { flexWrap: 'wrap', alignContent: 'center', justifyContent: 'flex-start', gap: 8 },
-  texts: { flex: 1, minWidth: '40%' },
+  // A trailing part that leaves the texts less than their basis moves to a line of its own.
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    alignContent: 'center',
+    justifyContent: 'flex-end',
+    columnGap: 12,
+    rowGap: 4,
+    paddingVertical: 12,
+    minHeight: 56,
+  },
+  texts: { flexGrow: 1, flexBasis: 108 },
   wideTexts: { flexGrow: 1, flexBasis: '62%' },
   text: { maxWidth: '100%' },
 });

@@ -51,5 +51,5 @@ export function SegmentedControl<Value extends string>({
 
 const styles = StyleSheet.create({
   control: { flexDirection: 'row', flexWrap: 'wrap', padding: 3, borderRadius: RADII.control },
-  segment: { flexGrow: 1, maxWidth: '100%', paddingHorizontal: 8, borderRadius: RADII.control - 3 },
+  segment: { flexGrow: 1, maxWidth: '100%', paddingHorizontal: 4, borderRadius: RADII.control - 3 },
 });

@@ -158,5 +158,5 @@ const styles = StyleSheet.create({
   header: { paddingHorizontal: GUTTER, paddingVertical: 10 },
   scroller: { flexGrow: 0 },
   content: { paddingHorizontal: GUTTER, paddingTop: 2, paddingBottom: 16, gap: 16 },
-  footer: { paddingHorizontal: GUTTER, paddingBottom: 16, paddingTop: 4, gap: 8 },
+  footer: { paddingHorizontal: GUTTER, paddingBottom: 16, paddingTop: 8, gap: 8 },
 });

@@ -92,13 +92,6 @@ export function CreditsScreen(): ReactElement {
       {isOnline && error && <Banner tone="danger" text={getErrorText(error)} />}
       {purchase.data === 'pending' && <Banner icon="time" text={t('pending')} />}
       {purchase.data === 'unconfirmed' && <Banner icon="time" text={t('unconfirmed')} />}
-      {account?.isAnonymous && account.credits > 0 && (
-        <Banner
-          icon="mail"
-          text={t('emailOffer.text')}
-          action={{ label: t('emailOffer.action'), onPress: () => router.push('/settings/email') }}
-        />
-      )}
       {!products && <QueryFallback query={productsQuery} />}
       {products?.length === 0 && <PurchasesUnavailable />}
       {selectedProduct && (
@@ -123,6 +116,13 @@ export function CreditsScreen(): ReactElement {
             ))}
           </Column>
         </>
+      )}
+      {account?.isAnonymous && account.credits > 0 && (
+        <Banner
+          icon="mail"
+          text={t('emailOffer.text')}
+          action={{ label: t('emailOffer.action'), onPress: () => router.push('/settings/email') }}
+        />
       )}
     </Screen>
   );

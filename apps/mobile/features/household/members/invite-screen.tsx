@@ -7,13 +7,14 @@ import { z } from 'zod';
 import {
   Button,
   FormTextField,
+  MissingRecordScreen,
   OfflineBanner,
   Screen,
   ScreenHeader,
   SectionHeader,
 } from '@/components/ui';
 import { createNameSchema } from '@/features/profiles';
-import { useHousehold, useHouseholdMutation } from '@/features/sharing';
+import { useHouseholdMutation, useHouseholdState } from '@/features/sharing';
 
 import { AccessList } from './access-list';
 import { InviteCodeScreen } from './invite-code-screen';
@@ -22,7 +23,7 @@ import { createInvite, type MemberAccess } from './members.service';
 export function InviteScreen(): ReactElement {
   const { t } = useTranslation(['household', 'common']);
   const nameSchema = createNameSchema(useTranslation(['profiles', 'common']).t);
-  const household = useHousehold();
+  const householdQuery = useHouseholdState();
   const invitation = useHouseholdMutation(createInvite);
   const [access, setAccess] = useState<MemberAccess>({ permissions: [], canEdit: false });
   const { control, handleSubmit, getValues } = useForm({
@@ -31,6 +32,9 @@ export function InviteScreen(): ReactElement {
   });
 
   if (invitation.isSuccess) return <InviteCodeScreen inviteCode={invitation.data} />;
+  if (!householdQuery.data) return <MissingRecordScreen query={householdQuery} />;
+
+  const { household } = householdQuery.data;
   const sendInvite = (): void => invitation.mutate({ access, newHousehold: getValues() });
   return (
     <Screen

@@ -20,7 +20,7 @@ export function PageSheet({
   onClose,
 }: PageSheetProps): ReactElement {
   const { t } = useTranslation('reports');
-  const backgroundColor = usePalette().field;
+  const borderColor = usePalette().hairline;
   const pageIndex = pages.findIndex(({ id }) => id === pageId);
   const previewUri = pages[pageIndex]?.previewUri;
   return (
@@ -54,7 +54,7 @@ export function PageSheet({
           accessibilityLabel={t('page', { page: pageIndex + 1 })}
           contentFit="contain"
           cachePolicy="none"
-          style={{ aspectRatio: 3 / 4, borderRadius: RADII.tile, backgroundColor }}
+          style={{ aspectRatio: 3 / 4, borderRadius: RADII.tile, borderWidth: 1, borderColor }}
         />
       )}
     </Sheet>
