@@ -15,6 +15,7 @@ test.each([
   ['Vollbelastung', 'full-weight-bearing'],
   ['malignitätsverdächtige', 'suspicious-for-malignancy'],
   ['portale Hypertension', 'portal-hypertension'],
+  ['ST-Depression', 'repolarisation'],
   ['Augmentin', 'amoxicillin-clavulanic-acid'],
   ['Atozet', 'ezetimibe-statin'],
 ])('does not explain "%s" as a related concept', (text, conceptId) => {
