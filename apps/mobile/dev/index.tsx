@@ -36,8 +36,7 @@ if (Platform.OS === 'web') {
   exposeTestHooks();
   registerDevApp(createBrowserServices(apiUrl, createFakeBilling()), isDemo, BrowserFrame);
 } else {
-  // The API runs on the machine that serves the bundle.
-  const [bundlerHost] = String(Constants.expoConfig?.hostUri).split(':');
-  const apiUrl = `http://${bundlerHost}:${apiPort}`;
+  // The API runs on the machine that serves the bundle, which the Metro runtime puts in `location`.
+  const apiUrl = `http://${location.hostname}:${apiPort}`;
   registerDevApp(createPhoneServices(apiUrl, createFakeBilling()), isDemoCommand);
 }

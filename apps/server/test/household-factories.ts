@@ -109,6 +109,7 @@ export function createMemberClient(account: TestAccount, path: string, memberId:
     deleteItem: (itemId: string) => account.api.delete(`${path}/items/${itemId}`),
     putEvent: (itemId: string, event: object, eventId = randomUUID()) =>
       account.api.put(`${path}/items/${itemId}/events/${eventId}`).send(event),
+    confirmSync: () => account.api.put(`${path}/sync`),
     listItems: async () => (await account.api.get(`${path}/items`).expect(200)).body.items,
     updateMember: (id: string, access: Partial<MemberAccess>) =>
       account.api.patch(`${path}/members/${id}`).send(access),

@@ -5,7 +5,7 @@ import {
   type ReactElement,
   type ReactNode,
 } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import Animated, { FadeOut } from 'react-native-reanimated';
 import { create } from 'zustand';
 
@@ -20,6 +20,9 @@ const usePortalStore = create<{ nodesById: Record<string, ReactNode> }>(() => ({
  */
 export function Portal({ children }: PropsWithChildren): null {
   const portalId = useId();
+
+  // A KeyboardAvoidingView that mounts above an open keyboard gets no event and stays covered.
+  useLayoutEffect(() => Keyboard.dismiss(), []);
 
   useLayoutEffect(() => {
     usePortalStore.setState(({ nodesById }) => ({
@@ -43,12 +46,14 @@ export function PortalHost({ children }: PropsWithChildren): ReactElement {
   const entries = Object.entries(usePortalStore((state) => state.nodesById));
   return (
     <>
-      <View aria-hidden={entries.length > 0} style={{ flex: 1 }}>
+      {/* A collapsable view would be recreated, with the navigator, when `aria-hidden` changes. */}
+      <View collapsable={false} aria-hidden={entries.length > 0} style={{ flex: 1 }}>
         {children}
       </View>
       {entries.map(([portalId, node], entryIndex) => (
         <Animated.View
           key={portalId}
+          collapsable={false}
           exiting={PORTAL_EXITING}
           aria-hidden={entryIndex < entries.length - 1}
           style={StyleSheet.absoluteFill}

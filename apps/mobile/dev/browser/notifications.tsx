@@ -48,6 +48,7 @@ export const browserNotifications: Notifications = {
   schedule: async (request) =>
     void setState({ pending: [...omitRequest(getState().pending, request.id), request] }),
   cancel: async (id) => void setState({ pending: omitRequest(getState().pending, id) }),
+  dismissAll: async () => void setState({ delivered: [] }),
   dismiss: async (id) => void setState({ delivered: omitRequest(getState().delivered, id) }),
   subscribeToResponses(listener) {
     responseListeners.add(listener);

@@ -22,7 +22,7 @@ test("holds the phone's pages, the account, and the pages that only the server h
   const translations = ['job', 'remote'].map((id) => ({ id, status: 'done', fileCount: 1 }));
   const dependencies = await createDependencies({
     request: async () => ({ translations }),
-    downloadTypedFile: async () => ({ mediaType: 'image/png', bytes: Uint8Array.of(1) }),
+    downloadFile: async () => ({ mediaType: 'image/png', bytes: Uint8Array.of(1) }),
   });
 
   const entries = await readArchive((await createArchive(dependencies, NOW)).bytes);

@@ -27,7 +27,7 @@ async function fetchServerEntries({ api, database }: Dependencies): Promise<Arch
     for (const { id, fileCount, status } of accountExport.translations) {
       if (status !== 'done' || storedIds.has(id)) continue;
       for (let fileIndex = 0; fileIndex < fileCount; fileIndex += 1) {
-        const { mediaType, bytes } = await api.downloadTypedFile(id, fileIndex);
+        const { mediaType, bytes } = await api.downloadFile(id, fileIndex);
         entries.set(`server/${id}_${fileIndex}.${getFileExtension(mediaType)}`, bytes);
       }
     }

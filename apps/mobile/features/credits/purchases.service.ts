@@ -1,5 +1,5 @@
 import { refreshAccount } from '@/features/account';
-import { isPermanentRejection } from '@/lib/api';
+import { ApiError, isPermanentRejection } from '@/lib/api';
 import type { Dependencies } from '@/lib/dependencies';
 import type { ProductId, PurchaseOutcome, StoreTransaction } from '@/lib/device';
 
@@ -18,7 +18,11 @@ async function redeemTransaction(
   transaction: StoreTransaction,
 ): Promise<void> {
   const { store, productId, receipt } = transaction;
-  await api.request('post', '/purchases', { body: { store, productId, receipt } });
+  try {
+    await api.request('post', '/purchases', { body: { store, productId, receipt } });
+  } catch (error) {
+    if (!(error instanceof ApiError && error.details?.isTransactionSettled)) throw error;
+  }
   await transaction.finish();
 }
 

@@ -9,7 +9,11 @@ function createDependencies() {
     device: {
       databaseFile: { erase: jest.fn() },
       files: { deleteTemporaryFiles: jest.fn() },
-      notifications: { listPendingIds: async () => ['dose', 'visit'], cancel: jest.fn() },
+      notifications: {
+        listPendingIds: async () => ['dose', 'visit'],
+        cancel: jest.fn(),
+        dismissAll: jest.fn(),
+      },
     },
   });
 }
@@ -20,6 +24,14 @@ test('cancels every pending notification', async () => {
   await eraseAllData(dependencies);
 
   expect(dependencies.device.notifications.cancel.mock.calls).toEqual([['dose'], ['visit']]);
+});
+
+test('removes delivered notifications', async () => {
+  const dependencies = await createDependencies();
+
+  await eraseAllData(dependencies);
+
+  expect(dependencies.device.notifications.dismissAll).toHaveBeenCalled();
 });
 
 test('resets the preferences', async () => {

@@ -23,4 +23,5 @@ export async function eraseAllData(dependencies: Dependencies): Promise<void> {
   for (const notificationId of await device.notifications.listPendingIds()) {
     await device.notifications.cancel(notificationId);
   }
+  await device.notifications.dismissAll();
 }

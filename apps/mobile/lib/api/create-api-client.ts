@@ -24,8 +24,7 @@ export interface ApiClient {
     fileIndex: number,
     upload: Pick<UploadRequest, 'file' | 'signal' | 'onProgress'>,
   ): Promise<void>;
-  downloadFile(translationId: string, fileIndex: number): Promise<Uint8Array>;
-  downloadTypedFile(translationId: string, fileIndex: number): Promise<BinaryFile>;
+  downloadFile(translationId: string, fileIndex: number): Promise<BinaryFile>;
   /** Deletes the account of `refreshToken`, independently of `session`. Can be repeated. */
   deleteAccount(refreshToken: string): Promise<void>;
 }
@@ -84,7 +83,7 @@ export function createApiClient({
     return sendAuthorized((headers) => http.request({ ...config, headers }));
   }
 
-  async function downloadTypedFile(translationId: string, fileIndex: number): Promise<BinaryFile> {
+  async function downloadFile(translationId: string, fileIndex: number): Promise<BinaryFile> {
     let mediaType = '';
     const body = await sendAuthorized(async (headers) => {
       const response = await http.get(`/translations/${translationId}/files/${fileIndex}`, {
@@ -126,9 +125,7 @@ export function createApiClient({
         return { status, data: body.startsWith('{') ? (JSON.parse(body) as unknown) : body };
       });
     },
-    downloadTypedFile,
-    downloadFile: async (translationId, fileIndex) =>
-      (await downloadTypedFile(translationId, fileIndex)).bytes,
+    downloadFile,
     async deleteAccount(refreshToken) {
       try {
         const { token } = await refreshCredentials(refreshToken);

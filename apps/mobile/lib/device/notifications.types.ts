@@ -35,6 +35,7 @@ export interface Notifications {
   cancel(notificationId: string): Promise<void>;
   /** Removes a delivered notification. */
   dismiss(notificationId: string): Promise<void>;
+  dismissAll(): Promise<void>;
   /** Also delivers the response that launched the app. Returns the unsubscribe function. */
   subscribeToResponses(listener: (response: NotificationResponse) => void): () => void;
   /** `null` where exact delivery needs no permission of its own. */

@@ -46,6 +46,10 @@ const errorDetailsSchema = z
     fileIndex: z.int().optional().meta({ description: 'The refused file.' }),
     storedFileIndexes: z.array(z.int()).optional().meta({ description: 'With `missing_files`.' }),
     currentVersion: z.int().optional().meta({ description: 'With `version_conflict`.' }),
+    isTransactionSettled: z
+      .boolean()
+      .optional()
+      .meta({ description: 'The purchase was granted or refunded, so the app may finish it.' }),
     retryAfterSeconds: z.int().optional().meta({ description: 'With `rate_limited`.' }),
   })
   .meta({ id: 'ErrorDetails' });

@@ -15,7 +15,9 @@ function createTranslation(id, profileId, status = 'done') {
 async function queueAllGroups(translations, displayNames) {
   const dependencies = await createTestDependencies({
     routes: { 'get /translations': () => ({ translations }) },
-    api: { downloadFile: jest.fn(async () => PDF_BYTES) },
+    api: {
+      downloadFile: jest.fn(async () => ({ mediaType: 'application/pdf', bytes: PDF_BYTES })),
+    },
   });
   const { database } = dependencies;
   const groups = await fetchReportGroups(dependencies);
@@ -68,7 +70,7 @@ test('resumes after a lost connection without downloading a report twice', async
     ['Anna'],
   );
   downloadFile
-    .mockResolvedValueOnce(PDF_BYTES)
+    .mockResolvedValueOnce({ mediaType: 'application/pdf', bytes: PDF_BYTES })
     .mockRejectedValueOnce(new AppError('network_unavailable', 'Offline'));
   await expect(sendEntry()).rejects.toMatchObject({ code: 'network_unavailable' });
 

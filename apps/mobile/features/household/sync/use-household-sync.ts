@@ -5,6 +5,7 @@ import { HOUSEHOLD_QUERY_KEY, useHouseholdState, type HouseholdState } from '@/f
 import { useAppMutation } from '@/lib/query';
 import { selectSharedProfile } from '@/store/shared-profile';
 
+import { confirmSync } from './confirm-sync';
 import { storeHouseholdState } from './store-household-state';
 
 /** Drops other members' items offline and in the background, where a removal could go unnoticed. */
@@ -29,7 +30,9 @@ function useItemEviction(): void {
 }
 
 export function useHouseholdSync(): void {
-  const state = useHouseholdState().data;
+  const { data: state, dataUpdatedAt } = useHouseholdState();
+  // A failed confirmation only leaves members with the earlier time, until the next refresh.
+  const { mutate: sendConfirmation } = useAppMutation(confirmSync, { isErrorInline: true });
   const { mutate: storeState } = useAppMutation(({ database }, input: HouseholdState) =>
     storeHouseholdState(database, input),
   );
@@ -39,4 +42,7 @@ export function useHouseholdSync(): void {
     storeState(state);
     if (state.household === null) selectSharedProfile(null);
   }, [state, storeState]);
+  useEffect(() => {
+    if (state && dataUpdatedAt > 0) sendConfirmation(state);
+  }, [state, dataUpdatedAt, sendConfirmation]);
 }

@@ -18,7 +18,7 @@ import type { Report } from '../report.types';
 import { useReportDetail } from '../reports.queries';
 import { MAX_NOTE_LENGTH, saveNote } from './filing.repository';
 
-/** Each write reloads every local query, so writes wait for a pause in typing. */
+/** Each write reloads the report queries, so writes wait for a pause in typing. */
 const SAVE_DEBOUNCE_MS = 300;
 
 function NoteEditor({ report }: { report: Report }): ReactElement {

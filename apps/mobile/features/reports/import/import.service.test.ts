@@ -17,7 +17,7 @@ const TRANSLATION = {
 async function setUpPhone() {
   const dependencies = await createTestDependencies({
     routes: { 'get /import/{code}': () => TRANSLATION },
-    api: { downloadFile: async () => PDF_BYTES },
+    api: { downloadFile: async () => ({ mediaType: 'application/pdf', bytes: PDF_BYTES }) },
   });
   const { database } = dependencies;
   return {

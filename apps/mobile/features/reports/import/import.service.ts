@@ -6,7 +6,6 @@ import type { BinaryFile } from '@/lib/device';
 import { normalizeDigits } from '@/lib/text-normalization';
 
 import { findJob, saveTranslationId } from '../jobs/jobs.repository';
-import { detectMediaType } from '../new-translation/page-rules';
 import { findReport, insertReport, saveResult } from '../reports.repository';
 
 type Translation = Schemas['Translation'];
@@ -69,14 +68,7 @@ export async function downloadTranslation(
   if (storedReportId) return storedReportId;
   const files: BinaryFile[] = [];
   for (let fileIndex = 0; fileIndex < translation.fileCount; fileIndex += 1) {
-    const bytes = await api.downloadFile(translation.id, fileIndex);
-    const mediaType = detectMediaType(bytes);
-    if (!mediaType)
-      throw new AppError(
-        'damaged_file',
-        `File ${fileIndex} of ${translation.id} has no known type`,
-      );
-    files.push({ mediaType, bytes });
+    files.push(await api.downloadFile(translation.id, fileIndex));
   }
   return storeTranslation(database, translation, { profileId, files, isOwned: true });
 }

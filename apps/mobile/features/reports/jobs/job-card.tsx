@@ -16,6 +16,7 @@ import {
   type Action,
   type IconName,
 } from '@/components/ui';
+import { ConsentSheet, useHasConsent } from '@/features/account';
 import { openCreditsForTranslation } from '@/features/credits';
 import type { AppErrorCode } from '@/lib/app-error';
 import { getErrorCodeText, getErrorText } from '@/lib/i18n';
@@ -64,9 +65,13 @@ export function JobCard({ report }: { report: Report }): ReactElement {
   const uploadProgress = useUploadProgress(report.id);
   const languagePairLabel = useLanguagePairLabel(report);
   const restart = useAppMutation(({ database }) => restartJob(database, report.id));
+  const hasConsent = useHasConsent();
+  const [isAskingConsent, setIsAskingConsent] = useState(false);
   const [isDeleting, setIsDeleting] = useState(false);
 
   const { status, errorCode } = report;
+  // Offline, the server could finish and charge a submitted job before its deletion arrives.
+  const isCancellable = isOnline || status === 'uploading';
   const { icon, tone } = STATUS_APPEARANCES[status];
   const text = getJobText(t, report, isOnline, uploadProgress?.error);
   const uploadPercent =
@@ -74,6 +79,11 @@ export function JobCard({ report }: { report: Report }): ReactElement {
 
   // A live region would reach Android only.
   useEffect(() => AccessibilityInfo.announceForAccessibility(text), [text]);
+
+  function restartFromPages(): void {
+    setIsAskingConsent(false);
+    restart.mutate();
+  }
 
   function getRecoveryAction(code: AppErrorCode): Action {
     if (code === 'insufficient_credits')
@@ -83,7 +93,10 @@ export function JobCard({ report }: { report: Report }): ReactElement {
         label: t('job.changePages'),
         onPress: () => router.push(`/reports/${report.id}/pages`),
       };
-    return { label: t('job.retry'), onPress: () => restart.mutate() };
+    return {
+      label: t('job.retry'),
+      onPress: hasConsent ? restartFromPages : () => setIsAskingConsent(true),
+    };
   }
 
   return (
@@ -107,7 +120,7 @@ export function JobCard({ report }: { report: Report }): ReactElement {
         <Text variant="label" weight={500} color={errorCode ? 'text' : 'secondary'}>
           {text}
         </Text>
-        {!errorCode && (
+        {!errorCode && isCancellable && (
           <Button
             variant="text"
             label={tCommon('cancel')}
@@ -133,6 +146,9 @@ export function JobCard({ report }: { report: Report }): ReactElement {
             style={{ flexGrow: 1 }}
           />
         </Row>
+      )}
+      {isAskingConsent && (
+        <ConsentSheet onConsent={restartFromPages} onClose={() => setIsAskingConsent(false)} />
       )}
       {isDeleting && (
         <DeleteReportSheet reportId={report.id} onClose={() => setIsDeleting(false)} />

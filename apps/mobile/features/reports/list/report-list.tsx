@@ -124,6 +124,7 @@ export function ReportList({ profileId, reports }: ReportListProps): ReactElemen
       keyExtractor={({ id }) => id}
       contentContainerStyle={LIST_CONTENT_STYLE}
       maintainVisibleContentPosition={{ disabled: true }}
+      keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       automaticallyAdjustKeyboardInsets
       ListHeaderComponent={

@@ -18,7 +18,7 @@ import {
   useTranslatorType,
 } from '@/features/account';
 import { openCreditsForTranslation } from '@/features/credits';
-import { useActiveProfile } from '@/features/profiles';
+import { useInitialProfile } from '@/features/profiles';
 import type { Schemas } from '@/lib/api';
 import type { AppErrorCode } from '@/lib/app-error';
 import { getErrorCodeText, useLanguage, type LanguageCode } from '@/lib/i18n';
@@ -47,7 +47,7 @@ export function NewTranslationScreen(): ReactElement {
 /** Starts a translation, or with `failedJob` sends that report again with changed pages. */
 export function TranslationForm({ failedJob }: { failedJob?: FailedJob }): ReactElement {
   const { t } = useTranslation('reports');
-  const profile = useActiveProfile();
+  const profile = useInitialProfile();
   const pageList = usePages(failedJob?.keptPages, failedJob?.removedIndex);
   const creditCount = useCreditBalance();
   const hasConsent = useHasConsent();

@@ -70,7 +70,7 @@ export function AppLockGate({
 
   return (
     <>
-      <View aria-hidden={isCovered} style={{ flex: 1 }}>
+      <View collapsable={false} aria-hidden={isCovered} style={{ flex: 1 }}>
         {children}
       </View>
       {isCovered && (

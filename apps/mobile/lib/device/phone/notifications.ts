@@ -72,6 +72,7 @@ export const phoneNotifications: Notifications = {
   },
 
   cancel: (notificationId) => ExpoNotifications.cancelScheduledNotificationAsync(notificationId),
+  dismissAll: () => ExpoNotifications.dismissAllNotificationsAsync(),
   dismiss: (notificationId) => ExpoNotifications.dismissNotificationAsync(notificationId),
 
   subscribeToResponses(listener) {

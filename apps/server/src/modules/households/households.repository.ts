@@ -97,3 +97,7 @@ export async function replaceAdmin(
 export async function deleteMember(database: Database, id: string): Promise<void> {
   await database.query('DELETE FROM members WHERE id = $1', [id]);
 }
+
+export async function markSynced(database: Database, memberId: string): Promise<void> {
+  await database.query('UPDATE members SET synced_at = now() WHERE id = $1', [memberId]);
+}

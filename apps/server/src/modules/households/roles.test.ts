@@ -25,6 +25,7 @@ const STATUSES = {
   deleteOthersItem:  [403, 403, 404, 403, 404, 404],
   appendEvent:       [204, 204, 404, 403, 404, 404],
   getHousehold:      [200, 200, 200, 200, 404, 404],
+  confirmSync:       [204, 204, 204, 204, 404, 404],
   createInvite:      [200, 403, 403, 403, 404, 404],
   updateMember:      [200, 403, 403, 403, 404, 404],
   removeMember:      [204, 403, 403, 403, 404, 404],
@@ -136,3 +137,9 @@ describe.each(Object.keys(HOUSEHOLD_REQUESTS) as (keyof typeof HOUSEHOLD_REQUEST
     });
   },
 );
+
+test.each(listCases('confirmSync'))('$role confirms a sync: $status', async ({ role, status }) => {
+  const caller = await createCaller(await createHousehold(server), role, 'meds');
+
+  expect((await caller.confirmSync()).status).toBe(status);
+});

@@ -95,9 +95,14 @@ async function grantCredits(
   if (isRedeemed) {
     const purchase = await ledgerRepository.findPurchase(transaction, transactionHash);
     if (purchase?.accountId === accountId) return false;
-    throw new ApiError('receipt_already_used', 'Another account has redeemed this receipt');
+    throw new ApiError('receipt_already_used', 'Another account has redeemed this receipt', {
+      details: { isTransactionSettled: true },
+    });
   }
-  if (refundedFraction > 0) throw new ApiError('invalid_receipt', 'The purchase was refunded');
+  if (refundedFraction > 0)
+    throw new ApiError('invalid_receipt', 'The purchase was refunded', {
+      details: { isTransactionSettled: true },
+    });
 
   if (entry.isSandbox) {
     const sandboxCredits = await ledgerRepository.sumSandboxCredits(transaction, accountId);

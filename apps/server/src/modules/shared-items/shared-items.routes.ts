@@ -2,12 +2,15 @@ import { defineRoute } from '../../common/http/route.js';
 import { getHouseholdScope } from '../households/membership.service.js';
 import { putEvent } from './events.service.js';
 import { sharedItemEndpoints } from './shared-items.schema.js';
-import { deleteItem, listItems, putItem } from './shared-items.service.js';
+import { confirmSync, deleteItem, listItems, putItem } from './shared-items.service.js';
 
 export const sharedItemRoutes = [
   defineRoute(sharedItemEndpoints.listItems, async (dependencies, request) => ({
     items: await listItems(dependencies, getHouseholdScope(request)),
   })),
+  defineRoute(sharedItemEndpoints.confirmSync, (dependencies, request) =>
+    confirmSync(dependencies, getHouseholdScope(request)),
+  ),
   defineRoute(sharedItemEndpoints.putItem, async (dependencies, request) => {
     const id = request.params.itemId;
     return {

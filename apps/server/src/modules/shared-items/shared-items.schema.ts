@@ -94,6 +94,14 @@ export const sharedItemEndpoints = {
     response: z.object({ items: z.array(sharedItemSchema) }).meta({ id: 'SharedItemList' }),
     errorCodes: ['not_found'],
   }),
+  confirmSync: defineEndpoint({
+    operationId: 'confirmSync',
+    method: 'put',
+    path: '/households/{id}/sync',
+    summary: "Confirm that the caller's items hold every change; sets their `ownerSyncedAt`",
+    params: idParamsSchema,
+    errorCodes: ['not_found'],
+  }),
   putItem: defineEndpoint({
     operationId: 'putSharedItem',
     method: 'put',

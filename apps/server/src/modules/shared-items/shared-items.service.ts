@@ -28,7 +28,10 @@ import {
   type VisibleItemRow,
 } from './visible-items.repository.js';
 
-/** Counts as a sync of the caller: the app sends its outbox before it lists items. */
+export async function confirmSync({ pool }: Dependencies, scope: HouseholdScope): Promise<void> {
+  await householdsRepository.markSynced(pool, (await getMembership(pool, scope)).id);
+}
+
 export async function listItems(
   dependencies: Dependencies,
   scope: HouseholdScope,

@@ -125,16 +125,17 @@ describe('items', () => {
     expect(listings).toMatchObject([[{ id: itemIds[0] }], [{ id: itemIds[1] }]]);
   });
 
-  test('advances ownerSyncedAt when the owner lists items', async () => {
+  test('advances ownerSyncedAt only when the owner confirms a sync', async () => {
     const { admin, addMember } = await createHousehold(server);
     const member = await addMember({ permissions: ['meds'] });
     await admin.shareItem('meds');
     await server.runSql("UPDATE members SET synced_at = '2020-01-01Z' WHERE id = $1", [
       admin.memberId,
     ]);
+    await admin.listItems();
     const [itemBeforeSync] = await member.listItems();
 
-    await admin.listItems();
+    await admin.confirmSync().expect(204);
 
     const [itemAfterSync] = await member.listItems();
     expect(itemBeforeSync.ownerSyncedAt).toBe('2020-01-01T00:00:00.000Z');

@@ -27,7 +27,7 @@ function formatIsoTimestamp(expression: string): string {
 
 /**
  * Returns the account's own items and those of the categories that it may read, or none for a
- * stranger. Also advances the reader's `synced_at`, at most once a minute.
+ * stranger.
  */
 export const listVisibleItems = defineBatchedQuery<
   [accountId: string, householdId: string],
@@ -38,17 +38,10 @@ export const listVisibleItems = defineBatchedQuery<
      SELECT call_number, members.*
      FROM unnest($1::uuid[], $2::uuid[]) WITH ORDINALITY AS call (account_id, household_id, call_number)
      JOIN members USING (account_id, household_id)
-   ), sync AS (
-     UPDATE members SET synced_at = now()
-     WHERE id = ANY(ARRAY(
-       SELECT members.id FROM members JOIN reader USING (id)
-       WHERE members.synced_at < now() - interval '1 minute'
-       FOR NO KEY UPDATE OF members SKIP LOCKED
-     ))
    )
    SELECT call_number, item.id, version, item.encrypted_content AS "encryptedContent",
      owner.id = reader.id AS "isOwn", owner.id AS "ownerMemberId", owner.display_name AS "ownerName",
-     ${formatIsoTimestamp('CASE owner.id WHEN reader.id THEN now() ELSE owner.synced_at END')} AS "ownerSyncedAt",
+     ${formatIsoTimestamp('owner.synced_at')} AS "ownerSyncedAt",
      ${formatIsoTimestamp('updated_at')} AS "updatedAt",
      to_json(ARRAY(
        SELECT json_build_object(
