@@ -1,6 +1,5 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
 
 import type { FieldProps } from './field';
 import type { IconName } from './icon';
@@ -25,11 +24,6 @@ export function OptionField<Value extends string | number | null>({
   const [isOpen, setIsOpen] = useState(false);
   const selected = options.find((option) => option.value === value);
 
-  function openSheet(): void {
-    Keyboard.dismiss();
-    setIsOpen(true);
-  }
-
   return (
     <>
       <SelectField
@@ -38,7 +32,7 @@ export function OptionField<Value extends string | number | null>({
           selected ? [selected.title, selected.subtitle].filter(Boolean).join(' · ') : t('notSet')
         }
         isExpanded={isOpen}
-        onPress={openSheet}
+        onPress={() => setIsOpen(true)}
       />
       {isOpen && (
         <OptionSheet
