@@ -1,5 +1,5 @@
 export { AppointmentRow } from './appointment-row';
-export { formatTimeRange, getReminderInstant } from './appointment-rules';
+export { getReminderInstant } from './appointment-rules';
 export { AppointmentScreen } from './appointment-screen';
 export type * from './appointment.types';
 export * from './appointments.queries';

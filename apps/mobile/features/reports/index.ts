@@ -14,12 +14,7 @@ export { ChangePagesScreen } from './new-translation/change-pages-screen';
 export { NewTranslationScreen } from './new-translation/new-translation-screen';
 export { ExportSheet } from './printing/export-sheet';
 export { markup, type Markup } from './printing/markup';
-export {
-  createLanguageAttributes,
-  printDocument,
-  shareDocument,
-  type PrintableDocument,
-} from './printing/printable-document';
+export { createLanguageAttributes, type PrintableDocument } from './printing/printable-document';
 export type { Report, TranslationResult } from './report.types';
 export { useReportDetail, useReports, type ReportDetail } from './reports.queries';
 export { findReport, findResult, insertReport, saveResult } from './reports.repository';

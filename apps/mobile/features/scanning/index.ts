@@ -1,6 +1,4 @@
 export { PackageScanner, type ScannedPackage } from './package-scanner';
-export { parseMedicationPlan } from './parse-medication-plan';
-export { parsePackageCode } from './parse-package-code';
 export { listMissingPageNumbers } from './plan-pages';
 export { PlanScanner } from './plan-scanner';
 export * from './plan.types';

@@ -80,3 +80,13 @@ test('does not select a line that would change an existing schedule', () => {
     { isSelected: false, match: { type: 'changed' } },
   ]);
 });
+
+test('keeps each amount of a table row at its time of day', () => {
+  const [{ values }] = previewReport({ doseText: '1\t-\t1/2\t2', edits: DAILY });
+
+  expect(values.slots).toEqual([
+    { time: '08:00', amount: 1 },
+    { time: '18:00', amount: 0.5 },
+    { time: '22:00', amount: 2 },
+  ]);
+});

@@ -13,9 +13,15 @@ const AMOUNT_PATTERN = /^(\d|\d[.,]\d{1,2}|[1-3]\/[2-4]|\d?[½¼¾])$/;
 /** A report's scheme has no unit, so a larger number may be milligrams, drops or insulin units. */
 const MAX_AMOUNT = 4;
 
-/** Reads `1-0-½` and `1-0-0-1`. Returns no amounts for any other text. */
+/** In a table, tabs separate the amounts, and a dash is an empty cell. */
+function splitDoseScheme(doseText: string): string[] {
+  if (!doseText.includes('\t')) return doseText.split(/\s*[-–]\s*/);
+  return doseText.split('\t').map((cell) => (cell === '-' ? '0' : cell));
+}
+
+/** Reads `1-0-½` and `1-0-0-1`, also from table cells. Returns no amounts for any other text. */
 function parseDoseScheme(doseText: string): DayPartAmount[] {
-  const texts = doseText.trim().split(/\s*[-–]\s*/);
+  const texts = splitDoseScheme(doseText.trim());
   if (texts.length < 3 || texts.length > DAY_PARTS.length) return [];
   const amounts: DayPartAmount[] = [];
   for (const [index, dayPart] of DAY_PARTS.entries()) {
