@@ -16,7 +16,7 @@ import { DemoLoader } from './demo/demo-loader';
 import { createFakeBilling } from './fake-billing';
 
 const apiPort = String(Constants.expoConfig?.extra?.apiPort);
-const isDemoCommand = Constants.expoConfig?.extra?.isDemo === true;
+const isDemoCommand = process.env.EXPO_PUBLIC_DEMO === '1';
 
 function registerDevApp(
   device: DeviceServices,
