@@ -65,7 +65,7 @@ export function AppointmentForm({ title, defaultValues }: AppointmentFormProps):
         control={control}
         name="title"
         label={t('title')}
-        placeholder={t('titleExample')}
+        hint={t('titleExample')}
         autoFocus={defaultValues.title === ''}
       />
       {profiles.length > 1 && (

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { Icon, ListRow, Row } from '@/components/ui';
+import { Icon, ListRow } from '@/components/ui';
 import { SharedBadge, useSharedRecordIds } from '@/features/sharing';
 import { toClockTime } from '@/lib/dates';
 import { useFormatter } from '@/lib/i18n';
@@ -31,13 +31,7 @@ export function AppointmentRow({
       title={`${toClockTime(start)} · ${appointment.title}`}
       subtitle={details.filter(Boolean).join(' · ')}
       trailing={
-        isShared ? (
-          <Row style={{ maxWidth: '35%' }}>
-            <SharedBadge />
-          </Row>
-        ) : (
-          <Icon name="chevron-forward" size={18} color="secondary" />
-        )
+        isShared ? <SharedBadge /> : <Icon name="chevron-forward" size={18} color="secondary" />
       }
       onPress={() => router.push(`/appointments/${appointment.id}`)}
     />

@@ -66,6 +66,7 @@ function OwnAppointmentScreen({ appointment }: { appointment: Appointment }): Re
         <ListRow
           icon={remindMin === null ? 'notifications-off' : 'notifications'}
           title={getReminderLabel(t, remindMin)}
+          subtitle={remindMin === null ? null : t('reminder')}
         />
       </AppointmentSummary>
       {remindMin !== null && <ReminderBanner />}

@@ -4,7 +4,7 @@ export { NewLabValueScreen } from './form/new-lab-value-screen';
 export { LabHistoryScreen, SharedLabHistoryScreen } from './history/history-screen';
 export { getLabStatus, isOutsideRange } from './lab-status';
 export { formatRange, formatResult } from './lab-text';
-export type { LabStatus, LabValue } from './lab.types';
+export type { LabValue } from './lab.types';
 export { useLatestLabValues } from './labs.queries';
 export { findLabValue, listLatestLabValues } from './labs.repository';
 export { LabValueRow } from './list/lab-value-row';

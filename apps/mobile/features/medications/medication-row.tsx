@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { ListRow, type ListRowProps } from '@/components/ui';
+import { useIsLargeText } from '@/lib/theme';
 
 import { DosageFormIcon } from './dosage-form-icon';
 import { isolateLabel } from './isolate-label';
@@ -15,9 +16,12 @@ interface MedicationRowProps extends Pick<ListRowProps, 'onPress' | 'trailing' |
 /** `subtitle` defaults to the schedule. */
 export function MedicationRow({ medication, ...props }: MedicationRowProps): ReactElement {
   const { describeSchedule } = useMedicationText();
+  const isLargeText = useIsLargeText();
   return (
     <ListRow
-      leading={<DosageFormIcon form={medication.form} colorIndex={medication.colorIndex} />}
+      leading={
+        !isLargeText && <DosageFormIcon form={medication.form} colorIndex={medication.colorIndex} />
+      }
       title={isolateLabel(getMedicationTitle(medication.name, medication.strength))}
       subtitle={describeSchedule(medication)}
       {...props}

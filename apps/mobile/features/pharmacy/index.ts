@@ -3,4 +3,3 @@ export { NewPharmacyItemScreen, ScanPharmacyItemScreen } from './form/new-item-s
 export { PharmacyScreen } from './list/pharmacy-screen';
 export { usePharmacySummary } from './pharmacy.queries';
 export { addPharmacyQuantity, findPharmacyItem, insertPharmacyItem } from './pharmacy.repository';
-export type { PharmacyItem } from './pharmacy.types';

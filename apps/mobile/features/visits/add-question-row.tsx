@@ -17,7 +17,7 @@ export function AddQuestionRow({ text, onPress }: AddQuestionRowProps): ReactEle
       style={{ paddingVertical: 14 }}
     >
       <Row>
-        <Text variant="rowTitle" weight={500} style={{ flex: 1 }}>
+        <Text variant="rowTitle" weight={500} style={{ flex: 1, minWidth: 0 }}>
           {text}
         </Text>
         <Icon name="add-circle" size={28} color="primary" />

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { Controller, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import {
   Chip,
@@ -8,10 +9,10 @@ import {
   Column,
   FormDateTimeField,
   FormTextField,
-  Row,
   TextField,
 } from '@/components/ui';
 import { isolateLeftToRight, useFormatter, useLanguage } from '@/lib/i18n';
+import { useIsLargeText } from '@/lib/theme';
 
 import { formatLabNumber, formatRange, parseRange } from '../lab-text';
 import { findNamedSeries, listSuggestions, type Suggestion } from './suggestions';
@@ -32,6 +33,7 @@ export function ReadingFields({
   const { t } = useTranslation('labs');
   const formatter = useFormatter();
   const language = useLanguage();
+  const isLargeText = useIsLargeText();
   const { control, setFocus } = form;
   const [parameter, resultText, rangeText] = useWatch({
     control,
@@ -98,8 +100,8 @@ export function ReadingFields({
           </ChipScroller>
         )}
       </Column>
-      <Row align="flex-start">
-        <Column style={{ flex: 3 }}>
+      <Column gap={12} style={!isLargeText && styles.row}>
+        <Column style={!isLargeText && styles.result}>
           <FormTextField
             control={control}
             name="result"
@@ -112,7 +114,7 @@ export function ReadingFields({
             onSubmitEditing={() => setFocus('unit')}
           />
         </Column>
-        <Column style={{ flex: 2 }}>
+        <Column style={!isLargeText && styles.unit}>
           <FormTextField
             control={control}
             name="unit"
@@ -122,7 +124,7 @@ export function ReadingFields({
             onSubmitEditing={() => setFocus('range')}
           />
         </Column>
-      </Row>
+      </Column>
       <FormTextField
         control={control}
         name="range"
@@ -135,3 +137,9 @@ export function ReadingFields({
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row' },
+  result: { flex: 3 },
+  unit: { flex: 2 },
+});

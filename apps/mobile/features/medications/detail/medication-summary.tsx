@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Badge, CardList, Column, ListRow, Row, Text } from '@/components/ui';
 import { useFormatter } from '@/lib/i18n';
+import { useIsLargeText } from '@/lib/theme';
 
 import { DosageFormIcon } from '../dosage-form-icon';
 import { isolateLabel } from '../isolate-label';
@@ -21,6 +22,7 @@ export function MedicationSummary({ medication, today }: MedicationSummaryProps)
   const { t } = useTranslation('medications');
   const { formatDate } = useFormatter();
   const { describeFrequency, formatAmount } = useMedicationText();
+  const isLargeText = useIsLargeText();
   const { form, pzn, startDate, endDate, doseText, instructions } = medication;
   const period = endDate
     ? `${formatDate(startDate)} – ${formatDate(endDate)}`
@@ -28,7 +30,9 @@ export function MedicationSummary({ medication, today }: MedicationSummaryProps)
   return (
     <Column gap={16}>
       <Row gap={16}>
-        <DosageFormIcon form={form} colorIndex={medication.colorIndex} size={72} />
+        {!isLargeText && (
+          <DosageFormIcon form={form} colorIndex={medication.colorIndex} size={72} />
+        )}
         <Column isFlexible gap={4} align="flex-start">
           <Text role="heading" variant="headline" style={{ maxWidth: '100%' }}>
             {isolateLabel(getMedicationTitle(medication.name, medication.strength))}

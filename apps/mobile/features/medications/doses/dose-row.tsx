@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Badge, Column, Row, Text, Touchable, type IconName } from '@/components/ui';
 import { toClockTime } from '@/lib/dates';
 import { isolateLeftToRight } from '@/lib/i18n';
-import type { Tone } from '@/lib/theme';
+import { useIsLargeText, type Tone } from '@/lib/theme';
 
 import { DosageFormIcon } from '../dosage-form-icon';
 import { isolateLabel } from '../isolate-label';
@@ -43,12 +43,13 @@ export function DoseRow({
 }: DoseRowProps): ReactElement {
   const { t } = useTranslation('medications');
   const { formatAmount } = useMedicationText();
+  const isLargeText = useIsLargeText();
   const { medication, intake } = dose;
   const isHistory = variant === 'history';
   const amountText = formatAmount(dose.amount, dose.unit);
   const content = (
     <Row style={{ paddingVertical: variant === 'regular' ? 12 : 8 }}>
-      {!isHistory && (
+      {!isHistory && !isLargeText && (
         <DosageFormIcon
           form={medication.form}
           colorIndex={medication.colorIndex}

@@ -1,22 +1,21 @@
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Field, Icon, Row, Text, Touchable } from '@/components/ui';
-import { ACCENT_COLORS, getAccentColor, RADII, usePalette } from '@/lib/theme';
+import { ACCENT_COLORS, getAccentColor, RADII, useIsLargeText, usePalette } from '@/lib/theme';
 
 import { DosageFormIcon } from '../dosage-form-icon';
 import { DOSAGE_FORMS, type DosageForm } from '../medication.types';
 import { DEFAULT_UNITS } from './medication-schema';
 import type { MedicationFieldsProps } from './use-medication-form';
 
-const MAX_THREE_COLUMN_FONT_SCALE = 1.3;
-
 export function AppearanceFields({ form }: MedicationFieldsProps): ReactElement {
   const { t } = useTranslation('medications');
   const palette = usePalette();
-  const flexBasis = useWindowDimensions().fontScale > MAX_THREE_COLUMN_FONT_SCALE ? '45%' : '30%';
+  const isLargeText = useIsLargeText();
+  const flexBasis = isLargeText ? '45%' : '30%';
   const formField = useController({ control: form.control, name: 'form' }).field;
   const colorField = useController({ control: form.control, name: 'colorIndex' }).field;
 

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Badge, Button, Column, Icon, Row, SelectionMark, Text, Touchable } from '@/components/ui';
-import { MIN_TARGET_SIZE, type Tone } from '@/lib/theme';
+import { MIN_TARGET_SIZE, useIsLargeText, type Tone } from '@/lib/theme';
 
 import { isolateLabel } from '../isolate-label';
 import { getMedicationTitle, joinTexts } from '../medication-text';
@@ -27,6 +27,7 @@ interface PreviewRowProps extends LineProps {
 export function PreviewRow({ lineNumber, quote, ...lineProps }: PreviewRowProps): ReactElement {
   const { t } = useTranslation(['medicationImport', 'medications']);
   const { formatUnit } = useMedicationText();
+  const isLargeText = useIsLargeText();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const { previewLine, onEdit } = lineProps;
   const { line, match, isSelected } = previewLine;
@@ -74,7 +75,7 @@ export function PreviewRow({ lineNumber, quote, ...lineProps }: PreviewRowProps)
           </Touchable>
         )}
       </Row>
-      <Column gap={8} style={styles.details}>
+      <Column gap={8} style={!isLargeText && styles.details}>
         {quote}
         <LineDosing {...lineProps} />
         <LineMatch {...lineProps} />

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button, Card, Column, IconTile, Overline, Row, Text } from '@/components/ui';
 import { toLocalDate } from '@/lib/dates';
 import { useFormatter } from '@/lib/i18n';
+import { useIsLargeText } from '@/lib/theme';
 
 import { findNextDoseGroup, isDueSoon } from '../doses/dose-rules';
 import { useIntakeActions } from '../doses/use-intake-actions';
@@ -14,6 +15,7 @@ import type { Dose } from '../medication.types';
 export function NextDoseBanner({ doses, now }: { doses: Dose[]; now: Date }): ReactElement | null {
   const { t } = useTranslation('medications');
   const { formatDate } = useFormatter();
+  const isLargeText = useIsLargeText();
   const { logDoses } = useIntakeActions();
   const group = findNextDoseGroup(doses, now);
   if (!group) return null;
@@ -22,7 +24,7 @@ export function NextDoseBanner({ doses, now }: { doses: Dose[]; now: Date }): Re
   return (
     <Card role="group" aria-label={t('nextDose')} style={{ padding: 12 }}>
       <Row isWrapping>
-        <IconTile name="alarm" tone="warning" />
+        {!isLargeText && <IconTile name="alarm" tone="warning" />}
         <Column gap={1} align="flex-start" style={{ flexGrow: 1, flexShrink: 1, flexBasis: 140 }}>
           <Overline>{t('nextDose')}</Overline>
           <Text variant="rowTitle">

@@ -10,9 +10,9 @@ import { RADII, usePalette } from '@/lib/theme';
 import { getDoseProgress, type DoseProgress } from '../doses/dose-rules';
 import type { Dose } from '../medication.types';
 
-const RING_SIZE = 40;
+const RING_SIZE = 36;
 const RING_CENTER = RING_SIZE / 2;
-const RING_WIDTH = 3.5;
+const RING_WIDTH = 3;
 const RING_RADIUS = RING_CENTER - RING_WIDTH / 2;
 const RING_LENGTH = 2 * Math.PI * RING_RADIUS;
 
@@ -67,7 +67,7 @@ export function WeekStrip({ dates, doses, selectedDate, onSelect }: WeekStripPro
             </Text>
             <View style={styles.ring}>
               <ProgressRing {...progress} />
-              <Text variant="label" weight={700} maxFontSizeMultiplier={1.4}>
+              <Text variant="label" weight={700} maxFontSizeMultiplier={1.3}>
                 {Number(localDate.slice(-2))}
               </Text>
             </View>

@@ -6,7 +6,7 @@ import { Badge, Column, Icon, IconTile, Row, Text, Touchable } from '@/component
 import { isolateLabel, joinTexts } from '@/features/medications';
 import { SharedBadge } from '@/features/sharing';
 import { isolateLeftToRight } from '@/lib/i18n';
-import type { Tone } from '@/lib/theme';
+import { useIsLargeText, type Tone } from '@/lib/theme';
 
 import { formatExpiry, type ExpiryStatus } from '../expiry';
 import type { StockEntry } from '../pharmacy.types';
@@ -37,6 +37,7 @@ export function StockRow({
 }: StockRowProps): ReactElement {
   const { t } = useTranslation('pharmacy');
   const { formatAmount } = useStockText();
+  const isLargeText = useIsLargeText();
   const { name, quantity, unit, expiry, ownerName } = entry;
   const isUsedUp = quantity === 0;
   const isSupplyLow = supplyDayCount !== null && supplyDayCount <= LOW_SUPPLY_DAY_COUNT;
@@ -66,7 +67,7 @@ export function StockRow({
 
   const content = (
     <Row>
-      <IconTile name="medkit" tone={EXPIRY_TONES[expiryStatus]} />
+      {!isLargeText && <IconTile name="medkit" tone={EXPIRY_TONES[expiryStatus]} />}
       <Column isFlexible gap={2} align="flex-start">
         <Text variant="rowTitle" style={styles.text}>
           {isolateLabel(name)}
