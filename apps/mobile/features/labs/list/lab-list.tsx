@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import {
   CardListItem,
   Chip,
+  ChipScroller,
   Column,
   EmptyState,
   LIST_CONTENT_STYLE,
@@ -52,18 +53,20 @@ export function LabList({ latestValues, headerAction }: LabListProps): ReactElem
         <Column gap={12} style={{ paddingBottom: 14 }}>
           <SectionHeader variant="title" title={t('title')} trailing={headerAction} />
           <SearchField label={t('common:search')} value={searchText} onChangeText={setSearchText} />
-          <Row role="radiogroup" aria-label={t('title')} isWrapping gap={8}>
-            <Chip
-              label={t('filter.all', { total: matchingValues.length })}
-              isSelected={!isFiltered}
-              onPress={() => setIsFiltered(false)}
-            />
-            <Chip
-              label={t('filter.outside', { total: outsideValues.length })}
-              isSelected={isFiltered}
-              onPress={() => setIsFiltered(true)}
-            />
-          </Row>
+          <ChipScroller>
+            <Row role="radiogroup" aria-label={t('title')} gap={8}>
+              <Chip
+                label={t('filter.all', { total: matchingValues.length })}
+                isSelected={!isFiltered}
+                onPress={() => setIsFiltered(false)}
+              />
+              <Chip
+                label={t('filter.outside', { total: outsideValues.length })}
+                isSelected={isFiltered}
+                onPress={() => setIsFiltered(true)}
+              />
+            </Row>
+          </ChipScroller>
         </Column>
       }
       ListEmptyComponent={

@@ -27,24 +27,24 @@ export function LabValueRow({ labValue }: { labValue: LabValue }): ReactElement 
       style={styles.row}
       onPress={() => router.push({ pathname, params: { profileId, seriesKey } })}
     >
-      <Row isWrapping gap={8}>
-        <Column gap={2} align="flex-start" style={styles.name}>
+      <Column>
+        <Row isWrapping justify="space-between" align="baseline" gap={8}>
           <Text variant="rowTitle" style={styles.text}>
             {getParameterName(labValue, useLanguage())}
           </Text>
-          <Text variant="caption" color="secondary" style={styles.text}>
-            {range ? t('dateAndRange', { date, range: isolateLeftToRight(range) }) : date}
+          <Text variant="section" weight={800} language="en">
+            {valueText}
+            {unit && (
+              <Text variant="caption" color="secondary" language="en">
+                {` ${unit}`}
+              </Text>
+            )}
           </Text>
-        </Column>
-        <Text variant="section" weight={800} language="en">
-          {valueText}
-          {unit && (
-            <Text variant="caption" color="secondary" language="en">
-              {` ${unit}`}
-            </Text>
-          )}
+        </Row>
+        <Text variant="caption" color="secondary">
+          {range ? t('dateAndRange', { date, range: isolateLeftToRight(range) }) : date}
         </Text>
-      </Row>
+      </Column>
       <Row isWrapping>
         <RangeBar reading={labValue} />
         <Row justify="flex-end" style={styles.status}>
@@ -61,8 +61,7 @@ export function LabValueRow({ labValue }: { labValue: LabValue }): ReactElement 
 }
 
 const styles = StyleSheet.create({
-  row: { paddingVertical: 14, gap: 8 },
-  name: { flexGrow: 1, flexShrink: 1, flexBasis: 140 },
+  row: { paddingVertical: 12, gap: 4 },
   text: { maxWidth: '100%' },
   status: { minWidth: 92, maxWidth: '100%' },
 });
