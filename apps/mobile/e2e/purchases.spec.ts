@@ -1,5 +1,6 @@
 import { createPdf } from './support/documents';
 import { expect, getButton, pressButton, test } from './support/phone';
+import { API_URL } from './support/ports';
 import { addPage } from './support/reports';
 
 async function buyFivePack(page) {
@@ -35,7 +36,7 @@ for (const [step, handleRoute] of [
     await buyFivePack(home);
     await expect(home.getByText(/Your payment went through/)).toBeVisible();
 
-    await home.goto('about:blank');
+    await home.goto(`${API_URL}/health`);
     await home.unrouteAll({ behavior: 'ignoreErrors' });
     await home.goto('/');
 

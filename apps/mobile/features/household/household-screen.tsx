@@ -93,6 +93,6 @@ export function HouseholdScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   profile: { minWidth: 72, maxWidth: 140, alignItems: 'center', gap: 6 },
-  name: { maxWidth: '100%' },
+  name: { maxWidth: '100%', paddingHorizontal: 4 },
   addCircle: { width: AVATAR_SIZE, height: AVATAR_SIZE, borderRadius: RADII.full },
 });

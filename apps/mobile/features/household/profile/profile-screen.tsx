@@ -28,7 +28,7 @@ import {
 import { DeleteProfileSheet, useProfile, type Profile } from '@/features/profiles';
 import { ReportRow, useReports } from '@/features/reports';
 import { toLocalDate } from '@/lib/dates';
-import { RADII, usePalette } from '@/lib/theme';
+import { RADII, useIsLargeText, usePalette } from '@/lib/theme';
 import { selectProfile } from '@/store/active-profile';
 
 import { RecordPreview } from './record-preview';
@@ -38,9 +38,12 @@ const DETAIL_FIELDS = ['allergies', 'conditions', 'notes'] as const;
 function ProfileBand({ profile }: { profile: Profile }): ReactElement {
   const { t } = useTranslation(['profiles', 'common']);
   const backgroundColor = usePalette().tones.primary.background;
+  const isLargeText = useIsLargeText();
   return (
     <Row gap={16} style={{ backgroundColor, borderRadius: RADII.hero, padding: 20 }}>
-      <Avatar name={profile.displayName} colorIndex={profile.colorIndex} size={72} />
+      {!isLargeText && (
+        <Avatar name={profile.displayName} colorIndex={profile.colorIndex} size={72} />
+      )}
       <Column isFlexible gap={2}>
         <Text role="heading" variant="headline">
           {profile.displayName}
