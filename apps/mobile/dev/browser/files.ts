@@ -7,8 +7,24 @@ function createBlob({ bytes, mediaType }: BinaryFile): Blob {
   return new Blob([bytes.slice()], { type: mediaType });
 }
 
+function downloadBlob(blob: Blob, fileName: string): void {
+  const link = document.createElement('a');
+  link.href = URL.createObjectURL(blob);
+  link.download = fileName;
+  link.click();
+}
+
 export const browserFiles: Files = {
   takeFile: async (uri) => new Uint8Array(await (await fetch(uri)).arrayBuffer()),
+  async openFile(uri) {
+    const blob = await (await fetch(uri)).blob();
+    return {
+      size: blob.size,
+      readRange: async (offset, length) =>
+        new Uint8Array(await blob.slice(offset, offset + length).arrayBuffer()),
+      delete: () => URL.revokeObjectURL(uri),
+    };
+  },
   async compressPhoto(photo) {
     // Chromium cannot decode HEIC; the server can.
     if (photo.mediaType === 'image/heic') return photo;
@@ -28,12 +44,14 @@ export const browserFiles: Files = {
     );
     return { status: response.status, body: response.data };
   },
-  shareFile(file, fileName) {
-    const link = document.createElement('a');
-    link.href = URL.createObjectURL(createBlob(file));
-    link.download = fileName;
-    link.click();
-    return Promise.resolve();
+  shareFile: async (file, fileName) => downloadBlob(createBlob(file), fileName),
+  async writeAndShareFile({ fileName, mediaType }, writeContent) {
+    const parts: Blob[] = [];
+    const result = await writeContent(async (bytes) => {
+      parts.push(createBlob({ bytes, mediaType }));
+    });
+    downloadBlob(new Blob(parts, { type: mediaType }), fileName);
+    return result;
   },
   deleteTemporaryFiles: () => undefined,
 };

@@ -3,17 +3,19 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { useTranslation } from 'react-i18next';
 
 import { showToast } from '@/components/ui';
+import type { OpenedFile } from '@/lib/device';
 import { useFormatter } from '@/lib/i18n';
 import { useAppMutation, useLocalQuery, type Mutation } from '@/lib/query';
 
-import { ArchiveError } from './archive/archive-error';
-import { MAX_ARCHIVE_BYTES } from './archive/zip-archive';
-import { exportAllData, storedLastExportDate } from './export.service';
+import { isEncrypted } from './archive/encryption';
+import { assertArchiveSize } from './archive/zip-archive';
+import { exportAllData, storedLastExportDate, type ExportResult } from './export.service';
 import { importArchive } from './import.service';
 
 export interface ArchiveFile {
   name: string;
-  bytes: Uint8Array;
+  isEncrypted: boolean;
+  content: OpenedFile;
 }
 
 export function useLastExportText(): string {
@@ -23,23 +25,27 @@ export function useLastExportText(): string {
   return date ? t('export.lastDate', { date: formatDate(date) }) : t('export.never');
 }
 
-export function useExportAllData(): Mutation<{ hasServerData: boolean }, string | null> {
+export function useExportAllData(): Mutation<ExportResult, string | null> {
   return useAppMutation(
     (dependencies, password) => exportAllData(dependencies, password, new Date()),
     { isErrorInline: true },
   );
 }
 
-/** Succeeds with `null` when the user cancels. */
+/** Succeeds with `null` when the user cancels. The caller deletes `content`. */
 export function usePickArchive(): Mutation<ArchiveFile | null> {
   return useAppMutation(
     async ({ device }) => {
       const [asset] = (await getDocumentAsync({ base64: false })).assets ?? [];
       if (!asset) return null;
-      if ((asset.size ?? 0) > MAX_ARCHIVE_BYTES) {
-        throw new ArchiveError('too_large', `${asset.size} bytes exceed ${MAX_ARCHIVE_BYTES}`);
+      const content = await device.files.openFile(asset.uri);
+      try {
+        assertArchiveSize(content.size);
+        return { name: asset.name, isEncrypted: await isEncrypted(content), content };
+      } catch (error) {
+        content.delete();
+        throw error;
       }
-      return { name: asset.name, bytes: await device.files.takeFile(asset.uri) };
     },
     { isErrorInline: true },
   );
@@ -51,7 +57,7 @@ export function useImportArchive(file: ArchiveFile): Mutation<void, string | nul
   const queryClient = useQueryClient();
   return useAppMutation(
     async ({ database }, password) => {
-      const insertedRowCount = await importArchive(database, file.bytes, password);
+      const insertedRowCount = await importArchive(database, file.content, password);
       void queryClient.invalidateQueries({ queryKey: ['household'] });
       showToast({ text: t(insertedRowCount > 0 ? 'import.done' : 'import.nothingNew') });
     },

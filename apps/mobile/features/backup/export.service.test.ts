@@ -2,7 +2,7 @@ import { AppError } from '@/lib/app-error';
 import { createTestDatabase } from '@/test/database';
 import { insertSampleHousehold } from '@/test/sample-records';
 
-import { readArchive } from './archive/zip-archive';
+import { collectBytes, readAllEntries } from './archive/test-files';
 import { createArchive, exportAllData, storedLastExportDate } from './export.service';
 
 jest.mock('expo-crypto', () => require('@/test/crypto').nodeCrypto);
@@ -15,7 +15,9 @@ const offlineApi = {
 async function createDependencies(api = offlineApi) {
   const database = await createTestDatabase();
   await insertSampleHousehold(database);
-  return { database, api, device: { files: { shareFile: jest.fn() } } };
+  const appendBytes = jest.fn();
+  const writeAndShareFile = jest.fn((_, writeContent) => writeContent(appendBytes));
+  return { database, api, appendBytes, device: { files: { writeAndShareFile } } };
 }
 
 test("holds the phone's pages, the account, and the pages that only the server has", async () => {
@@ -25,9 +27,11 @@ test("holds the phone's pages, the account, and the pages that only the server h
     downloadFile: async () => ({ mediaType: 'image/png', bytes: Uint8Array.of(1) }),
   });
 
-  const entries = await readArchive((await createArchive(dependencies, NOW)).bytes);
+  const entries = await readAllEntries(
+    await collectBytes((appendBytes) => createArchive(dependencies, appendBytes, NOW)),
+  );
 
-  expect([...entries.keys()].filter((path) => !path.startsWith('tables/'))).toEqual([
+  expect([...entries.keys()].filter((path) => !path.startsWith('tables/')).sort()).toEqual([
     'report_files/letter_0.jpg',
     'report_files/letter_1.pdf',
     'server/account.json',
@@ -46,13 +50,31 @@ test('shares no plain text when a password is given', async () => {
 
   await exportAllData(dependencies, 'long password', NOW);
 
-  const [{ bytes }] = dependencies.device.files.shareFile.mock.calls[0];
-  expect(Buffer.from(bytes).includes('Penicillin')).toBe(false);
+  const bytes = Buffer.concat(dependencies.appendBytes.mock.calls.flat());
+  expect(bytes.includes('KLARBLATT')).toBe(true);
+  expect(bytes.includes('Penicillin')).toBe(false);
+});
+
+test('writes each downloaded page before it requests the next', async () => {
+  const page = Uint8Array.of(1);
+  const writtenPageCounts = [];
+  const dependencies = await createDependencies({
+    request: async () => ({ translations: [{ id: 'remote', status: 'done', fileCount: 3 }] }),
+    downloadFile: async () => {
+      const { calls } = dependencies.appendBytes.mock;
+      writtenPageCounts.push(calls.filter(([bytes]) => bytes === page).length);
+      return { mediaType: 'image/png', bytes: page };
+    },
+  });
+
+  await exportAllData(dependencies, null, NOW);
+
+  expect(writtenPageCounts).toEqual([0, 1, 2]);
 });
 
 test('records no export date when sharing fails', async () => {
   const dependencies = await createDependencies();
-  dependencies.device.files.shareFile.mockRejectedValue(new Error('Disk is full'));
+  dependencies.device.files.writeAndShareFile.mockRejectedValue(new Error('Disk is full'));
 
   await expect(exportAllData(dependencies, null, NOW)).rejects.toThrow('Disk is full');
 

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
@@ -16,7 +16,6 @@ import {
 import { useProfiles } from '@/features/profiles';
 
 import { ArchiveErrorBanner } from './archive-error-banner';
-import { isEncrypted } from './archive/encryption';
 import { useImportArchive, usePickArchive, type ArchiveFile } from './backup.queries';
 
 function ImportSheet({ file, onClose }: { file: ArchiveFile; onClose: () => void }): ReactElement {
@@ -24,6 +23,9 @@ function ImportSheet({ file, onClose }: { file: ArchiveFile; onClose: () => void
   const [password, setPassword] = useState('');
   const importFile = useImportArchive(file);
   const hasProfile = Boolean(useProfiles().data?.length);
+
+  // The picker's copy outlives a failed import, so that another password can be tried.
+  useEffect(() => () => file.content.delete(), [file]);
 
   // At first launch, the navigator opens Home by itself once a profile exists.
   function startImport(): void {
@@ -43,7 +45,7 @@ function ImportSheet({ file, onClose }: { file: ArchiveFile; onClose: () => void
       }
     >
       <Text color="secondary">{file.name}</Text>
-      {isEncrypted(file.bytes) && (
+      {file.isEncrypted && (
         <TextField
           label={t('password')}
           icon="lock-closed-outline"

@@ -11,7 +11,12 @@ import {
 import { createTranslationResult } from '@/test/translation-result';
 
 import { encodeJson } from './archive/json';
-import { readArchive, writeArchive } from './archive/zip-archive';
+import {
+  collectBytes,
+  createMemoryFile,
+  readAllEntries,
+  writeAllEntries,
+} from './archive/test-files';
 import { createArchive } from './export.service';
 import { importArchive } from './import.service';
 
@@ -34,16 +39,20 @@ async function dumpTables(database) {
   return dump;
 }
 
+const exportDatabase = (database) =>
+  collectBytes((appendBytes) => createArchive({ database, api: offlineApi }, appendBytes, NOW));
+const importBytes = (database, bytes) => importArchive(database, createMemoryFile(bytes), null);
+
 async function exportHousehold(changeSource = async () => undefined) {
   const source = await createTestDatabase();
   await insertSampleHousehold(source);
   await changeSource(source);
-  const { bytes } = await createArchive({ database: source, api: offlineApi }, NOW);
+  const bytes = await exportDatabase(source);
   return { source, bytes, target: await createTestDatabase() };
 }
 
 async function replaceEntry(bytes, path, value) {
-  return writeArchive((await readArchive(bytes)).set(path, encodeJson(value)), NOW);
+  return writeAllEntries((await readAllEntries(bytes)).set(path, encodeJson(value)));
 }
 
 async function insertRestoredReport(database, overrides) {
@@ -68,7 +77,7 @@ test('the sample household has a record in every table that is not excluded', as
 test('restores a full household record for record', async () => {
   const { source, bytes, target } = await exportHousehold();
 
-  await importArchive(target, bytes, null);
+  await importBytes(target, bytes);
 
   expect(await dumpTables(target)).toEqual(await dumpTables(source));
 });
@@ -82,16 +91,45 @@ test('restores more rows than one page or statement holds', async () => {
     ),
   );
 
-  await importArchive(target, bytes, null);
+  await importBytes(target, bytes);
 
   expect((await dumpTables(target)).intake_logs).toHaveLength(4000);
 });
 
+test('reads no range that is larger than one page', async () => {
+  const pageBytes = 200_000;
+  const { bytes, target } = await exportHousehold((source) =>
+    source.run('UPDATE report_files SET bytes = zeroblob(?)', [pageBytes]),
+  );
+  const file = createMemoryFile(bytes);
+  const readRange = jest.spyOn(file, 'readRange');
+
+  await importArchive(target, file, null);
+
+  expect(Math.max(...readRange.mock.calls.map(([, length]) => length))).toBe(pageBytes);
+});
+
+test('changes nothing when reading a page fails during the transaction', async () => {
+  const { bytes, target } = await exportHousehold();
+  const expectedDump = await dumpTables(target);
+  const file = createMemoryFile(bytes);
+  const runTransaction = (task) => {
+    jest.spyOn(file, 'readRange').mockRejectedValue(new Error('Read failed'));
+    return target.runTransaction(task);
+  };
+
+  await expect(importArchive({ ...target, runTransaction }, file, null)).rejects.toThrow(
+    'Read failed',
+  );
+
+  expect(await dumpTables(target)).toEqual(expectedDump);
+});
+
 test('adds nothing when repeated', async () => {
   const { source, bytes, target } = await exportHousehold();
-  await importArchive(target, bytes, null);
+  await importBytes(target, bytes);
 
-  expect(await importArchive(target, bytes, null)).toBe(0);
+  expect(await importBytes(target, bytes)).toBe(0);
   expect(await dumpTables(target)).toEqual(await dumpTables(source));
 });
 
@@ -99,7 +137,7 @@ test('keeps a record that was edited after the export', async () => {
   const { source, bytes } = await exportHousehold();
   await source.run("UPDATE reports SET note = 'Edited'");
 
-  await importArchive(source, bytes, null);
+  await importBytes(source, bytes);
 
   expect((await dumpTables(source)).reports).toMatchObject([{ note: 'Edited' }]);
 });
@@ -108,14 +146,14 @@ test('does not deduct imported doses from the stock again', async () => {
   const { source, bytes } = await exportHousehold();
   await source.run('DELETE FROM intake_logs');
 
-  await importArchive(source, bytes, null);
+  await importBytes(source, bytes);
 
   expect((await dumpTables(source)).pharmacy_items).toMatchObject([{ quantity: 20 }]);
 });
 
 test('deducts a dose that is logged after the import', async () => {
   const { bytes, target } = await exportHousehold();
-  await importArchive(target, bytes, null);
+  await importBytes(target, bytes);
 
   await insertRecord(
     target,
@@ -131,7 +169,7 @@ test('queues an unfinished upload', async () => {
     source.run("UPDATE reports SET status = 'uploading'"),
   );
 
-  await importArchive(target, bytes, null);
+  await importBytes(target, bytes);
 
   expect(await listEntries(target)).toContainEqual(
     expect.objectContaining({ kind: 'upload_translation', subjectId: 'job' }),
@@ -143,7 +181,7 @@ test('leaves out the cached account', async () => {
     insertRecord(source, 'stored_values', { key: 'account', json: '{"credits":5}' }),
   );
 
-  await importArchive(target, bytes, null);
+  await importBytes(target, bytes);
 
   expect((await dumpTables(target)).stored_values).toEqual([{ key: 'consent-version', json: '1' }]);
 });
@@ -153,7 +191,7 @@ describe('after signing in', () => {
     const { source, bytes, target } = await exportHousehold();
     await insertRestoredReport(target);
 
-    await importArchive(target, bytes, null);
+    await importBytes(target, bytes);
 
     expect(await dumpTables(target)).toEqual(await dumpTables(source));
   });
@@ -162,7 +200,7 @@ describe('after signing in', () => {
     const { bytes, target } = await exportHousehold();
     await insertRestoredReport(target);
 
-    await importArchive(target, bytes, null);
+    await importBytes(target, bytes);
 
     expect((await listEntries(target)).map(({ kind }) => kind)).toEqual(['put_shared_item']);
   });
@@ -171,7 +209,7 @@ describe('after signing in', () => {
     const { bytes, target } = await exportHousehold();
     await insertRestoredReport(target, { note: 'New phone' });
 
-    await importArchive(target, bytes, null);
+    await importBytes(target, bytes);
 
     expect((await dumpTables(target)).reports).toMatchObject([
       { note: 'Ask about 💊\n\nNew phone' },
@@ -183,11 +221,7 @@ describe('after signing in', () => {
     await insertRestoredReport(source, { note: 'Second phone' });
     await insertRestoredReport(target);
 
-    await importArchive(
-      target,
-      (await createArchive({ database: source, api: offlineApi }, NOW)).bytes,
-      null,
-    );
+    await importBytes(target, await exportDatabase(source));
 
     expect((await dumpTables(target)).reports).toMatchObject([{ note: 'Second phone' }]);
   });
@@ -201,7 +235,7 @@ describe('a first profile with an archived name', () => {
     const { bytes, target } = await exportHousehold();
     await insertRecord(target, 'profiles', createProfileRecord({ id: 'first' }));
 
-    await importArchive(target, bytes, null);
+    await importBytes(target, bytes);
 
     expect(await listProfileIds(target)).toEqual(['anna', 'leyla']);
   });
@@ -216,7 +250,7 @@ describe('a first profile with an archived name', () => {
       sort_index: 0,
     });
 
-    await importArchive(target, bytes, null);
+    await importBytes(target, bytes);
 
     expect(await listProfileIds(target)).toEqual(['first', 'anna', 'leyla']);
   });
@@ -266,9 +300,9 @@ test.each([
 ])('refuses %s', async (_, path, content, reason) => {
   const { bytes, target } = await exportHousehold();
 
-  await expect(
-    importArchive(target, await replaceEntry(bytes, path, content), null),
-  ).rejects.toMatchObject({ reason });
+  await expect(importBytes(target, await replaceEntry(bytes, path, content))).rejects.toMatchObject(
+    { reason },
+  );
 });
 
 test('changes neither records nor triggers when a foreign key fails', async () => {
@@ -280,7 +314,7 @@ test('changes neither records nor triggers when a foreign key fails', async () =
   const expectedState = await readState();
   const archive = await replaceEntry(bytes, 'tables/folders.json', { columns: ['id'], rows: [] });
 
-  await expect(importArchive(target, archive, null)).rejects.toThrow('FOREIGN KEY');
+  await expect(importBytes(target, archive)).rejects.toThrow('FOREIGN KEY');
 
   expect(await readState()).toEqual(expectedState);
 });

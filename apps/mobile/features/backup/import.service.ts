@@ -1,9 +1,10 @@
 import type { Database } from '@/lib/database';
+import type { RandomAccessFile } from '@/lib/device';
 
 import { ArchiveError } from './archive/archive-error';
-import { decryptArchive, isEncrypted } from './archive/encryption';
+import { isEncrypted, openEncrypted } from './archive/encryption';
 import { decodeTables } from './archive/table-entries';
-import { readArchive } from './archive/zip-archive';
+import { openArchive } from './archive/zip-archive';
 import {
   enqueueUnsentRecords,
   mergePlaceholderProfiles,
@@ -22,10 +23,13 @@ function getRecords(tables: TableData[], tableName: string): TableRecord[] {
   return tables.filter(({ table }) => table.name === tableName).flatMap(toRecords);
 }
 
-async function decryptIfNeeded(bytes: Uint8Array, password: string | null): Promise<Uint8Array> {
-  if (!isEncrypted(bytes)) return bytes;
+async function decryptIfNeeded(
+  file: RandomAccessFile,
+  password: string | null,
+): Promise<RandomAccessFile> {
+  if (!(await isEncrypted(file))) return file;
   if (password === null) throw new ArchiveError('password_required', 'The archive is encrypted');
-  return decryptArchive(bytes, password);
+  return openEncrypted(file, password);
 }
 
 /**
@@ -34,11 +38,11 @@ async function decryptIfNeeded(bytes: Uint8Array, password: string | null): Prom
  */
 export async function importArchive(
   database: Database,
-  bytes: Uint8Array,
+  file: RandomAccessFile,
   password: string | null,
 ): Promise<number> {
-  const entries = await readArchive(await decryptIfNeeded(bytes, password));
-  const tables = decodeTables(entries, await listExportedTables(database));
+  const archive = await openArchive(await decryptIfNeeded(file, password));
+  const tables = await decodeTables(archive, await listExportedTables(database));
 
   return database.runTransaction(async (transaction) => {
     await transaction.run('PRAGMA defer_foreign_keys = ON');
@@ -50,7 +54,9 @@ export async function importArchive(
     // The archive already holds the triggers' effects, such as the stock after each dose.
     const insertedRowCount = await runWithoutTriggers(transaction, async () => {
       let rowCount = 0;
-      for (const tableData of tables) rowCount += await insertMissingRows(transaction, tableData);
+      for (const tableData of tables) {
+        rowCount += await insertMissingRows(transaction, tableData, archive.readEntry);
+      }
       return rowCount;
     });
     await mergePlaceholderProfiles(transaction, getRecords(tables, 'profiles'));

@@ -30,6 +30,7 @@ export interface TableData {
   table: Table;
   /** The columns of `table` that each row has a value for, in order. */
   columns: Column[];
+  /** A BLOB's cell holds the path of its archive entry. */
   rows: SqlValue[][];
 }
 
@@ -60,6 +61,10 @@ export function toRecords({ columns, rows }: TableData): TableRecord[] {
   );
 }
 
+function listBlobIndexes(columns: Column[]): number[] {
+  return columns.flatMap(({ type }, index) => (type === 'BLOB' ? [index] : []));
+}
+
 function omitExcludedValues(tableData: TableData): TableData {
   if (tableData.table.name !== 'stored_values') return tableData;
   const keyIndex = tableData.columns.findIndex(({ name }) => name === 'key');
@@ -67,10 +72,18 @@ function omitExcludedValues(tableData: TableData): TableData {
   return { ...tableData, rows };
 }
 
-/** Reads in pages, since the native module holds a whole result in its own, smaller heap. */
-export async function readTable(executor: SqlExecutor, table: Table): Promise<TableData> {
+/**
+ * Reads in pages, since the native module holds a whole result in its own, smaller heap. Replaces
+ * each BLOB with the path that `writeBlob` returns.
+ */
+export async function readTable(
+  executor: SqlExecutor,
+  table: Table,
+  writeBlob: (bytes: Uint8Array, record: TableRecord) => Promise<string>,
+): Promise<TableData> {
   const { columns } = table;
-  const pageSize = columns.some(({ type }) => type === 'BLOB') ? 1 : 2_000;
+  const blobIndexes = listBlobIndexes(columns);
+  const pageSize = blobIndexes.length > 0 ? 1 : 2_000;
   const rows: SqlValue[][] = [];
   let records: TableRecord[] = [];
   do {
@@ -78,7 +91,14 @@ export async function readTable(executor: SqlExecutor, table: Table): Promise<Ta
       `SELECT rowid AS row_id, * FROM "${table.name}" WHERE rowid > ? ORDER BY rowid LIMIT ?`,
       [records.at(-1)?.row_id ?? Number.MIN_SAFE_INTEGER, pageSize],
     );
-    for (const record of records) rows.push(columns.map(({ name }) => record[name] ?? null));
+    for (const record of records) {
+      const row = columns.map(({ name }) => record[name] ?? null);
+      for (const index of blobIndexes) {
+        const value = row[index];
+        if (value instanceof Uint8Array) row[index] = await writeBlob(value, record);
+      }
+      rows.push(row);
+    }
   } while (records.length === pageSize);
   return omitExcludedValues({ table, columns, rows });
 }
@@ -87,20 +107,27 @@ export async function readTable(executor: SqlExecutor, table: Table): Promise<Ta
 export async function insertMissingRows(
   transaction: SqlExecutor,
   tableData: TableData,
+  readBlob: (path: string) => Promise<Uint8Array>,
 ): Promise<number> {
   const { table, columns, rows } = omitExcludedValues(tableData);
-  const batchSize = columns.some(({ type }) => type === 'BLOB')
-    ? 1
-    : Math.floor(MAX_PARAMETERS_PER_INSERT / columns.length);
+  const blobIndexes = listBlobIndexes(columns);
+  const batchSize =
+    blobIndexes.length > 0 ? 1 : Math.floor(MAX_PARAMETERS_PER_INSERT / columns.length);
   const columnList = columns.map(({ name }) => `"${name}"`).join();
   const placeholders = `(${columns.map(() => '?').join()})`;
   let insertedRowCount = 0;
   for (let offset = 0; offset < rows.length; offset += batchSize) {
     const batch = rows.slice(offset, offset + batchSize);
+    const parameters = batch.flat();
+    // A batch with a BLOB has one row, so a column's index is also its parameter's.
+    for (const index of blobIndexes) {
+      const path = parameters[index];
+      if (typeof path === 'string') parameters[index] = await readBlob(path);
+    }
     insertedRowCount += await transaction.run(
       `INSERT INTO "${table.name}" (${columnList})
        VALUES ${batch.map(() => placeholders).join()} ON CONFLICT DO NOTHING`,
-      batch.flat(),
+      parameters,
     );
   }
   return insertedRowCount;

@@ -1,11 +1,18 @@
 import { z } from 'zod';
 
-import type { SqlValue } from '@/lib/database';
+import type { SqlExecutor, SqlValue } from '@/lib/database';
 
-import type { Column, Table, TableData } from '../tables.repository';
+import {
+  listExportedTables,
+  readTable,
+  type Column,
+  type Table,
+  type TableData,
+  type TableRecord,
+} from '../tables.repository';
 import { ArchiveError } from './archive-error';
 import { decodeJson, encodeJson, parseJson } from './json';
-import type { ArchiveEntries } from './zip-archive';
+import type { AddEntry, Archive } from './zip-archive';
 
 const TABLE_PATH_PREFIX = 'tables/';
 const JSON_COLUMN_PATTERN = /(^|_)json$/;
@@ -29,32 +36,29 @@ export function getFileExtension(mediaType: unknown): string {
   return EXTENSIONS_BY_MEDIA_TYPE[String(mediaType)] ?? 'bin';
 }
 
-function getBlobPath({ table, columns }: TableData, row: SqlValue[]): string {
-  const key = row.filter((_, index) => columns[index]?.isPrimaryKey).join('_');
-  const mediaType = row[columns.findIndex(({ name }) => name === 'media_type')];
-  return `${table.name}/${encodeURIComponent(key)}.${getFileExtension(mediaType)}`;
+function getBlobPath({ name, columns }: Table, record: TableRecord): string {
+  const key = columns
+    .filter(({ isPrimaryKey }) => isPrimaryKey)
+    .map((column) => record[column.name])
+    .join('_');
+  return `${name}/${encodeURIComponent(key)}.${getFileExtension(record.media_type)}`;
 }
 
 /** Writes one JSON file per table. A BLOB becomes a file, and its cell holds that file's path. */
-export function encodeTables(tables: TableData[]): ArchiveEntries {
-  const entries: ArchiveEntries = new Map();
-  for (const tableData of tables) {
-    const rows = tableData.rows.map((row) =>
-      row.map((value) => {
-        if (!(value instanceof Uint8Array)) return value;
-        const path = getBlobPath(tableData, row);
-        entries.set(path, value);
-        return path;
-      }),
-    );
-    const columns = tableData.columns.map(({ name }) => name);
-    entries.set(getTablePath(tableData.table), encodeJson({ columns, rows }));
+export async function writeTables(transaction: SqlExecutor, addEntry: AddEntry): Promise<void> {
+  for (const table of await listExportedTables(transaction)) {
+    const { rows } = await readTable(transaction, table, async (bytes, record) => {
+      const path = getBlobPath(table, record);
+      await addEntry(path, bytes);
+      return path;
+    });
+    const columns = table.columns.map(({ name }) => name);
+    await addEntry(getTablePath(table), encodeJson({ columns, rows }));
   }
-  return entries;
 }
 
-/** Removes a BLOB's file from `entries`, so that a second row cannot multiply its bytes. */
-function decodeValue(value: unknown, column: Column, entries: ArchiveEntries): SqlValue {
+/** Removes a BLOB's path from `unusedPaths`, so that a second row cannot multiply its bytes. */
+function decodeValue(value: unknown, column: Column, unusedPaths: Set<string>): SqlValue {
   if (value === null && !column.isPrimaryKey) return null;
   if (typeof value === 'number' && (column.type === 'INTEGER' || column.type === 'REAL')) {
     return value;
@@ -63,15 +67,12 @@ function decodeValue(value: unknown, column: Column, entries: ArchiveEntries): S
     if (JSON_COLUMN_PATTERN.test(column.name)) parseJson(value);
     return value;
   }
-  if (typeof value === 'string' && column.type === 'BLOB') {
-    const bytes = entries.get(value);
-    entries.delete(value);
-    if (bytes) return bytes;
-  }
+  if (typeof value === 'string' && column.type === 'BLOB' && unusedPaths.delete(value))
+    return value;
   throw new ArchiveError('damaged', `Column ${column.name} has a value that is no ${column.type}`);
 }
 
-function decodeTable(table: Table, bytes: Uint8Array, entries: ArchiveEntries): TableData {
+function decodeTable(table: Table, bytes: Uint8Array, unusedPaths: Set<string>): TableData {
   const tableFile = decodeJson(bytes, tableFileSchema);
   const columns = tableFile.columns.map((columnName) => {
     const column = table.columns.find(({ name }) => name === columnName);
@@ -88,21 +89,25 @@ function decodeTable(table: Table, bytes: Uint8Array, entries: ArchiveEntries): 
     if (!Array.isArray(row) || row.length !== columns.length) {
       throw new ArchiveError('damaged', `A row of ${table.name} lacks ${columns.length} values`);
     }
-    return columns.map((column, index) => decodeValue(row[index], column, entries));
+    return columns.map((column, index) => decodeValue(row[index], column, unusedPaths));
   });
   return { table, columns, rows };
 }
 
 /** Validates every row. The result refers to `tables` and their columns, never to archive names. */
-export function decodeTables(entries: ArchiveEntries, tables: Table[]): TableData[] {
+export async function decodeTables(archive: Archive, tables: Table[]): Promise<TableData[]> {
   const knownPaths = new Set(tables.map(getTablePath));
-  for (const path of entries.keys()) {
+  for (const path of archive.paths) {
     if (path.startsWith(TABLE_PATH_PREFIX) && !knownPaths.has(path)) {
       throw new ArchiveError('newer_version', `${path} is not a known table`);
     }
   }
-  return tables.flatMap((table) => {
-    const bytes = entries.get(getTablePath(table));
-    return bytes ? [decodeTable(table, bytes, entries)] : [];
-  });
+  const unusedPaths = new Set(archive.paths);
+  const decodedTables: TableData[] = [];
+  for (const table of tables) {
+    const path = getTablePath(table);
+    if (!archive.paths.includes(path)) continue;
+    decodedTables.push(decodeTable(table, await archive.readEntry(path), unusedPaths));
+  }
+  return decodedTables;
 }

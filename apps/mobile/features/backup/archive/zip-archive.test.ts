@@ -3,19 +3,19 @@ import { strToU8, unzipSync, zipSync } from 'fflate';
 
 import { ArchiveError } from './archive-error';
 import { encodeJson } from './json';
-import { readArchive, writeArchive } from './zip-archive';
+import { readAllEntries, writeAllEntries } from './test-files';
 
 jest.mock('expo-crypto', () => require('@/test/crypto').nodeCrypto);
 
 const ENTRIES = new Map([['page.jpg', Uint8Array.of(1, 2, 3)]]);
-const createArchive = () => writeArchive(ENTRIES, new Date(2027, 0, 10));
+const createArchive = () => writeAllEntries(ENTRIES);
 const zipManifest = (bytes) => zipSync({ 'manifest.json': bytes }, { level: 0 });
 
 test('refuses an archive that is truncated at any length', async () => {
   const archive = await createArchive();
 
-  for (let length = 0; length < archive.length - 18; length += 1) {
-    await expect(readArchive(archive.slice(0, length))).rejects.toBeInstanceOf(ArchiveError);
+  for (let length = 0; length < archive.length; length += 1) {
+    await expect(readAllEntries(archive.slice(0, length))).rejects.toBeInstanceOf(ArchiveError);
   }
 });
 
@@ -25,7 +25,7 @@ test('never returns changed contents after a byte is changed', async () => {
 
   await fc.assert(
     fc.asyncProperty(...changes, async (index, byte) => {
-      const result = await readArchive(archive.slice().fill(byte, index, index + 1)).catch(
+      const result = await readAllEntries(archive.slice().fill(byte, index, index + 1)).catch(
         (error) => error,
       );
       if (!(result instanceof ArchiveError)) expect(result).toEqual(ENTRIES);
@@ -41,7 +41,15 @@ test('refuses a compressed entry instead of inflating it', async () => {
     'page.jpg': [files['page.jpg'], { level: 9 }],
   });
 
-  await expect(readArchive(archive)).rejects.toMatchObject({ reason: 'damaged' });
+  await expect(readAllEntries(archive)).rejects.toMatchObject({ reason: 'damaged' });
+});
+
+test('refuses entries that add up to more than the file', async () => {
+  const archive = Buffer.from(await createArchive());
+  const firstSizeOffset = archive.indexOf('PK\x01\x02') + 20;
+  archive.writeUInt32LE(archive.length - 50, firstSizeOffset);
+
+  await expect(readAllEntries(archive)).rejects.toThrow('The zip lists 2 entries');
 });
 
 test.each([
@@ -55,5 +63,5 @@ test.each([
   ],
   ['deep nesting', zipManifest(strToU8('['.repeat(1_000_000))), 'damaged'],
 ])('refuses %s', async (_, bytes, reason) => {
-  await expect(readArchive(bytes)).rejects.toMatchObject({ reason });
+  await expect(readAllEntries(bytes)).rejects.toMatchObject({ reason });
 });

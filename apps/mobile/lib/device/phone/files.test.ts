@@ -4,6 +4,7 @@ import { phoneFiles } from './files';
 
 const mockBytesByUri = new Map();
 const mockUpload = jest.fn();
+const mockCloseHandle = jest.fn();
 
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 jest.mock('../compress-image', () => ({}));
@@ -25,12 +26,32 @@ jest.mock('expo-file-system', () => {
     create = jest.fn();
     write = (bytes) => mockBytesByUri.set(this.uri, bytes);
     bytes = async () => mockBytesByUri.get(this.uri);
+    get size() {
+      return mockBytesByUri.get(this.uri).length;
+    }
+    open = (mode) => {
+      const getBytes = () => mockBytesByUri.get(this.uri) ?? [];
+      const handle = { offset: 0, close: mockCloseHandle };
+      if (mode === 'r') {
+        handle.readBytes = (length) => getBytes().slice(handle.offset, handle.offset + length);
+      } else {
+        handle.writeBytes = (bytes) => this.write(Uint8Array.of(...getBytes(), ...bytes));
+      }
+      return handle;
+    };
     upload = (url, options) => mockUpload(url, options, mockBytesByUri.get(this.uri));
   }
-  return { Directory, File, Paths: { cache: 'file:///cache' }, UploadType: { MULTIPART: 1 } };
+  return {
+    Directory,
+    File,
+    FileMode: { ReadOnly: 'r', WriteOnly: 'w' },
+    Paths: { cache: 'file:///cache' },
+    UploadType: { MULTIPART: 1 },
+  };
 });
 
 const PDF = { mediaType: 'application/pdf', bytes: new Uint8Array([1, 2]) };
+const ZIP = { fileName: 'Export.zip', mediaType: 'application/zip' };
 
 function uploadPdf(onProgress = jest.fn()) {
   return phoneFiles.uploadFile({
@@ -46,6 +67,7 @@ function uploadPdf(onProgress = jest.fn()) {
 beforeEach(() => {
   mockBytesByUri.clear();
   mockUpload.mockReset();
+  mockCloseHandle.mockClear();
   shareAsync.mockClear();
 });
 
@@ -53,6 +75,46 @@ test("deletes the picker's copy after reading it", async () => {
   mockBytesByUri.set('file:///picked.pdf', PDF.bytes);
 
   expect(await phoneFiles.takeFile('file:///picked.pdf')).toBe(PDF.bytes);
+  expect(mockBytesByUri.size).toBe(0);
+});
+
+test('reads a range of an opened file and closes the handle', async () => {
+  mockBytesByUri.set('file:///picked.zip', Uint8Array.of(1, 2, 3, 4));
+
+  const file = await phoneFiles.openFile('file:///picked.zip');
+
+  expect(file.size).toBe(4);
+  expect(await file.readRange(1, 2)).toEqual(Uint8Array.of(2, 3));
+  expect(mockCloseHandle).toHaveBeenCalledTimes(1);
+});
+
+test("deletes the picker's copy of an opened file", async () => {
+  mockBytesByUri.set('file:///picked.zip', PDF.bytes);
+
+  (await phoneFiles.openFile('file:///picked.zip')).delete();
+
+  expect(mockBytesByUri.size).toBe(0);
+});
+
+test('shares the appended bytes after closing the handle', async () => {
+  await phoneFiles.writeAndShareFile(ZIP, async (appendBytes) => {
+    await appendBytes(Uint8Array.of(1));
+    await appendBytes(Uint8Array.of(2, 3));
+  });
+
+  expect(mockBytesByUri.get(shareAsync.mock.calls[0][0])).toEqual(Uint8Array.of(1, 2, 3));
+  expect(mockCloseHandle.mock.invocationCallOrder[0]).toBeLessThan(
+    shareAsync.mock.invocationCallOrder[0],
+  );
+});
+
+test('deletes a partly written file', async () => {
+  const sharing = phoneFiles.writeAndShareFile(ZIP, async (appendBytes) => {
+    await appendBytes(Uint8Array.of(1));
+    throw new Error('Disk is full');
+  });
+
+  await expect(sharing).rejects.toThrow('Disk is full');
   expect(mockBytesByUri.size).toBe(0);
 });
 

@@ -1,5 +1,5 @@
 import { randomUUID } from 'expo-crypto';
-import { Directory, File, Paths, UploadType } from 'expo-file-system';
+import { Directory, File, FileMode, Paths, UploadType, type FileHandle } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
 import { compressImage } from '../compress-image';
@@ -16,11 +16,29 @@ const MODULE_CACHE_DIRECTORY_NAMES = [
   'uploads',
 ];
 
-function writeTemporaryFile(bytes: Uint8Array, fileName: string): File {
+function createTemporaryFile(fileName: string): File {
   const file = new File(Paths.cache, TEMPORARY_DIRECTORY_NAME, randomUUID(), fileName);
   file.create({ intermediates: true });
+  return file;
+}
+
+function writeTemporaryFile(bytes: Uint8Array, fileName: string): File {
+  const file = createTemporaryFile(fileName);
   file.write(bytes);
   return file;
+}
+
+async function runWithHandle<Result>(
+  file: File,
+  mode: FileMode,
+  task: (handle: FileHandle) => Result | Promise<Result>,
+): Promise<Result> {
+  const handle = file.open(mode);
+  try {
+    return await task(handle);
+  } finally {
+    handle.close();
+  }
 }
 
 async function runWithTemporaryFile<Result>(
@@ -41,6 +59,20 @@ export const phoneFiles: Files = {
     const bytes = await file.bytes();
     file.delete();
     return bytes;
+  },
+  async openFile(uri) {
+    const file = new File(uri);
+    return {
+      size: file.size,
+      readRange: (offset, length) =>
+        runWithHandle(file, FileMode.ReadOnly, (handle) => {
+          handle.offset = offset;
+          return handle.readBytes(length);
+        }),
+      delete() {
+        if (file.exists) file.delete();
+      },
+    };
   },
   compressPhoto: ({ bytes }) =>
     runWithTemporaryFile(bytes, async (file) => {
@@ -66,6 +98,19 @@ export const phoneFiles: Files = {
   // until `deleteTemporaryFiles` runs at the next start.
   shareFile: ({ bytes, mediaType }, fileName) =>
     shareAsync(writeTemporaryFile(bytes, fileName).uri, { mimeType: mediaType }),
+  async writeAndShareFile({ fileName, mediaType }, writeContent) {
+    const file = createTemporaryFile(fileName);
+    try {
+      const result = await runWithHandle(file, FileMode.WriteOnly, (handle) =>
+        writeContent(async (bytes) => handle.writeBytes(bytes)),
+      );
+      await shareAsync(file.uri, { mimeType: mediaType });
+      return result;
+    } catch (error) {
+      file.parentDirectory.delete();
+      throw error;
+    }
+  },
   deleteTemporaryFiles() {
     for (const name of [TEMPORARY_DIRECTORY_NAME, ...MODULE_CACHE_DIRECTORY_NAMES]) {
       const directory = new Directory(Paths.cache, name);
