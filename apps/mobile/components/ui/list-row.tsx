@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { LanguageCode } from '@/lib/i18n';
 import { useIsLargeText, type Tone } from '@/lib/theme';
@@ -9,6 +9,8 @@ import { Column } from './layout';
 import { SelectionMark, SwitchMark } from './selection-marks';
 import { Text } from './text';
 import { Touchable, type TouchableProps } from './touchable';
+
+const MIN_REGULAR_WINDOW_WIDTH = 360;
 
 export interface ListRowProps extends Pick<
   TouchableProps,
@@ -38,11 +40,13 @@ export function ListRow({
   ...props
 }: ListRowProps): ReactElement {
   const isLargeText = useIsLargeText();
-  const rowStyle = [styles.row, isLargeText && { columnGap: 8 }];
+  const isNarrow = useWindowDimensions().width < MIN_REGULAR_WINDOW_WIDTH;
+  const rowStyle = [styles.row, (isLargeText || isNarrow) && { columnGap: 8 }];
   const hasChevron = onPress && trailing === undefined && !(isLargeText && leading);
   const content = (
     <>
-      {leading ?? (icon && !isLargeText && <IconTile name={icon} tone={tone} />)}
+      {leading ??
+        (icon && !isLargeText && <IconTile name={icon} tone={tone} size={isNarrow ? 36 : 44} />)}
       <Column gap={2} align="flex-start" style={isLargeText ? styles.wideTexts : styles.texts}>
         <Text variant="rowTitle" language={titleLanguage} style={styles.text}>
           {title}

@@ -32,7 +32,7 @@ export function ScreenHeader({
 }: ScreenHeaderProps): ReactElement {
   const { t } = useTranslation();
   return (
-    <Row style={styles.header}>
+    <Row gap={6} style={styles.header}>
       <IconButton
         icon={backIcon}
         label={t(backIcon === 'close' ? 'close' : 'back')}
