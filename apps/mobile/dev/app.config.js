@@ -10,5 +10,4 @@ module.exports = {
   android: { ...config.android, package: `${config.android.package}.dev` },
   platforms: [...config.platforms, 'web'],
   web: { output: 'single', favicon: config.icon },
-  extra: { apiPort: process.env.PORT ?? '4000' },
 };

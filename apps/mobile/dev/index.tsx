@@ -1,6 +1,5 @@
 import '@expo/metro-runtime';
 
-import Constants from 'expo-constants';
 import { Fragment, type ComponentType, type PropsWithChildren } from 'react';
 import { Platform } from 'react-native';
 
@@ -15,7 +14,7 @@ import { exposeTestHooks } from './browser/test-hooks';
 import { DemoLoader } from './demo/demo-loader';
 import { createFakeBilling } from './fake-billing';
 
-const apiPort = String(Constants.expoConfig?.extra?.apiPort);
+const apiPort = process.env.EXPO_PUBLIC_API_PORT || '4000';
 const isDemoCommand = process.env.EXPO_PUBLIC_DEMO === '1';
 
 function registerDevApp(

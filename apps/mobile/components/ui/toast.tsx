@@ -14,6 +14,8 @@ import { Touchable } from './touchable';
 
 const SHORT_DURATION_MS = 3_500;
 const LONG_DURATION_MS = 8_000;
+/** Below a header's buttons and a full-height sheet's Close, so that no tap on them hits Undo. */
+const TOP_OFFSET = 108;
 
 interface Toast {
   text: string;
@@ -53,7 +55,7 @@ export function ToastHost(): ReactElement | null {
     <Animated.View
       entering={FadeInUp}
       exiting={FadeOut}
-      style={[styles.host, { top: insets.top + 64 }]}
+      style={[styles.host, { top: insets.top + TOP_OFFSET }]}
     >
       <Row role="status" gap={10} style={[styles.toast, { backgroundColor: palette.text }]}>
         <Icon name={isError ? 'alert-circle' : 'checkmark-circle'} tint={palette.page} />

@@ -25,6 +25,8 @@ export async function fillAppointment(page, { title, date, time, place = '' }) {
 export async function saveAppointment(page) {
   await pressButton(page, 'Save');
   await expect(getButton(page, 'Save')).toBeHidden();
+  // The browser's address follows the navigator asynchronously, and a reload would use it.
+  await expect(page).not.toHaveURL(/\/(new|edit)\b/);
 }
 
 export async function addAppointment(page, appointment) {

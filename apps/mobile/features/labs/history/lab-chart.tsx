@@ -136,7 +136,7 @@ export function LabChart({ labValues, selectedId, onSelect }: LabChartProps): Re
   }
 
   return (
-    <View accessible role="img" aria-label={summary} style={styles.chart}>
+    <View accessible role="img" aria-label={summary} style={[styles.chart, { direction: 'ltr' }]}>
       <View style={{ width: axisWidth }}>
         {valueLabels.map(({ text, y }) => (
           <Text
@@ -183,7 +183,7 @@ const AXIS_LABEL_PROPS = {
 } as const;
 
 const styles = StyleSheet.create({
-  chart: { flexDirection: 'row', direction: 'ltr', gap: AXIS_GAP, height: CHART_HEIGHT },
+  chart: { flexDirection: 'row', gap: AXIS_GAP, height: CHART_HEIGHT },
   plot: { flex: 1 },
   valueLabel: { position: 'absolute', width: '100%', fontSize: 12, textAlign: 'right' },
   dateLabel: { position: 'absolute', top: PLOT_BOTTOM + 8, width: DATE_LABEL_WIDTH, fontSize: 12 },

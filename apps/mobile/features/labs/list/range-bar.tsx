@@ -32,7 +32,7 @@ export function RangeBar({ reading }: { reading: LabReading }): ReactElement {
   const startPercent = reading.refLow === null ? 0 : BAND_START_PERCENT;
   const endPercent = reading.refHigh === null ? 100 : BAND_END_PERCENT;
   return (
-    <View aria-hidden style={styles.bar}>
+    <View aria-hidden style={[styles.bar, { direction: 'ltr' }]}>
       <View style={[styles.track, { width: '100%', backgroundColor: palette.hairline }]} />
       <View
         style={[
@@ -61,7 +61,7 @@ export function RangeBar({ reading }: { reading: LabReading }): ReactElement {
 
 const styles = StyleSheet.create({
   // Like the chart, the scale runs left to right in every language.
-  bar: { flexGrow: 1, minWidth: 96, height: MARKER_SIZE, direction: 'ltr' },
+  bar: { flexGrow: 1, minWidth: 96, height: MARKER_SIZE },
   track: { position: 'absolute', top: 4, height: 6, borderRadius: RADII.full },
   band: { opacity: 0.3 },
   marker: {

@@ -43,20 +43,8 @@ async function openEncryptedDatabase(secureStorage: SecureStorage): Promise<SqlC
 }
 
 export function createPhoneDatabaseFile(secureStorage: SecureStorage): DatabaseFile {
-  // Android remounts the app when it recreates the activity. A second handle would share the native
-  // connection, which closes when the garbage collector frees the first handle.
-  let openConnection: SqlConnection | null = null;
   return {
-    async open() {
-      const connection = (openConnection ??= await openEncryptedDatabase(secureStorage));
-      return {
-        ...connection,
-        close() {
-          openConnection = null;
-          return connection.close();
-        },
-      };
-    },
+    open: () => openEncryptedDatabase(secureStorage),
     async erase() {
       if (hasDatabaseFile()) await deleteDatabaseAsync(DATABASE_NAME);
       await secureStorage.deleteItem(KEY_NAME);
