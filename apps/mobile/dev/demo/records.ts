@@ -79,9 +79,21 @@ export async function insertAppointment(
 
 const STOCK = [
   { name: 'Ramipril 5 mg', quantity: 42, unit: 'tablet', monthsLeft: 16, location: 'Küche' },
-  { name: 'Ibuprofen 400 mg', quantity: 14, unit: 'tablet', monthsLeft: -2, location: 'Bad' },
-  { name: 'Xylometazolin 0,1 %', quantity: 10, unit: 'ml', monthsLeft: 0, location: 'Bad' },
-  { name: 'Paracetamol 500 mg', quantity: 0, unit: 'tablet', monthsLeft: 9, location: 'Bad' },
+  {
+    name: 'Ibuprofen 400 mg',
+    quantity: 14,
+    unit: 'tablet',
+    monthsLeft: -2,
+    location: 'Badezimmer',
+  },
+  { name: 'Xylometazolin 0,1 %', quantity: 10, unit: 'ml', monthsLeft: 0, location: 'Badezimmer' },
+  {
+    name: 'Paracetamol 500 mg',
+    quantity: 0,
+    unit: 'tablet',
+    monthsLeft: 9,
+    location: 'Badezimmer',
+  },
 ];
 
 /** Links the first item to `medicationId`. */
